@@ -1,0 +1,65 @@
+import expo from "eslint-config-expo/flat.js";
+import { defineConfig, globalIgnores } from "eslint/config";
+import typescript from "typescript-eslint";
+
+const TESTS = ["**/*.test.{ts,tsx}", "**/test/**", "e2e/**"];
+const DEVICE = ["react", "react-*", "@react-*", "expo", "expo-*"];
+
+/** Dependencies point one way: mobile → sync → core ← server. */
+const boundary = (folder, banned) => ({
+  files: [`${folder}/**/*.{ts,tsx}`],
+  ignores: TESTS,
+  rules: {
+    "no-restricted-imports": [
+      "error",
+      {
+        paths: [
+          { name: "dayjs/plugin/timezone", message: "It fails under Hermes: use utcOffsetMinutes." },
+          { name: "@expo/vector-icons", message: "The root brings 4 MB of fonts: import one set by path." },
+        ],
+        patterns: [
+          { group: banned, message: "Dependencies point one way: mobile → sync → core ← server." },
+          { regex: "\\.\\./(core|sync|server)/src/", message: "Import a workspace by its package name." },
+        ],
+      },
+    ],
+  },
+});
+
+export default defineConfig(
+  globalIgnores(["**/dist", "**/.cache", "**/.expo", "mobile/android", "mobile/ios", "data", "test-results"]),
+  expo,
+  // The compiler already checks that imports resolve, and far quicker.
+  {
+    rules: Object.fromEntries(
+      [
+        "no-unresolved",
+        "namespace",
+        "named",
+        "default",
+        "export",
+        "no-named-as-default",
+        "no-named-as-default-member",
+      ].map((rule) => [`import/${rule}`, "off"]),
+    ),
+  },
+  {
+    files: ["{core,sync,server}/src/**/*.ts", "mobile/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    languageOptions: { parser: typescript.parser, parserOptions: { projectService: true } },
+    rules: {
+      "@typescript-eslint/explicit-module-boundary-types": "error",
+      "@typescript-eslint/no-explicit-any": "error",
+      "@typescript-eslint/no-floating-promises": "error",
+      "@typescript-eslint/await-thenable": "error",
+      "@typescript-eslint/switch-exhaustiveness-check": [
+        "error",
+        { considerDefaultExhaustiveForUnions: true },
+      ],
+    },
+  },
+  boundary("core", ["@field/*", "node:*", "axios", ...DEVICE]),
+  boundary("sync", ["@field/server", "@field/mobile", "node:*", ...DEVICE]),
+  boundary("server", ["@field/sync", "@field/mobile", ...DEVICE]),
+  boundary("mobile", ["@field/server", "node:*"]),
+);
