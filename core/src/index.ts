@@ -1,0 +1,13 @@
+export * from "./dates";
+export * as fields from "./fields";
+export * from "./formulas";
+export * from "./limits";
+export * from "./reach";
+export * from "./reasons";
+export type * from "./rows";
+export * from "./rules";
+export * from "./schemas";
+export * from "./tables";
+export * from "./text";
+export * from "./users";
+export type * from "./wire";

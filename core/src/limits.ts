@@ -1,0 +1,16 @@
+export const LIMITS = {
+  pushItems: 1000,
+  /** After inflating. */
+  pushBytes: 2 * 1024 * 1024,
+  pageRows: 4000,
+  photoBytes: 300_000,
+  photoSide: 800,
+  nameLength: 80,
+  labelLength: 120,
+  notesLength: 1000,
+  listLength: 50,
+  scopes: 1000,
+} as const;
+
+/** A phone holds marks and session logs of today and the 44 days before. */
+export const HELD_DAYS = 45;

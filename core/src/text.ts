@@ -1,0 +1,26 @@
+const DEVANAGARI_ZERO = 0x0966;
+
+export function asciiDigits(text: string): string {
+  return text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
+}
+
+/** What search and the duplicate warning compare: blind to case, spacing and Hindi spelling variants. */
+export function foldName(name: string): string {
+  return asciiDigits(name)
+    .normalize("NFD")
+    .replace(/\u093c|\u200c|\u200d/g, "") // nukta and the invisible joiners
+    .replace(/\u0901/g, "\u0902") // chandrabindu as anusvara
+    .toLowerCase()
+    .replace(/\s+/g, " ")
+    .trim();
+}
+
+/** The ID that staff see and search by. */
+export function shortId(id: string): string {
+  return id.slice(0, 8);
+}
+
+export function matchesSearch(student: { id: string; name: string }, query: string): boolean {
+  const wanted = foldName(query);
+  return foldName(student.name).includes(wanted) || shortId(student.id).startsWith(wanted);
+}

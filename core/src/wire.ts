@@ -1,0 +1,85 @@
+// What phones and the server say to each other.
+import type { Day, Instant } from "./dates";
+import type { Reason } from "./reasons";
+import type { Rows, RowSets, TableName, WritableTable } from "./rows";
+import type { User } from "./users";
+
+export interface ErrorReply {
+  error: string;
+  [detail: string]: unknown;
+}
+
+export interface SessionReply {
+  token: string;
+  refreshToken: string;
+  user: User;
+  utcOffsetMinutes: number;
+  serverTime: Instant;
+}
+
+export interface PushItem {
+  id: string;
+  table: WritableTable;
+  op: "insert" | "update" | "delete";
+  payload: object;
+}
+
+export interface PushResult {
+  id: string;
+  result: "ok" | "conflict" | "forbidden";
+  reason?: Reason;
+  /** The field that `reason` is about. */
+  field?: string;
+  row?: Rows[WritableTable];
+  /** A repeated item was accepted before, but its row has since been deleted or left the user's reach. */
+  gone?: true;
+}
+
+export interface PushReply {
+  serverTime: Instant;
+  results: PushResult[];
+}
+
+export interface PullQuery {
+  since?: Instant;
+  page?: string;
+  compact?: boolean;
+  /** Items left in the Outbox. With 0, a finished pull counts as "this phone is up to date". */
+  pending?: number;
+}
+
+export interface PullReply {
+  serverTime: Instant;
+  utcOffsetMinutes: number;
+  user: User;
+  reset: boolean;
+  changes: Partial<RowSets>;
+  removed: Partial<Record<TableName, string[]>>;
+  nextPage: string | null;
+  cursor: Instant;
+}
+
+/** Names exactly one of a school, group, batch, student or search. */
+export interface SliceQuery {
+  schoolId?: string;
+  groupId?: string;
+  batchId?: string;
+  studentId?: string;
+  /** Part of a name, or the start of an ID. */
+  q?: string;
+  /** Bounds on marks and session logs; a bound that is left out is open. */
+  from?: Day;
+  to?: Day;
+  /** Only these tables, separated by commas. */
+  tables?: string;
+  page?: string;
+  compact?: boolean;
+}
+
+/** When a member of staff's phone last finished a sync, and last did so with nothing left to send. */
+export interface StaffSync {
+  userId: string;
+  lastSyncAt: Instant;
+  lastCleanSyncAt: Instant | null;
+  pending: number;
+}
