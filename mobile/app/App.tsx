@@ -1,0 +1,47 @@
+import { StatusBar } from "expo-status-bar";
+import { useEffect, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { GestureHandlerRootView } from "react-native-gesture-handler";
+import { SafeAreaProvider } from "react-native-safe-area-context";
+import { Overlays } from "@/components/modals/Overlays";
+import { LoadingState } from "@/components/ui";
+import { errorText } from "@/locales/errors";
+import { restoreSession, useSession } from "@/stores/session";
+import { SignInScreen } from "./auth/SignInScreen";
+import { ErrorBoundary, Trouble } from "./ErrorBoundary";
+import { SignedIn } from "./navigation/SignedIn";
+
+export function App(): ReactElement {
+  useEffect(() => void restoreSession(), []);
+  return (
+    <GestureHandlerRootView>
+      <SafeAreaProvider>
+        <StatusBar style="auto" />
+        <View className="flex-1 justify-center bg-page">
+          <ErrorBoundary>
+            <CurrentPhase />
+          </ErrorBoundary>
+          <Overlays />
+        </View>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function CurrentPhase(): ReactElement {
+  const { t } = useTranslation();
+  const session = useSession();
+  switch (session.phase) {
+    case "opening":
+      return <LoadingState />;
+    case "failed":
+      return (
+        <Trouble title={t("home.couldNotOpen")} message={errorText(session.error)} onRetry={restoreSession} />
+      );
+    case "signedOut":
+      return <SignInScreen signedOutByServer={session.byServer} />;
+    case "signedIn":
+      return <SignedIn services={session.services} />;
+  }
+}

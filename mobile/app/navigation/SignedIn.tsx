@@ -1,0 +1,61 @@
+import { DefaultTheme, NavigationContainer } from "@react-navigation/native";
+import { createNativeStackNavigator } from "@react-navigation/native-stack";
+import { QueryClientProvider } from "@tanstack/react-query";
+import type { ComponentType, ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { DatePrompt } from "@/components/modals/DatePrompt";
+import type { Services } from "@/contexts/openServices";
+import { ServicesContext } from "@/contexts/services";
+import { useColors } from "@/contexts/theme";
+import { navigationRef, type Routes, type StackParams } from "./params";
+import { adminRoutes } from "./routes/admin";
+import { engagementRoutes } from "./routes/engagement";
+import { literacyRoutes } from "./routes/literacy";
+import { settingsRoutes } from "./routes/settings";
+import { skillsRoutes } from "./routes/skills";
+import { Tabs } from "./Tabs";
+
+const Stack = createNativeStackNavigator<StackParams>();
+
+const ROUTES: Routes = {
+  Tabs,
+  ...settingsRoutes,
+  ...engagementRoutes,
+  ...skillsRoutes,
+  ...literacyRoutes,
+  ...adminRoutes,
+};
+
+export function SignedIn({ services }: { services: Services }): ReactElement {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const theme = {
+    ...DefaultTheme,
+    colors: {
+      ...DefaultTheme.colors,
+      primary: colors.accentText,
+      background: colors.page,
+      card: colors.page,
+      text: colors.ink,
+      border: colors.line,
+    },
+  };
+  return (
+    <ServicesContext value={services}>
+      <QueryClientProvider client={services.queryClient}>
+        <NavigationContainer
+          ref={navigationRef}
+          theme={theme}
+          documentTitle={{ formatter: () => t("common.appName") }}
+        >
+          <Stack.Navigator screenOptions={{ headerShown: false }}>
+            {Object.entries(ROUTES).map(([name, screen]) => (
+              <Stack.Screen key={name} name={name as keyof StackParams} component={screen as ComponentType} />
+            ))}
+          </Stack.Navigator>
+        </NavigationContainer>
+        <DatePrompt />
+      </QueryClientProvider>
+    </ServicesContext>
+  );
+}

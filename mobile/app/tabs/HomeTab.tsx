@@ -1,0 +1,85 @@
+import type { ProgramCode, Role } from "@field/core";
+import type { ReactElement } from "react";
+import { Trans, useTranslation } from "react-i18next";
+import { Tile } from "@/components/home/Tile";
+import { TodayList } from "@/components/home/TodayList";
+import { LanguageToggle } from "@/components/settings/LanguageToggle";
+import { StuckNotice } from "@/components/sync/StuckNotice";
+import { SyncBadge } from "@/components/sync/SyncBadge";
+import { EmptyState, Screen, SectionTitle, Span } from "@/components/ui";
+import { useEngine, useSyncStatus, useUser } from "@/contexts/services";
+import { useFormat } from "@/locales/format";
+import { useToday } from "@/queries/clock";
+import { useProgramsInReach } from "@/queries/reach";
+import { useRows, useTable } from "@/queries/rows";
+import { useNav } from "../navigation/params";
+
+const PROGRAMS = {
+  literacy_numeracy: { tab: "Literacy", icon: "book" },
+  skills: { tab: "Skills", icon: "construct" },
+} as const;
+
+export function HomeTab(): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const navigation = useNav();
+  const engine = useEngine();
+  const user = useUser();
+  const today = useToday();
+  const codes = useProgramsInReach();
+  const programs = useTable("programs").data;
+  const nameOf = (code: ProgramCode): string => {
+    const program = programs?.find((row) => row.code === code);
+    return program ? format.label(program) : t(`common.programs.${code}`);
+  };
+  const name = user.name.split(" ")[0];
+  return (
+    <Screen
+      title={t("common.tabs.Home")}
+      subtitle={<Trans i18nKey="home.greeting" components={{ accent: <FirstName name={name} /> }} />}
+      headerRight={<LanguageToggle />}
+      onRefresh={() => engine.sync()}
+    >
+      <SectionTitle title={t(`common.roles.${user.role}`)} detail={format.weekdayDate(today)} />
+      <SyncBadge onPress={() => navigation.navigate("Changes")} />
+      <StuckNotice />
+      <NothingYet role={user.role} assigned={codes.length > 0} />
+      <TodayList />
+      {codes.length > 0 && <SectionTitle title={t("home.programs")} />}
+      {codes.includes("skills") && (
+        <Tile
+          icon="stats-chart"
+          title={t("home.engagement")}
+          detail={t("home.engagementDetail")}
+          onPress={() => navigation.navigate("Engagement")}
+        />
+      )}
+      {codes.map((code) => (
+        <Tile
+          key={code}
+          icon={PROGRAMS[code].icon}
+          title={nameOf(code)}
+          detail={t(`home.programDetails.${code}`)}
+          onPress={() => navigation.navigate("Tabs", { screen: PROGRAMS[code].tab })}
+        />
+      ))}
+    </Screen>
+  );
+}
+
+/** Passed as a component, so that a name is never parsed as markup. */
+function FirstName({ name }: { name?: string }): ReactElement {
+  return <Span>{name}</Span>;
+}
+
+function NothingYet({ role, assigned }: { role: Role; assigned: boolean }): ReactElement | null {
+  const { t } = useTranslation();
+  const { downloaded } = useSyncStatus();
+  const { data: hasWork } = useRows(
+    ["hasWork"],
+    async (source) => (await source.read("groups")).length > 0 || (await source.read("batches")).length > 0,
+  );
+  if (!downloaded || hasWork !== false) return null;
+  const next = !assigned ? "unassigned" : role === "tutor" || role === "volunteer" ? "waiting" : role;
+  return <EmptyState icon="leaf-outline" title={t("home.empty")} message={t(`home.emptyHelp.${next}`)} />;
+}

@@ -1,0 +1,32 @@
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { toast } from "@/components/modals/toast";
+import { Button, Notice } from "@/components/ui";
+import { useEngine, useSyncStatus } from "@/contexts/services";
+import { useWhen } from "@/queries/clock";
+
+/** The Sync now button, under why the last sync failed and when the next try comes. */
+export function SyncNow(): ReactElement {
+  const { t } = useTranslation();
+  const when = useWhen();
+  const engine = useEngine();
+  const { phase, failure, nextRetryAt, pending } = useSyncStatus();
+
+  async function sync(): Promise<void> {
+    await engine.sync();
+    if (!engine.status.failure && engine.status.pending === 0) toast(t("settings.sync.finished"));
+  }
+
+  function nextTry(): string {
+    if (nextRetryAt) return t("settings.sync.retryAt", { time: when.time(nextRetryAt) });
+    return t(phase === "offline" && pending > 0 ? "settings.sync.retryOnline" : "settings.sync.retryManual");
+  }
+
+  const cause = failure ?? (phase === "offline" ? "offline" : null);
+  return (
+    <>
+      {cause && <Notice tone="watch" message={`${t(`errors.${cause}`)} ${nextTry()}`} />}
+      <Button icon="sync" label={t("settings.sync.now")} onPress={sync} />
+    </>
+  );
+}

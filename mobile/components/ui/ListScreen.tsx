@@ -1,0 +1,67 @@
+import { FlashList } from "@shopify/flash-list";
+import type { ReactElement, ReactNode } from "react";
+import { ScrollView, View } from "react-native";
+import { useIsWide } from "@/contexts/theme";
+import { ScreenFrame, useRefreshControl, type FrameProps } from "./ScreenFrame";
+import { QueryState, type Loadable } from "./States";
+
+interface Props<Item> extends FrameProps {
+  items: readonly Item[] | undefined;
+  keyOf: (item: Item) => string;
+  renderItem: (item: Item, index: number) => ReactElement | null;
+  /** Where the items come from: until it has data, its loading, offline or error state is shown. */
+  query?: Loadable<unknown>;
+  empty?: ReactNode;
+  /** Above the list on a phone, and beside it (1 : 2) when wide. */
+  summary?: ReactNode;
+  /** Scrolls with the list, above the first item: search, filters. */
+  header?: ReactNode;
+  /** Scrolls with the list, below the last item. */
+  after?: ReactNode;
+}
+
+// The list would otherwise scroll to follow its first row through a change of sort or filter.
+const STAY_PUT = { disabled: true };
+
+/** A screen whose body is a virtualised list. Rows are recycled, so they must hold no state of their own. */
+export function ListScreen<Item>(props: Props<Item>): ReactElement {
+  const { items, keyOf, renderItem, query, empty, summary, header, after, ...frame } = props;
+  const refreshControl = useRefreshControl(frame.onRefresh);
+  const beside = useIsWide() && Boolean(summary);
+  const above = beside ? null : summary;
+  return (
+    <ScreenFrame wide={beside} {...frame}>
+      <View className="flex-1 flex-row">
+        {beside && (
+          <View className="w-1/3 min-w-[360px]">
+            <ScrollView>
+              <View className="gap-3 px-5 pb-6 pt-2">{summary}</View>
+            </ScrollView>
+          </View>
+        )}
+        <View className="flex-1">
+          <FlashList
+            data={items}
+            keyExtractor={keyOf}
+            renderItem={({ item, index }) => <View className="px-5 pb-3">{renderItem(item, index)}</View>}
+            ListHeaderComponent={
+              <View className={`gap-3 px-5 pt-2 ${above || header ? "pb-3" : ""}`}>
+                {above}
+                {header}
+              </View>
+            }
+            ListEmptyComponent={
+              <View className="px-5 pb-3">
+                {query ? <QueryState query={query}>{() => empty}</QueryState> : empty}
+              </View>
+            }
+            ListFooterComponent={<View className="gap-3 px-5 pb-3">{after}</View>}
+            maintainVisibleContentPosition={STAY_PUT}
+            keyboardShouldPersistTaps="handled"
+            refreshControl={refreshControl}
+          />
+        </View>
+      </View>
+    </ScreenFrame>
+  );
+}

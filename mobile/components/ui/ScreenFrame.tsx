@@ -1,0 +1,121 @@
+import { NavigationContext } from "@react-navigation/native";
+import { use, useState, type ReactElement, type ReactNode } from "react";
+import { useTranslation } from "react-i18next";
+import { KeyboardAvoidingView, RefreshControl, View, type RefreshControlProps } from "react-native";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
+import { useColors } from "@/contexts/theme";
+import { useSyncBadge } from "@/stores/syncBadge";
+import { Button, type Action } from "./Button";
+import { Icon } from "./Icon";
+import { Text } from "./Text";
+
+export interface FrameProps {
+  title: string;
+  subtitle?: ReactNode;
+  /** The square accent button beside the title. */
+  action?: Action;
+  /** Other controls beside the title. */
+  headerRight?: ReactNode;
+  /** Stays at the foot, above the keyboard. */
+  footer?: ReactNode;
+  /** Pull to refresh; the spinner stays until a returned promise settles. */
+  onRefresh?: () => unknown;
+  /** Room for two columns on a desktop. */
+  wide?: boolean;
+}
+
+export function useRefreshControl(onRefresh?: () => unknown): ReactElement<RefreshControlProps> | undefined {
+  const colors = useColors();
+  const [refreshing, setRefreshing] = useState(false);
+  if (!onRefresh) return undefined;
+  const refresh = (): void => {
+    setRefreshing(true);
+    void Promise.allSettled([onRefresh()]).then(() => setRefreshing(false));
+  };
+  return (
+    <RefreshControl
+      refreshing={refreshing}
+      onRefresh={refresh}
+      colors={[colors.accentText]}
+      progressBackgroundColor={colors.card}
+    />
+  );
+}
+
+/** What every screen has around its content: header, offline banner, footer and safe areas. */
+export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactElement {
+  const { title, subtitle, action, headerRight, footer, wide, children } = props;
+  const { t } = useTranslation();
+  const insets = useSafeAreaInsets();
+  const navigation = use(NavigationContext);
+  const inTabs = navigation?.getState().type === "tab";
+  const pushed = navigation !== undefined && !inTabs;
+  return (
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: useColors().page }}>
+      <View
+        className={`w-full flex-1 self-center ${wide ? "max-w-6xl" : "max-w-2xl"}`}
+        // The tab bar already keeps clear of the home bar.
+        style={{
+          paddingTop: insets.top,
+          paddingBottom: inTabs ? 0 : insets.bottom,
+          paddingLeft: insets.left,
+          paddingRight: insets.right,
+        }}
+      >
+        <View className="flex-row items-center gap-2 px-5 pb-2 pt-4">
+          {pushed && (
+            <Button
+              iconOnly
+              variant="quiet"
+              icon="arrow-back"
+              label={t("common.back")}
+              onPress={() => navigation.goBack()}
+              className="-ml-3 -mr-1"
+            />
+          )}
+          <View className="flex-1">
+            <Text
+              variant={pushed ? "name" : "title"}
+              role="heading"
+              numberOfLines={2}
+              maxFontSizeMultiplier={1.3}
+            >
+              {title}
+            </Text>
+            {subtitle ? (
+              <Text variant={pushed ? "label" : "body"} tone={pushed ? "muted" : "ink"} numberOfLines={2}>
+                {subtitle}
+              </Text>
+            ) : null}
+          </View>
+          {headerRight}
+          {action && <Button iconOnly {...action} />}
+        </View>
+        <ConnectionBanner />
+        <View className="flex-1">{children}</View>
+        {footer ? <View className="gap-2 border-t border-line px-5 py-3">{footer}</View> : null}
+      </View>
+    </KeyboardAvoidingView>
+  );
+}
+
+/** Says when what the screen shows may be old or incomplete. */
+function ConnectionBanner(): ReactElement | null {
+  const { t } = useTranslation();
+  const offline = useSyncBadge(({ status }) => status?.phase === "offline" || status?.failure === "offline");
+  const incomplete = useSyncBadge(({ status }) => status?.downloaded === false);
+  if (!offline && !incomplete) return null;
+  return (
+    <View
+      aria-live="polite"
+      className="mx-5 mb-1 flex-row items-center gap-2 rounded-xl bg-watchTint px-3 py-1.5"
+    >
+      <Icon name={offline ? "cloud-offline-outline" : "cloud-download-outline"} size={16} tone="watch" />
+      <Text variant="caption" className="shrink">
+        {[offline && t("common.offlineBanner"), incomplete && t("common.notDownloaded")]
+          .filter(Boolean)
+          .join(" ")}
+      </Text>
+    </View>
+  );
+}

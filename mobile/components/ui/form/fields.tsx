@@ -1,0 +1,174 @@
+import { asciiDigits } from "@field/core";
+import { useState, type ReactElement } from "react";
+import {
+  useController,
+  type Control,
+  type ControllerRenderProps,
+  type FieldPath,
+  type FieldValues,
+} from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+import { reasonText } from "@/locales/errors";
+import { Checkbox } from "../Checkbox";
+import { Chip, Chips, type Option } from "../Chips";
+import { DateInput } from "../DateInput";
+import type { DateInputProps } from "../dateInputProps";
+import { Input, type InputProps } from "../Input";
+import { Select } from "../Select";
+import { Field } from "./Field";
+
+interface Bound<Values extends FieldValues> {
+  control: Control<Values, unknown, FieldValues>;
+  name: FieldPath<Values>;
+  label: string;
+  hint?: string;
+}
+type Choices = { options: readonly Option<string | number>[] };
+
+function useField<Values extends FieldValues>({
+  control,
+  name,
+  label,
+  hint,
+}: Bound<Values>): {
+  field: ControllerRenderProps<Values>;
+  frame: { label: string; hint?: string; error?: string };
+  invalid: boolean;
+} {
+  // Errors are translated as they are drawn, so they follow a change of language.
+  useTranslation();
+  const { field, fieldState } = useController({ control, name });
+  const error = fieldState.error && reasonText(fieldState.error.message);
+  return { field, frame: { label, hint, error }, invalid: fieldState.invalid };
+}
+
+export function TextField<Values extends FieldValues>(props: Bound<Values> & InputProps): ReactElement {
+  const { control, name, label, hint, ...input } = props;
+  const {
+    field: { ref, value, onChange, onBlur },
+    frame,
+    invalid,
+  } = useField({ control, name, label, hint });
+  return (
+    <Field {...frame}>
+      <Input
+        ref={ref}
+        aria-label={label}
+        invalid={invalid}
+        value={value ?? ""}
+        onChangeText={onChange}
+        onBlur={onBlur}
+        {...input}
+      />
+    </Field>
+  );
+}
+
+/** Blank is null, and anything but digits is NaN, which every schema refuses. */
+function toNumber(text: string): number | null {
+  const digits = asciiDigits(text).trim();
+  if (digits === "") return null;
+  return /^-?\d+(\.\d+)?$/.test(digits) ? Number(digits) : NaN;
+}
+
+/** Holds a number or null. Takes Devanagari digits too. */
+export function NumberField<Values extends FieldValues>(props: Bound<Values>): ReactElement {
+  const {
+    field: { ref, value, onChange, onBlur },
+    frame,
+    invalid,
+  } = useField(props);
+  const [typed, setTyped] = useState("");
+  // What was typed stays as typed, unless the form has since set another value.
+  const text = Object.is(toNumber(typed), value ?? null) ? typed : String(value ?? "");
+  const type = (next: string): void => {
+    setTyped(next);
+    onChange(toNumber(next));
+  };
+  return (
+    <Field {...frame}>
+      <Input
+        ref={ref}
+        aria-label={props.label}
+        invalid={invalid}
+        inputMode="numeric"
+        value={text}
+        onChangeText={type}
+        onBlur={onBlur}
+      />
+    </Field>
+  );
+}
+
+export function DateField<Values extends FieldValues>(
+  props: Bound<Values> & Pick<DateInputProps, "min" | "max" | "yearFirst">,
+): ReactElement {
+  const { label, min, max, yearFirst } = props;
+  const { field, frame, invalid } = useField(props);
+  return (
+    <Field {...frame}>
+      <DateInput {...{ label, min, max, yearFirst, invalid }} value={field.value} onChange={field.onChange} />
+    </Field>
+  );
+}
+
+/** With `noneLabel`, the list starts with a choice that sets null. */
+export function SelectField<Values extends FieldValues>(
+  props: Bound<Values> & Choices & { noneLabel?: string; disabled?: boolean },
+): ReactElement {
+  const { label, options, noneLabel, disabled } = props;
+  const { field, frame, invalid } = useField(props);
+  return (
+    <Field {...frame}>
+      <Select
+        {...{ label, invalid, disabled }}
+        options={noneLabel ? [{ value: "", label: noneLabel }, ...options] : options}
+        value={field.value ?? ""}
+        onChange={(value) => field.onChange(value === "" ? null : value)}
+      />
+    </Field>
+  );
+}
+
+/** One of a few choices, all in view. */
+export function ChoiceField<Values extends FieldValues>(props: Bound<Values> & Choices): ReactElement {
+  const { field, frame } = useField(props);
+  return (
+    <Field {...frame}>
+      <Chips label={props.label} options={props.options} value={field.value} onChange={field.onChange} />
+    </Field>
+  );
+}
+
+/** Any number of choices, held as an array. */
+export function MultiChoiceField<Values extends FieldValues>(props: Bound<Values> & Choices): ReactElement {
+  const { field, frame } = useField(props);
+  const chosen: (string | number)[] = field.value ?? [];
+  const toggle = (value: string | number): void =>
+    field.onChange(chosen.includes(value) ? chosen.filter((other) => other !== value) : [...chosen, value]);
+  return (
+    <Field {...frame}>
+      <View role="group" aria-label={props.label} className="flex-row flex-wrap gap-x-2">
+        {props.options.map(({ value, label }) => (
+          <Chip
+            key={value}
+            role="checkbox"
+            label={label}
+            selected={chosen.includes(value)}
+            onPress={() => toggle(value)}
+          />
+        ))}
+      </View>
+    </Field>
+  );
+}
+
+export function CheckboxField<Values extends FieldValues>(props: Bound<Values>): ReactElement {
+  const { field, frame } = useField(props);
+  return (
+    <Field hint={frame.hint} error={frame.error}>
+      <Checkbox label={props.label} checked={field.value === true} onChange={field.onChange} />
+    </Field>
+  );
+}

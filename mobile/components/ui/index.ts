@@ -1,0 +1,32 @@
+export { BarChart } from "./BarChart";
+export { Button } from "./Button";
+export { Card, SectionTitle } from "./Card";
+export { Checkbox } from "./Checkbox";
+export { Chip, Chips, type Option } from "./Chips";
+export { DateInput } from "./DateInput";
+export { Field } from "./form/Field";
+export {
+  CheckboxField,
+  ChoiceField,
+  DateField,
+  MultiChoiceField,
+  NumberField,
+  SelectField,
+  TextField,
+} from "./form/fields";
+export { FormScreen } from "./form/FormScreen";
+export { useLeaveGuard } from "./form/useLeaveGuard";
+export { useZodForm } from "./form/useZodForm";
+export { Icon, IconTile, type IconName } from "./Icon";
+export { Input, SearchBox } from "./Input";
+export { ListScreen } from "./ListScreen";
+export { Ring } from "./Ring";
+export { Row, RowGroup } from "./Rows";
+export { Screen } from "./Screen";
+export { Segmented } from "./Segmented";
+export { Select } from "./Select";
+export { EmptyState, ErrorState, LoadingState, QueryState, type Loadable } from "./States";
+export { Notice, StatusDot, Tag } from "./Status";
+export { Span, Text } from "./Text";
+export { Touch } from "./Touch";
+export { TrendChart } from "./TrendChart";

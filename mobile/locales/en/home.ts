@@ -1,0 +1,46 @@
+export const home = {
+  greeting: "Namaste, <accent/>!",
+  engagement: "Engagement",
+  engagementDetail: "Enrolled, attendance and completion by center",
+  programs: "Your programs",
+  programDetails: {
+    literacy_numeracy: "Students, groups and reports",
+    skills: "Classes, batches and enrolments",
+  },
+  empty: "Nothing here yet",
+  emptyHelp: {
+    unassigned: "You have no school or center yet. Ask your admin to assign one.",
+    waiting: "Your groups and batches will show here once your coordinator assigns them.",
+    coordinator: "Open a program below to form a group or start a batch.",
+    director: "Figures will show here once staff start groups and batches.",
+    admin: "Open More to add schools and centers, then invite staff.",
+  },
+  stuck:
+    "Some changes have been waiting since {{date}}. They are safe on this phone: find a signal and sync.",
+  seeChanges: "See changes",
+  more: {
+    reports: "Reports",
+    dashboard: "Dashboard",
+    dashboardDetail: "Schools, students, tutors and trends",
+    manage: "Manage",
+    users: "Users",
+    usersDetail: "Invite staff, change roles and scopes",
+    metadata: "Schools, centers and programs",
+    metadataDetail: "With levels, activities and cohorts",
+    programData: "Programs",
+    deletions: "Deletion requests",
+    deletionsDetail: "Approve or reject",
+    phone: "This phone",
+    settingsDetail: "Language, sync, your data, sign-out",
+  },
+  clock: {
+    title: "What is today's date?",
+    message:
+      "This phone's clock says {{date}}, which may be wrong. Attendance is saved under the date you give.",
+    label: "Today's date",
+    confirm: "This is today's date",
+  },
+  crashed: "The app hit a problem",
+  crashedHelp: "Everything you saved is still on this phone.",
+  couldNotOpen: "Could not open your data",
+};

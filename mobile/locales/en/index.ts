@@ -1,0 +1,10 @@
+export { admin } from "./admin";
+export { auth } from "./auth";
+export { common } from "./common";
+export { dashboard } from "./dashboard";
+export { engagement } from "./engagement";
+export { errors } from "./errors";
+export { home } from "./home";
+export { literacy } from "./literacy";
+export { settings } from "./settings";
+export { skills } from "./skills";

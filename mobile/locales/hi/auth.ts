@@ -1,0 +1,22 @@
+import type { auth as english } from "../en/auth";
+
+export const auth: typeof english = {
+  title: "लॉग इन",
+  tagline: "सिर्फ़ <accent>इनवाइट वाले स्टाफ़</accent> के लिए।",
+  email: "ईमेल",
+  emailHint: "वही ईमेल जिस पर कोऑर्डिनेटर ने इनवाइट किया है।",
+  sendCode: "OTP भेजें",
+  code: "OTP",
+  codeSent: "{{email}} पर 6 अंकों का OTP भेजा है। यह 10 मिनट चलेगा।",
+  verify: "लॉग इन करें",
+  resend: "नया OTP भेजें",
+  resent: "नया OTP भेज दिया है",
+  otherEmail: "दूसरा ईमेल डालें",
+  server: "सर्वर",
+  serverAddress: "सर्वर का पता",
+  serverHint: "यह आपके एडमिन बताएँगे। बिना भेजा काम उसी सर्वर पर जाता है जिसके लिए किया गया था।",
+  noServer: "अभी नहीं डाला है",
+  demoTitle: "डेमो देखें",
+  demoDetail: "नाम और जगहें काल्पनिक हैं। कोई रोल चुनें।",
+  orByEmail: "या ईमेल से लॉग इन करें",
+};

@@ -1,0 +1,3 @@
+import type { engagement as english } from "../en/engagement";
+
+export const engagement: typeof english = {};

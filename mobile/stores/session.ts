@@ -1,0 +1,56 @@
+import type { Session } from "@field/sync";
+import { create } from "zustand";
+import { openServices, type Services } from "@/contexts/openServices";
+import { forgetSession, keepProfile, keepTokens, readSession } from "./cachedSession";
+import { adoptLanguage, restoreLanguage, useLanguage } from "./language";
+
+type State =
+  | { phase: "opening" }
+  | { phase: "failed"; error: unknown }
+  | { phase: "signedOut"; byServer: boolean }
+  | { phase: "signedIn"; services: Services };
+
+export const useSession = create<State>(() => ({ phase: "opening" }));
+
+const become = (state: State): void => useSession.setState(state, true);
+
+async function open(session: Session): Promise<void> {
+  const services = await openServices(session, () => void signOut({ byServer: true }));
+  become({ phase: "signedIn", services });
+}
+
+/** At launch. A cached session opens with no connection. */
+export async function restoreSession(): Promise<void> {
+  become({ phase: "opening" });
+  try {
+    await restoreLanguage();
+    const session = await readSession();
+    if (session) await open(session);
+    else become({ phase: "signedOut", byServer: false });
+  } catch (error) {
+    become({ phase: "failed", error });
+  }
+}
+
+export async function startSession(session: Session): Promise<void> {
+  // In this order, a kill at any step cannot leave one user's profile beside another's tokens.
+  await forgetSession();
+  await keepTokens(session);
+  await keepProfile(session);
+  adoptLanguage(session.user.language);
+  await open(session).catch((error: unknown) => become({ phase: "failed", error }));
+}
+
+/** Wipes what was downloaded. Unsent work stays, for this user's next sign-in to this server. */
+export async function signOut({ byServer = false } = {}): Promise<void> {
+  const state = useSession.getState();
+  if (state.phase !== "signedIn") return;
+  become({ phase: "opening" });
+  useLanguage.setState({ unsent: false });
+  try {
+    await state.services.wipe().finally(forgetSession);
+    become({ phase: "signedOut", byServer });
+  } catch (error) {
+    become({ phase: "failed", error });
+  }
+}

@@ -1,0 +1,2 @@
+/** A browser has no touch feedback. */
+export function tapFeedback(): void {}

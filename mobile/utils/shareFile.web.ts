@@ -1,0 +1,6 @@
+/** A browser downloads the file. */
+export async function shareTextFile(name: string, text: string, mimeType: string): Promise<void> {
+  const href = URL.createObjectURL(new Blob([text], { type: mimeType }));
+  Object.assign(document.createElement("a"), { href, download: name }).click();
+  URL.revokeObjectURL(href);
+}
