@@ -1,10 +1,27 @@
 import { defineConfig } from "vitest/config";
 
+// Starting a database takes seconds on a busy machine.
+const patience = { testTimeout: 120_000, hookTimeout: 120_000 };
+
 export default defineConfig({
   test: {
-    include: ["{core,sync,server}/**/*.test.ts"],
-    // Starting an embedded database takes seconds on a busy machine.
-    testTimeout: 120_000,
-    hookTimeout: 120_000,
+    projects: [
+      {
+        test: {
+          ...patience,
+          name: "node",
+          include: ["{core,sync,server}/**/*.test.ts"],
+          exclude: ["**/node_modules/**", "**/*.pg.test.ts"],
+        },
+      },
+      {
+        test: {
+          ...patience,
+          name: "postgres",
+          include: ["server/**/*.test.ts", "sync/**/*.pg.test.ts"],
+          globalSetup: "server/test/postgres-setup.ts",
+        },
+      },
+    ],
   },
 });

@@ -3,7 +3,7 @@ export const LIMITS = {
   /** After inflating. */
   pushBytes: 2 * 1024 * 1024,
   pageRows: 4000,
-  photoBytes: 300_000,
+  photoBytes: 300 * 1024,
   photoSide: 800,
   nameLength: 80,
   labelLength: 120,

@@ -141,3 +141,13 @@ export function keyOf(table: TableName, row: KeyFields): string {
   if (table === "enrolments") return `${row.batchId}/${row.studentId}`;
   return `${row.id}`;
 }
+
+/** Head office reads these in slices, so that its phones do not carry every child's record. */
+export const ON_DEMAND_TABLES: readonly TableName[] = [
+  "students",
+  "groupMembers",
+  "enrolments",
+  "assessments",
+  "sessionLogs",
+  "attendance",
+];

@@ -1,0 +1,88 @@
+// The one filter behind pull, slices, push results, photos and figures. It reads a Reach, never a role.
+import type { Reach, TableName } from "@field/core";
+import { eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import { isAmong } from "../db/json";
+import * as tables from "../db/schema";
+
+const {
+  assessments,
+  attendance,
+  batches,
+  deletionRequests,
+  enrolments,
+  groupMembers,
+  groups,
+  sessionLogs,
+  students,
+} = tables;
+const ALL = sql`true`;
+const NONE = sql`false`;
+
+/** A union, since an OR would scan every student. */
+function idsOfSeenStudents(reach: Reach): SQL {
+  const sources = [
+    sql`select id from ${students} where ${isAmong(sql`school_id`, reach.schoolIds)}`,
+    sql`select student_id from ${groupMembers} where left_at is null and ${isAmong(sql`group_id`, reach.groupIds)}`,
+    sql`select student_id from ${enrolments} where not deleted and ${isAmong(sql`batch_id`, reach.batchIds)}`,
+  ];
+  if (reach.registersAnywhere) {
+    sources.push(sql`select id from ${students} registered where created_by = ${reach.userId}
+      and not exists (select from ${enrolments} where student_id = registered.id and not deleted)`);
+  }
+  return sql.join(sources, sql` union all `);
+}
+
+export function isSeenStudent(reach: Reach, studentId: SQLWrapper): SQL {
+  return reach.everything ? ALL : sql`${studentId} in (${idsOfSeenStudents(reach)})`;
+}
+
+/** For a column of ids: `inReach(reach, "centerIds", centers.id)`. */
+export function inReach(
+  reach: Reach,
+  list: "schoolIds" | "centerIds" | "groupIds" | "batchIds",
+  id: SQLWrapper,
+): SQL {
+  return reach.everything ? ALL : isAmong(id, reach[list]);
+}
+
+export function isReachedPlace(reach: Reach, placeId: SQLWrapper): SQL {
+  return reach.everything ? ALL : isAmong(placeId, [...reach.groupIds, ...reach.batchIds]);
+}
+
+/** The rows of a table that a user may see. */
+export function visibleTo(reach: Reach, table: TableName): SQL {
+  switch (table) {
+    case "programs":
+    case "levels":
+    case "activities":
+    case "schools":
+    case "centers":
+    case "cohorts":
+    case "skillClasses":
+    case "users":
+      return ALL;
+    case "groups":
+      return inReach(reach, "groupIds", groups.id);
+    case "batches":
+      return inReach(reach, "batchIds", batches.id);
+    case "students":
+      return isSeenStudent(reach, students.id);
+    case "assessments":
+      return reach.seesAssessments ? isSeenStudent(reach, assessments.studentId) : NONE;
+    case "groupMembers":
+      return inReach(reach, "groupIds", groupMembers.groupId);
+    case "enrolments":
+      return sql`not ${enrolments.deleted} and ${inReach(reach, "batchIds", enrolments.batchId)}`;
+    case "attendance":
+      return isReachedPlace(reach, attendance.placeId);
+    case "sessionLogs":
+      return isReachedPlace(reach, sessionLogs.placeId);
+    case "deletionRequests":
+      return reach.administers ? ALL : eq(deletionRequests.requesterId, reach.userId);
+  }
+}
+
+/** Fields of visible rows that this user does not get. */
+export function hiddenFields(reach: Reach, table: TableName): string[] {
+  return table === "users" && !reach.administers ? ["email", "authId", "language", "createdAt"] : [];
+}

@@ -1,0 +1,65 @@
+// Rows cross the driver as JSON, many sets to a statement: one round trip, and the same types on both databases.
+import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from "drizzle-orm";
+import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import type { Db } from "./database";
+import { INSTANT_TYPE } from "./schema/columns";
+
+export type Columns = Record<string, PgColumn>;
+
+const quoted = (name: string): string => `"${name}"`;
+
+export function isAmong(column: SQLWrapper, ids: Iterable<string>): SQL {
+  return sql`${column} = any(${sql.param([...ids])}::uuid[])`;
+}
+
+/** A select list that names each column by its key, and gives times as Instants. */
+export function selectList(columns: Columns): SQL {
+  const expressions = Object.entries(columns).map(([key, column]) => {
+    const name = `${quoted(getTableName(column.table))}.${quoted(column.name)}`;
+    const isInstant = column.getSQLType() === INSTANT_TYPE;
+    const value = isInstant ? `to_char(${name} at time zone 'UTC', 'YYYY-MM-DD"T"HH24:MI:SS.MS"Z"')` : name;
+    return `${value} as ${quoted(key)}`;
+  });
+  return sql.raw(expressions.join(", "));
+}
+
+/** A query's rows as one JSON array. */
+export function asList<Row>(query: SQL): SQL<Row[]> {
+  return sql`(select coalesce(json_agg(found), '[]') from (${query}) found)`;
+}
+
+/** Evaluates each named expression, all in one statement. */
+export async function readTogether<Values extends object>(
+  db: Db,
+  expressions: { [Name in keyof Values]: SQL<Values[Name]> },
+): Promise<Values> {
+  const named = Object.entries<SQL>(expressions).map(
+    ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
+  );
+  const { rows } = await db.execute(sql`select ${sql.join(named, sql`, `)}`);
+  return rows[0] as Values;
+}
+
+export async function readList<Row>(db: Db, list: SQL<Row[]>): Promise<Row[]> {
+  return (await readTogether(db, { list })).list;
+}
+
+/** Inserts whole rows. With `key`, a row whose key exists replaces it. */
+export function insertRows(table: PgTable, rows: object[], key?: PgColumn[]): SQL {
+  const columns = Object.entries(getTableColumns(table)).filter(([, column]) => !column.generated);
+  const list = (text: (key: string, column: PgColumn) => string): SQL =>
+    sql.raw(columns.map(([name, column]) => text(name, column)).join(", "));
+  const insert = sql`insert into ${table} (${list((_, { name }) => quoted(name))})
+    select * from json_to_recordset(${JSON.stringify(rows)}::json)
+    as given(${list((name, column) => `${quoted(name)} ${column.getSQLType()}`)})`;
+  if (!key) return insert;
+  return sql`${insert} on conflict (${sql.raw(key.map(({ name }) => quoted(name)).join(", "))})
+    do update set ${list((_, { name }) => `${quoted(name)} = excluded.${quoted(name)}`)}`;
+}
+
+/** Runs writes as one statement. No two may touch the same row, and none sees another's effect. */
+export async function writeTogether(db: Db, writes: SQL[]): Promise<void> {
+  if (writes.length === 0) return;
+  const steps = writes.map((write, index) => sql`${sql.raw(`step${index}`)} as (${write})`);
+  await db.execute(sql`with ${sql.join(steps, sql`, `)} select 1`);
+}

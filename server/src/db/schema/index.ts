@@ -1,0 +1,4 @@
+export * from "./bookkeeping";
+export * from "./fieldwork";
+export * from "./organisation";
+export * from "./staff";

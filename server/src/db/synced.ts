@@ -1,0 +1,83 @@
+// How core's tables lie in the database: their keys, and the columns that go on the wire.
+import { fields, TABLE_NAMES, type Rows, type TableName, type User } from "@field/core";
+import { getTableColumns, sql, type SQL } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
+import { asList, selectList, type Columns } from "./json";
+import * as schema from "./schema";
+
+const { attendance, enrolments, scopes, users } = schema;
+
+const SERVER_ONLY = ["stamp", "resetStamp", "placeId", "searchName", "deleted"] as const;
+type WireRow<Table extends TableName> = Omit<
+  (typeof schema)[Table]["$inferSelect"],
+  (typeof SERVER_ONLY)[number]
+>;
+
+type Same<A, B> = [A, keyof A] extends [B, keyof B]
+  ? [B, keyof B] extends [A, keyof A]
+    ? true
+    : false
+  : false;
+type Agrees<Table extends TableName> = Table extends "users"
+  ? Same<WireRow<Table>, Omit<User, "scopes">>
+  : Same<WireRow<Table>, Required<Rows[Table]>>;
+
+/** Fails to compile, naming the table, when its columns and its row type in core differ. */
+export const SQL_TABLES: {
+  [Table in TableName]: Agrees<Table> extends true ? (typeof schema)[Table] : never;
+} = schema;
+
+/** In the order of the parts of core's `keyOf`. */
+export function keyColumns(table: TableName): PgColumn[] {
+  if (table === "attendance") return [attendance.placeId, attendance.date, attendance.studentId];
+  if (table === "enrolments") return [enrolments.batchId, enrolments.studentId];
+  return [SQL_TABLES[table].id];
+}
+
+export function hasNaturalKey(table: TableName): boolean {
+  return keyColumns(table).length > 1;
+}
+
+/** Whether text from outside is safe to compare with the table's key. */
+export function isKeyOf(table: TableName, key: string): boolean {
+  const [parts, columns] = [key.split("/"), keyColumns(table)];
+  const fits = (column: PgColumn, index: number): boolean =>
+    (column === attendance.date ? fields.day : fields.id).safeParse(parts[index]).success;
+  return parts.length === columns.length && columns.every(fits);
+}
+
+const keyTuple = (table: TableName): SQL => sql`(${sql.join(keyColumns(table), sql`, `)})`;
+
+export function hasKeyAmong(table: TableName, keys: Iterable<string>): SQL {
+  const parts = [...keys].map((key) => key.split("/"));
+  const lists = keyColumns(table).map(
+    (column, index) => sql`${sql.param(parts.map((part) => part[index]))}::${sql.raw(column.getSQLType())}[]`,
+  );
+  return sql`${keyTuple(table)} in (select * from unnest(${sql.join(lists, sql`, `)}))`;
+}
+
+export function hasKeyAfter(table: TableName, key: string): SQL {
+  return sql`${keyTuple(table)} > ${key.split("/")}`;
+}
+
+const SCOPES_OF_USER = asList(
+  sql`select ${selectList(getTableColumns(scopes))} from ${scopes} where ${scopes.userId} = ${users.id} order by ${scopes.id}`,
+);
+
+/** The select list of a table's wire row, less the fields in `without`. */
+export function wireList(table: TableName, without: readonly string[] = []): SQL {
+  const hidden = new Set([...SERVER_ONLY, ...without]);
+  const columns: Columns = getTableColumns(SQL_TABLES[table]);
+  const list = selectList(Object.fromEntries(Object.entries(columns).filter(([key]) => !hidden.has(key))));
+  return table === "users" ? sql`${list}, ${SCOPES_OF_USER} as scopes` : list;
+}
+
+const WHOLE_ROWS = Object.fromEntries(TABLE_NAMES.map((table) => [table, wireList(table)]));
+
+/** Whole rows, whoever asks: filter them with `visibleTo` before they go to a user. */
+export function rowsWhere<Table extends TableName>(
+  table: Table,
+  where: SQL | undefined,
+): SQL<(Table extends "users" ? User : Rows[Table])[]> {
+  return asList(sql`select ${WHOLE_ROWS[table]} from ${SQL_TABLES[table]} where ${where ?? sql`true`}`);
+}

@@ -1,0 +1,27 @@
+import { sql } from "drizzle-orm";
+import type { Db } from "./database";
+import { changeClock } from "./schema";
+
+/**
+ * Every write to a synced table goes through here, and gives its rows `stamp`. The clock's row stays locked
+ * until the commit, so stamps rise in commit order and a pull can miss nothing. Keep `work` short.
+ */
+export function writeTransaction<Result>(
+  db: Db,
+  now: number,
+  work: (tx: Db, stamp: number) => Promise<Result>,
+): Promise<Result> {
+  return db.transaction(async (tx) => {
+    const [clock] = await tx
+      .update(changeClock)
+      .set({ value: sql`greatest(${changeClock.value} + 1, ${Math.floor(now)})` })
+      .returning();
+    if (!clock) throw new Error("The change clock has no row");
+    return work(tx, clock.value);
+  });
+}
+
+/** All of `work`'s queries see the database at one moment. */
+export function snapshot<Result>(db: Db, work: (tx: Db) => Promise<Result>): Promise<Result> {
+  return db.transaction(work, { isolationLevel: "repeatable read", accessMode: "read only" });
+}

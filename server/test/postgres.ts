@@ -1,0 +1,73 @@
+// A throwaway PostgreSQL cluster on loopback, from the system's own binaries.
+import { execFileSync } from "node:child_process";
+import { randomUUID } from "node:crypto";
+import { once } from "node:events";
+import { existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
+import { createServer, type AddressInfo } from "node:net";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import pg from "pg";
+
+const DEBIAN_HOME = "/usr/lib/postgresql";
+
+/** Debian keeps the server's programs off the PATH. */
+export function postgresProgram(name: string) {
+  const version =
+    existsSync(DEBIAN_HOME) && readdirSync(DEBIAN_HOME).sort((a, b) => Number(b) - Number(a))[0];
+  return version ? join(DEBIAN_HOME, version, "bin", name) : name;
+}
+
+export async function freePort() {
+  const listener = createServer().listen(0, "127.0.0.1");
+  await once(listener, "listening");
+  const { port } = listener.address() as AddressInfo;
+  await once(listener.close(), "close");
+  return port;
+}
+
+/** `settings` are postgresql.conf values, such as `{ fsync: "off" }`. */
+export async function startPostgres(settings: Record<string, string> = {}) {
+  const folder = mkdtempSync(join(tmpdir(), "field-staff-pg-"));
+  // PostgreSQL refuses to run as root.
+  const owner = process.getuid?.() === 0 ? { uid: Number(execFileSync("id", ["-u", "postgres"])) } : {};
+  if (owner.uid) execFileSync("chown", ["postgres", folder]);
+  const run = (name: string, ...args: string[]) => {
+    execFileSync(postgresProgram(name), ["-D", join(folder, "data"), ...args], {
+      ...owner,
+      cwd: folder,
+      stdio: "pipe",
+    });
+  };
+  const port = await freePort();
+  const options = Object.entries({
+    port,
+    listen_addresses: "127.0.0.1",
+    unix_socket_directories: folder,
+    ...settings,
+  })
+    .map(([name, value]) => `-c ${name}=${value}`)
+    .join(" ");
+  const control = (...args: string[]) =>
+    run("pg_ctl", "-w", "-l", join(folder, "log"), "-o", options, ...args);
+
+  run("initdb", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--no-locale", "--no-sync");
+  control("start");
+  return {
+    url: `postgres://postgres@127.0.0.1:${port}/postgres`,
+    /** As after a crash. */
+    restart: () => control("-m", "immediate", "restart"),
+    stop() {
+      control("-m", "immediate", "stop");
+      rmSync(folder, { recursive: true });
+    },
+  };
+}
+
+/** Makes an empty database in a cluster, and gives its address. */
+export async function createDatabase(clusterUrl: string) {
+  const name = `test_${randomUUID().replaceAll("-", "")}`;
+  const client = new pg.Client(clusterUrl);
+  await client.connect();
+  await client.query(`create database ${name}`).finally(() => client.end());
+  return new URL(name, clusterUrl).href;
+}
