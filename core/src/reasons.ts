@@ -28,6 +28,7 @@ export const REASONS = [
   "has_marks",
   "not_on_roster",
   "student_deleted",
+  "clock_doubtful",
 ] as const;
 
 export type Reason = (typeof REASONS)[number];

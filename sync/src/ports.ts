@@ -37,6 +37,8 @@ export interface Ports {
   storage: KeyValueStorage;
   /** expo-sqlite's `openDatabaseAsync`. */
   openDatabase(fileName: string): Promise<SqlDatabase>;
+  /** expo-sqlite's `deleteDatabaseAsync`. */
+  deleteDatabase(fileName: string): Promise<void>;
   http: HttpPort;
   timers: Timers;
   /** A random UUID. */

@@ -18,7 +18,7 @@ import type { Failure } from "./errors";
 
 export type Tokens = Pick<SessionReply, "token" | "refreshToken">;
 
-/** What the app keeps between launches. `serverTime` is passed only straight after a sign-in. */
+/** What the app keeps between launches. `serverTime` is the sign-in's, and sets the clock once. */
 export interface Session extends Tokens, Pick<SessionReply, "user" | "utcOffsetMinutes"> {
   serverUrl: string;
   serverTime?: Instant;
@@ -82,7 +82,7 @@ export type Said =
   | { [T in WritableTable]: { table: T; op: "insert" | "update" | "delete"; row: Rows[T] } }[WritableTable]
   | { table: "photos"; studentId: string };
 
-export type DiscardCause = Reason | "conflict" | "photo_refused";
+export type DiscardCause = Reason | "conflict" | "photo_refused" | "photo_lost";
 
 export type PendingChange = Said & { attempts: number; lastError: string | null };
 export type DiscardedChange = Said & { cause: DiscardCause; field: string | null; discardedAt: Instant };
@@ -141,7 +141,7 @@ export interface SyncEngine extends RowSource {
   save<const Changes extends readonly Change[]>(changes: Changes): Promise<Saved<Changes>>;
   /** For a new row that another change of the same action refers to. */
   newId(): string;
-  /** Queues a JPEG of at most `LIMITS.photoBytes`, in place of any unsent one. */
+  /** Queues a JPEG of at most `LIMITS.photoBytes`, which supersedes any unsent one. */
   savePhoto(studentId: string, jpeg: Uint8Array): Promise<void>;
   /** The unsent photo, else the downloaded one, else the server's (which may fail with `ApiError`). */
   readPhoto(student: { id: string; photoPath: string | null }): Promise<Uint8Array | null>;

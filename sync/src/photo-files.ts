@@ -1,0 +1,49 @@
+import type { SqlDatabase } from "./ports";
+import { fieldSql } from "./store-schema";
+
+const isCurrent = (studentId: string, path: string): string =>
+  `EXISTS (SELECT 1 FROM students WHERE key = ${studentId} AND ${fieldSql("photoPath")} = ${path})`;
+
+/** Photos' bytes, in the store's file: those that wait to be sent, and copies of the server's. */
+export class PhotoFiles {
+  constructor(private readonly db: SqlDatabase) {}
+
+  async addUnsent(itemId: string, jpeg: Uint8Array): Promise<void> {
+    await this.db.runAsync("INSERT INTO unsentPhotos VALUES (?, ?)", [itemId, jpeg]);
+  }
+
+  unsent(itemId: string): Promise<Uint8Array | null> {
+    return this.first("SELECT jpeg FROM unsentPhotos WHERE itemId = ?", [itemId]);
+  }
+
+  /** Deletes every other unsent photo. */
+  async keepUnsent(items: { id: string }[]): Promise<void> {
+    await this.db.runAsync("DELETE FROM unsentPhotos WHERE itemId NOT IN (SELECT value FROM json_each(?))", [
+      JSON.stringify(items.map(({ id }) => id)),
+    ]);
+  }
+
+  /** Kept only while the store holds a student with that photo, so it leaves the phone when they do. */
+  async addCopy(studentId: string, path: string, jpeg: Uint8Array): Promise<void> {
+    await this.db.runAsync(`INSERT OR REPLACE INTO photos SELECT ?, ?, ? WHERE ${isCurrent("?", "?")}`, [
+      studentId,
+      path,
+      jpeg,
+      studentId,
+      path,
+    ]);
+  }
+
+  copy(studentId: string, path: string): Promise<Uint8Array | null> {
+    return this.first("SELECT jpeg FROM photos WHERE studentId = ? AND path = ?", [studentId, path]);
+  }
+
+  async dropStaleCopies(): Promise<void> {
+    await this.db.runAsync(`DELETE FROM photos WHERE NOT ${isCurrent("studentId", "path")}`, []);
+  }
+
+  private async first(sql: string, params: string[]): Promise<Uint8Array | null> {
+    const [found] = await this.db.getAllAsync<{ jpeg: Uint8Array }>(sql, params);
+    return found ? new Uint8Array(found.jpeg) : null;
+  }
+}
