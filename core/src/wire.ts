@@ -55,6 +55,8 @@ export interface PullReply {
   reset: boolean;
   changes: Partial<RowSets>;
   removed: Partial<Record<TableName, string[]>>;
+  /** Students deleted since the cursor, whoever sees them: a phone may still list a change that names one. */
+  erased?: string[];
   nextPage: string | null;
   cursor: Instant;
 }

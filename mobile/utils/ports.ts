@@ -2,6 +2,7 @@ import { systemTimers, type Ports } from "@field/sync";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import axios from "axios";
 import { randomUUID } from "expo-crypto";
+import { deleteDatabaseAsync } from "expo-sqlite";
 import { Platform } from "react-native";
 import { openDatabase } from "./database";
 
@@ -9,6 +10,7 @@ import { openDatabase } from "./database";
 export const ports: Ports = {
   storage: AsyncStorage,
   openDatabase,
+  deleteDatabase: deleteDatabaseAsync,
   http: { client: axios.create(), nativeGzip: Platform.OS === "android" },
   timers: systemTimers,
   uuid: randomUUID,

@@ -41,6 +41,14 @@ export class Connection {
     return (await this.call<Data>(request)).data;
   }
 
+  /** Asks the server to forget the tokens. With no connection they lapse by themselves, so nobody waits for it. */
+  revoke(): void {
+    const json = { refreshToken: this.tokens.refreshToken };
+    send({ ...this.route, signal: undefined }, { method: "POST", path: "/auth/sign-out", json }).catch(
+      () => undefined,
+    );
+  }
+
   /** Ends the requests in flight, and refuses later ones. */
   close(): void {
     this.closing.abort();

@@ -58,7 +58,7 @@ class Engine implements SyncEngine {
       const allAnswered = await this.pusher.pushAll(progress);
       await pullAll(local, connection, progress);
       this.download = null;
-      if (local.user.status === "disabled") return await this.endSession();
+
       this.publishStatus();
       await uploadPhotos(local, connection, progress);
       if (!allAnswered) throw new ApiError("garbled");
@@ -114,7 +114,10 @@ class Engine implements SyncEngine {
 
   close = (): Promise<void> => this.stop({ wipe: false });
 
-  signOut = (): Promise<void> => this.stop({ wipe: true });
+  signOut = (): Promise<void> => {
+    if (!this.closing) this.connection.revoke();
+    return this.stop({ wipe: true });
+  };
 
   private async write<Result>(task: () => Promise<Result>): Promise<Result> {
     try {
@@ -134,7 +137,7 @@ class Engine implements SyncEngine {
 
   private async endSession(): Promise<void> {
     try {
-      await this.signOut();
+      await this.stop({ wipe: true });
     } finally {
       this.local.events.emit("signedOut", null);
     }

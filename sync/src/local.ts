@@ -1,4 +1,4 @@
-import { isHeadOffice, type Rows, type TableName, type User } from "@field/core";
+import { isHeadOffice, ON_DEMAND_TABLES, type Rows, type TableName, type User } from "@field/core";
 import { Clock } from "./clock";
 import { Discards, type Refusal } from "./discards";
 import { layOver, type Edit } from "./edits";
@@ -12,16 +12,6 @@ import type { Ports } from "./ports";
 import { Slices } from "./slices";
 import { Store } from "./store";
 import type { Session, SyncEvents } from "./types";
-
-/** Head office reads these through slices only. */
-const ON_DEMAND: TableName[] = [
-  "students",
-  "groupMembers",
-  "enrolments",
-  "assessments",
-  "sessionLogs",
-  "attendance",
-];
 
 /** Names the server too, so that unsent work never goes to another. Short, as the web build's file names must be. */
 function accountName({ serverUrl, user }: Session): string {
@@ -97,7 +87,7 @@ export class Local {
   /** Each step is safe to repeat, and an item leaves the Outbox last: a kill in between only sends it again. */
   async settle(edits: Edit[], accepted: Item[], refused: Refusal[]): Promise<void> {
     const held = isHeadOffice(this.user.role)
-      ? edits.filter(({ table }) => !ON_DEMAND.includes(table))
+      ? edits.filter(({ table }) => !ON_DEMAND_TABLES.includes(table))
       : edits;
     await this.store.transaction(async () => {
       await this.store.apply(held);

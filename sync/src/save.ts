@@ -141,11 +141,12 @@ class ActionDraft {
   /** The fields that the server will fill in, so that the row can be shown before it does. */
   private owned(table: WritableTable, held: Row | undefined, updatedAt: Instant): object {
     const { author } = declarationOf(table);
-    const signed = author ? { [author]: this.local.user.id } : {};
-    if (table === "deletionRequests") return { ...signed, status: "open", createdAt: updatedAt };
-    if (table !== "students") return signed;
-    const student = held as Student | undefined;
-    return { createdBy: student?.createdBy ?? this.local.user.id, photoPath: student?.photoPath ?? null };
+    const kept = table === "attendance" ? undefined : held;
+    return {
+      ...(author && { [author]: kept?.[author as keyof Row] ?? this.local.user.id }),
+      ...(table === "students" && { photoPath: (held as Student | undefined)?.photoPath ?? null }),
+      ...(table === "deletionRequests" && { status: "open", createdAt: updatedAt }),
+    };
   }
 
   private async faultOf(change: Checked, row: Row, held: Row | undefined): Promise<[Reason, string?] | null> {

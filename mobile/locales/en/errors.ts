@@ -33,6 +33,8 @@ export const errors = {
   student_deleted: "This student's data has been deleted.",
 
   conflict: "Someone saved a newer change, and theirs was kept.",
+  photo_lost: "The photo was lost from this phone. Take it again.",
+  clock_doubtful: "This phone's clock looks wrong. Confirm today's date first.",
   photo_refused: "The server did not accept the photo.",
 
   offline: "No connection to the server.",
