@@ -1,5 +1,7 @@
 import {
+  DAY_MS,
   firstHeldDay,
+  HELD_DAYS,
   ON_DEMAND_TABLES,
   TABLE_NAMES,
   toInstant,
@@ -14,7 +16,7 @@ import { todayOf, type Context } from "../context";
 import { SQL_TABLES } from "../db/synced";
 import { snapshot } from "../db/transactions";
 import { firstPosition, positionOf, readPage, type Selection } from "./pages";
-import { readRemovals } from "./removals";
+import { readErased, readRemovals } from "./removals";
 import { recordSync } from "./staff-syncs";
 
 /** What a phone keeps, among the rows that its user may see. */
@@ -60,13 +62,16 @@ export async function pull(context: Context, userId: string, query: PullQuery): 
     const idle = floor === start.cursor;
     const selection = idle ? {} : heldRows(reach, todayOf(context), isNew);
     const page = await readPage(tx, reach, selection, start, query.compact ?? false);
-    const owesRemovals = !idle && floor !== null && !page.nextPage && !reach.everything;
-    const removed = owesRemovals ? await readRemovals(tx, reach, isNew) : {};
+    const ends = !idle && !page.nextPage;
+    const removed = ends && floor !== null && !reach.everything ? await readRemovals(tx, reach, isNew) : {};
+    // A phone that signs in afresh may have kept its discarded changes, though not for this long.
+    const erased = ends ? await readErased(tx, since ?? context.now() - HELD_DAYS * DAY_MS) : [];
     return {
       ...replyHeader(context, viewer),
       reset: start.reset && !resumed,
       ...page,
       removed,
+      ...(erased.length > 0 && { erased }),
       cursor: toInstant(start.cursor),
     };
   });

@@ -2,8 +2,8 @@ import type { PullReply, Reach } from "@field/core";
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { isSeenStudent } from "../access/visibility";
 import type { Db } from "../db/database";
-import { isAmong, readTogether } from "../db/json";
-import { assessments, departures, enrolments } from "../db/schema";
+import { isAmong, readList, readTogether } from "../db/json";
+import { assessments, departures, enrolments, students } from "../db/schema";
 
 const idList = (query: SQL): SQL<string[]> => sql`to_json(array(${query}))`;
 
@@ -25,4 +25,14 @@ export async function readRemovals(
       where ${enrolments.deleted} and ${isAmong(enrolments.batchId, reach.batchIds)} and ${isNew(enrolments.stamp)}`),
   });
   return Object.fromEntries(Object.entries(removed).filter(([, ids]) => ids.length > 0));
+}
+
+/** Ids alone, so they are not filtered by reach. */
+export function readErased(tx: Db, afterStamp: number): Promise<string[]> {
+  return readList(
+    tx,
+    idList(
+      sql`select ${students.id} from ${students} where status = 'deleted' and ${students.stamp} > ${afterStamp}`,
+    ),
+  );
 }

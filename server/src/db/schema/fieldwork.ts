@@ -46,7 +46,14 @@ export const students = pgTable(
       .notNull()
       .references(() => users.id),
   },
-  (table) => [index().on(table.schoolId), index().on(table.createdBy), index().on(table.stamp)],
+  (table) => [
+    index().on(table.schoolId),
+    index().on(table.createdBy),
+    index().on(table.stamp),
+    index("students_erased_index")
+      .on(table.stamp)
+      .where(sql`status = 'deleted'`),
+  ],
 );
 
 export const photos = pgTable("photos", {

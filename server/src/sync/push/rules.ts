@@ -42,7 +42,7 @@ const on = (field: string, reason: Reason | null): Fault | null => reason && { r
 
 function studentFault(set: WorkingSet, studentId: string): Fault | null {
   const student = set.require("students", studentId);
-  return unless(set.sees(student), "out_of_reach") ?? unless(student.status !== "deleted", "student_deleted");
+  return unless(student.status !== "deleted", "student_deleted") ?? unless(set.sees(student), "out_of_reach");
 }
 
 function placeFault(

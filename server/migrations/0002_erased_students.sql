@@ -1,0 +1,1 @@
+CREATE INDEX "students_erased_index" ON "students" USING btree ("stamp") WHERE status = 'deleted';
