@@ -4,6 +4,7 @@ export * from "./formulas";
 export * from "./limits";
 export * from "./reach";
 export * from "./reasons";
+export * from "./roster";
 export type * from "./rows";
 export * from "./rules";
 export * from "./schemas";

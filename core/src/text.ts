@@ -24,3 +24,11 @@ export function matchesSearch(student: { id: string; name: string }, query: stri
   const wanted = foldName(query);
   return foldName(student.name).includes(wanted) || shortId(student.id).startsWith(wanted);
 }
+
+/** In dictionary order within each script. Intl's collator would be a native call per comparison on Android. */
+export function sortedByName<Item>(items: readonly Item[], nameOf: (item: Item) => string): Item[] {
+  return items
+    .map((item) => ({ item, key: foldName(nameOf(item)).replace(/\d+/g, (run) => run.padStart(8, "0")) }))
+    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .map(({ item }) => item);
+}

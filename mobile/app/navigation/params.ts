@@ -9,7 +9,8 @@ import type { ComponentType } from "react";
 export type TabParams = { Home: undefined; Literacy: undefined; Skills: undefined; More: undefined };
 
 /** A roll or a session log belongs to exactly one of these. */
-type GroupOrBatch = { groupId: string; batchId?: undefined } | { batchId: string; groupId?: undefined };
+export type GroupOrBatch =
+  { groupId: string; batchId?: undefined } | { batchId: string; groupId?: undefined };
 
 /** Every screen that is pushed over the tabs. A form without its id makes a new record. */
 export type StackParams = {
@@ -26,6 +27,7 @@ export type StackParams = {
   Batch: { batchId: string };
   BatchForm: { classId?: string; batchId?: string } | undefined;
   Enrol: { batchId: string };
+  Enrolment: { batchId: string; studentId: string };
   Attendance: GroupOrBatch & { date?: string };
   SessionLog: GroupOrBatch & { date?: string; logId?: string };
 

@@ -6,5 +6,6 @@ export { engagement } from "./engagement";
 export { errors } from "./errors";
 export { home } from "./home";
 export { literacy } from "./literacy";
+export { roll } from "./roll";
 export { settings } from "./settings";
 export { skills } from "./skills";
