@@ -20,15 +20,26 @@ export function shortId(id: string): string {
   return id.slice(0, 8);
 }
 
-export function matchesSearch(student: { id: string; name: string }, query: string): boolean {
-  const wanted = foldName(query);
-  return foldName(student.name).includes(wanted) || shortId(student.id).startsWith(wanted);
+type Named = { id: string; name: string };
+
+/** Tests a student against queries that are already folded; the name is folded once. */
+export function searchTest({ id, name }: Named): (wanted: string) => boolean {
+  const folded = foldName(name);
+  return (wanted) => folded.includes(wanted) || shortId(id).startsWith(wanted);
+}
+
+export function matchesSearch(student: Named, query: string): boolean {
+  return searchTest(student)(foldName(query));
+}
+
+export function compareText(a: string, b: string): number {
+  return a < b ? -1 : Number(a > b);
 }
 
 /** In dictionary order within each script. Intl's collator would be a native call per comparison on Android. */
 export function sortedByName<Item>(items: readonly Item[], nameOf: (item: Item) => string): Item[] {
   return items
     .map((item) => ({ item, key: foldName(nameOf(item)).replace(/\d+/g, (run) => run.padStart(8, "0")) }))
-    .sort((a, b) => (a.key < b.key ? -1 : Number(a.key > b.key)))
+    .sort((a, b) => compareText(a.key, b.key))
     .map(({ item }) => item);
 }

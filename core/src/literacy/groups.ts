@@ -1,0 +1,85 @@
+import type { Day } from "../dates";
+import { staffOfGroup } from "../reach";
+import type { Group, GroupMember, Level, Student } from "../rows";
+import { laterDay } from "../rules";
+import type { Subject } from "../schemas";
+import type { Fields } from "../tables";
+import { sortedByName } from "../text";
+import type { StaffMember } from "../users";
+
+/** By name. A student who dropped out or was deleted no longer counts. */
+export function currentMembers(memberships: readonly GroupMember[], students: readonly Student[]): Student[] {
+  const open = new Set(memberships.filter(({ leftAt }) => !leftAt).map(({ studentId }) => studentId));
+  return sortedByName(
+    students.filter(({ id, status }) => open.has(id) && status === "active"),
+    ({ name }) => name,
+  );
+}
+
+/** How many current members each group has, by its id. */
+export function groupSizes(
+  memberships: readonly GroupMember[],
+  students: readonly Student[],
+): Map<string, number> {
+  const active = new Set(students.filter(({ status }) => status === "active").map(({ id }) => id));
+  const sizes = new Map<string, number>();
+  for (const { groupId, studentId, leftAt } of memberships) {
+    if (!leftAt && active.has(studentId)) sizes.set(groupId, (sizes.get(groupId) ?? 0) + 1);
+  }
+  return sizes;
+}
+
+/** Each student's active group in a subject, by the student's id. */
+export function activeGroups(
+  subject: Subject,
+  groups: readonly Group[],
+  memberships: readonly GroupMember[],
+): Map<string, Group> {
+  const byId = new Map(groups.map((group) => [group.id, group]));
+  return new Map(
+    memberships.flatMap(({ groupId, studentId, leftAt }) => {
+      const group = byId.get(groupId);
+      return !leftAt && group?.subject === subject && !group.archived ? [[studentId, group] as const] : [];
+    }),
+  );
+}
+
+/** A student who could join a group, with where they stand in its subject. */
+export interface Candidate {
+  student: Student;
+  level: Level | null;
+  group: Group | null;
+}
+
+export function isSuggestedFor(group: Group, candidate: Candidate): boolean {
+  return !candidate.group && candidate.level?.id === group.levelId;
+}
+
+/** The open ones among these memberships, ended on `day`. */
+export function closedOn(day: Day, memberships: readonly GroupMember[]): GroupMember[] {
+  return memberships
+    .filter(({ leftAt }) => !leftAt)
+    .map((membership) => ({ ...membership, leftAt: laterDay(day, membership.joinedAt) }));
+}
+
+/** The rows to save when students join a group: each leaves any other group of its subject that day. */
+export function membershipsToJoin(
+  group: Group,
+  studentIds: readonly string[],
+  held: { groups: readonly Group[]; memberships: readonly GroupMember[] },
+  day: Day,
+): Fields<"groupMembers">[] {
+  const rivals = new Set(held.groups.filter(({ subject }) => subject === group.subject).map(({ id }) => id));
+  return studentIds.flatMap((studentId) => {
+    const open = held.memberships.filter(
+      (other) => other.studentId === studentId && !other.leftAt && rivals.has(other.groupId),
+    );
+    if (open.some(({ groupId }) => groupId === group.id)) return [];
+    return [...closedOn(day, open), { groupId: group.id, studentId, joinedAt: day, leftAt: null }];
+  });
+}
+
+/** A report shows levels, which volunteers do not see. A tutor gets those of their own groups. */
+export function seesGroupReport(user: Pick<StaffMember, "id" | "role">, group: Group): boolean {
+  return user.role === "tutor" ? staffOfGroup(group).includes(user.id) : user.role !== "volunteer";
+}
