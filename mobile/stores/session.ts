@@ -3,6 +3,7 @@ import { create } from "zustand";
 import { openServices, type Services } from "@/contexts/openServices";
 import { forgetSession, keepProfile, keepTokens, readSession } from "./cachedSession";
 import { adoptLanguage, restoreLanguage, useLanguage } from "./language";
+import { restoreServer } from "./server";
 
 type State =
   | { phase: "opening" }
@@ -23,7 +24,7 @@ async function open(session: Session): Promise<void> {
 export async function restoreSession(): Promise<void> {
   become({ phase: "opening" });
   try {
-    await restoreLanguage();
+    await Promise.all([restoreLanguage(), restoreServer()]);
     const session = await readSession();
     if (session) await open(session);
     else become({ phase: "signedOut", byServer: false });

@@ -20,6 +20,7 @@ const USUAL_PORTS = ["http:80", "https:443"];
 export function checkedAddress(typed: string): string {
   if (typed === pageOrigin) return typed;
   const text = asciiDigits(typed).trim();
+  if (!text) throw new AppError("no_address");
   const [, scheme, host, port = "", path = ""] =
     ADDRESS.exec(text.includes("://") ? text : `https://${text}`) ?? [];
   if (!scheme || !host) throw new AppError("invalid_address");

@@ -1,63 +1,45 @@
 import type { ReactElement } from "react";
 import { View } from "react-native";
-import { BarChart as Bars } from "react-native-gifted-charts/dist/BarChart";
+import Svg, { Rect } from "react-native-svg";
 import { useColors } from "@/contexts/theme";
-import { AXIS_WIDTH, axisLook, axisTop, ChartFrame } from "./ChartFrame";
 import { Text } from "./Text";
 
 interface Props {
   /** What is counted; spoken before the bars. */
   label: string;
   bars: readonly { label: string; value: number }[];
-  height?: number;
 }
 
-/** Counts side by side, each with its figure and name beneath. Meant for up to six or so bars. */
-export function BarChart({ label, bars, height = 140 }: Props): ReactElement {
+const THICKNESS = 12;
+
+/** The bars lie flat, each under its name: at 320 dp, upright ones leave no room for a word like "Paragraph". */
+export function BarChart({ label, bars }: Props): ReactElement {
   const colors = useColors();
+  const longest = Math.max(1, ...bars.map((bar) => bar.value));
   const spoken = `${label}: ${bars.map((bar) => `${bar.label} ${bar.value}`).join(", ")}`;
   return (
-    <View>
-      <ChartFrame spoken={spoken} height={height}>
-        {(width) => {
-          const slot = width / Math.max(1, bars.length);
-          const barWidth = Math.min(40, slot * 0.6);
-          return (
-            <Bars
-              {...axisLook(colors)}
-              data={bars.map(({ value }) => ({ value }))}
-              width={width}
-              height={height}
-              maxValue={axisTop(bars.map((bar) => bar.value))}
-              barWidth={barWidth}
-              spacing={slot - barWidth}
-              initialSpacing={(slot - barWidth) / 2}
-              endSpacing={0}
-              frontColor={colors.accent}
-              barBorderTopLeftRadius={6}
-              barBorderTopRightRadius={6}
-              disablePress
-            />
-          );
-        }}
-      </ChartFrame>
-      <View aria-hidden className="flex-row" style={{ marginLeft: AXIS_WIDTH }}>
-        {bars.map((bar, index) => (
-          <View key={index} className="flex-1">
-            <Text variant="label" weight="bold" className="text-center">
-              {bar.value}
-            </Text>
-            <Text
-              variant="caption"
-              tone="muted"
-              className="text-center"
-              style={{ fontSize: 11, lineHeight: 16 }}
-            >
+    <View accessible role="img" aria-label={spoken} className="gap-3">
+      {bars.map((bar, index) => (
+        <View key={index} className="gap-1">
+          <View className="flex-row justify-between gap-3">
+            <Text variant="label" className="shrink">
               {bar.label}
             </Text>
+            <Text variant="label" weight="bold">
+              {bar.value}
+            </Text>
           </View>
-        ))}
-      </View>
+          <Svg width="100%" height={THICKNESS}>
+            <Rect width="100%" height={THICKNESS} rx={THICKNESS / 2} fill={colors.raised} />
+            <Rect
+              width={`${(100 * bar.value) / longest}%`}
+              height={THICKNESS}
+              rx={THICKNESS / 2}
+              fill={colors.accent}
+            />
+          </Svg>
+        </View>
+      ))}
     </View>
   );
 }

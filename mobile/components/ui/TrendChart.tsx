@@ -1,9 +1,8 @@
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { View } from "react-native";
 import { LineChart } from "react-native-gifted-charts/dist/LineChart";
 import { useColors } from "@/contexts/theme";
 import { useFormat } from "@/locales/format";
-import { AXIS_WIDTH, axisLook, axisTop, ChartFrame } from "./ChartFrame";
 import { StatusDot } from "./Status";
 import { Text } from "./Text";
 
@@ -20,6 +19,11 @@ interface Props {
 }
 
 const EDGE = 8;
+const AXIS_WIDTH = 40;
+const SECTIONS = 4;
+
+/** The least top of an axis that holds the values and has whole numbers on its lines. */
+const axisTop = (values: number[]): number => Math.ceil(Math.max(1, ...values) / SECTIONS) * SECTIONS;
 
 /** Each unbroken run of values, as the chart's index ranges. */
 function runsOf(values: Values): { data: { value: number }[]; startIndex: number; endIndex: number }[] {
@@ -34,6 +38,8 @@ function runsOf(values: Values): { data: { value: number }[]; startIndex: number
 export function TrendChart({ label, points, second, unit = "percent", height = 140 }: Props): ReactElement {
   const colors = useColors();
   const format = useFormat();
+  const [frameWidth, setFrameWidth] = useState(0);
+  const width = frameWidth - AXIS_WIDTH;
   const values = points.map((point) => point.value);
   const say = unit === "percent" ? format.spokenPercent : format.spokenCount;
   const speak = (name: string, line: Values): string =>
@@ -66,10 +72,27 @@ export function TrendChart({ label, points, second, unit = "percent", height = 1
   const ticks = points.filter((_, index) => [0, (points.length - 1) / 2, points.length - 1].includes(index));
   return (
     <View className="gap-1">
-      <ChartFrame spoken={spoken} height={height}>
-        {(width) => (
+      <View
+        accessible
+        role="img"
+        aria-label={spoken}
+        pointerEvents="box-only"
+        style={{ minHeight: height }}
+        // A screen that another covers measures 0 on the web.
+        onLayout={({ nativeEvent: { layout } }) => layout.width > 0 && setFrameWidth(layout.width)}
+      >
+        {width > 0 && (
           <LineChart
-            {...axisLook(colors)}
+            noOfSections={SECTIONS}
+            yAxisLabelWidth={AXIS_WIDTH}
+            yAxisThickness={0}
+            yAxisTextStyle={{ color: colors.muted, fontSize: 12 }}
+            xAxisColor={colors.line}
+            xAxisLabelsHeight={0}
+            rulesType="solid"
+            rulesColor={colors.line}
+            disableScroll
+            overflowBottom={EDGE}
             dataSet={lines}
             areaChart
             curved
@@ -83,7 +106,7 @@ export function TrendChart({ label, points, second, unit = "percent", height = 1
             yAxisLabelSuffix={unit === "percent" ? "%" : ""}
           />
         )}
-      </ChartFrame>
+      </View>
       <View aria-hidden className="flex-row justify-between" style={{ marginLeft: AXIS_WIDTH }}>
         {ticks.map((tick, index) => (
           <Text key={index} variant="caption" tone="muted">

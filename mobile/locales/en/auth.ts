@@ -1,6 +1,7 @@
 export const auth = {
   title: "Sign in",
-  tagline: "For <accent>invited staff</accent> only.",
+  tagline: "<accent>Field Staff</accent> is for invited staff only.",
+  endedByServer: "You have been signed out. Unsent work is kept on this phone for your next sign-in.",
   email: "Email",
   emailHint: "The address that your coordinator invited.",
   sendCode: "Send code",

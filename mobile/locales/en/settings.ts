@@ -21,7 +21,7 @@ export const settings = {
     summary: "{{pending}} pending, {{discarded}} discarded",
     pending: "Pending",
     discarded: "Discarded",
-    discardedDetail: "Listed for 30 days",
+    discardedDetail: "Discarded changes stay in this list for 30 days.",
     none: "Nothing is waiting",
     noneHelp: "Everything saved on this phone has reached the server.",
     savedAt: "Saved {{when}}",

@@ -2,7 +2,8 @@ import type { auth as english } from "../en/auth";
 
 export const auth: typeof english = {
   title: "लॉग इन",
-  tagline: "सिर्फ़ <accent>इनवाइट वाले स्टाफ़</accent> के लिए।",
+  tagline: "<accent>फ़ील्ड स्टाफ़</accent> ऐप सिर्फ़ इनवाइट किए गए स्टाफ़ के लिए है।",
+  endedByServer: "आप लॉग आउट हो गए हैं। बिना भेजा काम आपके अगले लॉग इन तक इस फ़ोन में रहेगा।",
   email: "ईमेल",
   emailHint: "वही ईमेल जिस पर कोऑर्डिनेटर ने इनवाइट किया है।",
   sendCode: "OTP भेजें",

@@ -47,6 +47,8 @@ export const errors: typeof english = {
 
   not_invited: "इस ईमेल के लिए इनवाइट नहीं मिला। अपने कोऑर्डिनेटर से बात करें।",
   wrong_code: "OTP गलत है या पुराना हो गया है। फिर से डालें, या नया मँगाएँ।",
+  code_length: "ईमेल में आए 6 अंक डालें।",
+  no_address: "पहले सर्वर का पता डालें।",
   mail_failed: "OTP का ईमेल नहीं जा पाया। कुछ मिनट बाद फिर कोशिश करें।",
   invalid_address: "सही पता डालें, जैसे https://staff.example.org।",
   insecure_address: "पता https:// से शुरू होना चाहिए, ताकि जानकारी सुरक्षित जाए।",

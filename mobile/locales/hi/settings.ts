@@ -23,7 +23,7 @@ export const settings: typeof english = {
     summary: "{{pending}} भेजना बाकी, {{discarded}} रद्द",
     pending: "भेजना बाकी",
     discarded: "रद्द हुए",
-    discardedDetail: "30 दिन तक दिखेंगे",
+    discardedDetail: "रद्द हुए बदलाव इस सूची में 30 दिन रहते हैं।",
     none: "कुछ भेजना बाकी नहीं है",
     noneHelp: "इस फ़ोन में सेव किया सब कुछ सर्वर तक पहुँच गया है।",
     savedAt: "सेव किया: {{when}}",

@@ -1,5 +1,4 @@
-import { asciiDigits } from "@field/core";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import {
   useController,
   type Control,
@@ -56,7 +55,7 @@ export function TextField<Values extends FieldValues>(props: Bound<Values> & Inp
         ref={ref}
         aria-label={label}
         invalid={invalid}
-        value={value ?? ""}
+        value={String(value ?? "")}
         onChangeText={onChange}
         onBlur={onBlur}
         {...input}
@@ -65,40 +64,9 @@ export function TextField<Values extends FieldValues>(props: Bound<Values> & Inp
   );
 }
 
-/** Blank is null, and anything but digits is NaN, which every schema refuses. */
-function toNumber(text: string): number | null {
-  const digits = asciiDigits(text).trim();
-  if (digits === "") return null;
-  return /^-?\d+(\.\d+)?$/.test(digits) ? Number(digits) : NaN;
-}
-
-/** Holds a number or null. Takes Devanagari digits too. */
+/** Holds what was typed: core's `wholeNumber` reads digits of either script. */
 export function NumberField<Values extends FieldValues>(props: Bound<Values>): ReactElement {
-  const {
-    field: { ref, value, onChange, onBlur },
-    frame,
-    invalid,
-  } = useField(props);
-  const [typed, setTyped] = useState("");
-  // What was typed stays as typed, unless the form has since set another value.
-  const text = Object.is(toNumber(typed), value ?? null) ? typed : String(value ?? "");
-  const type = (next: string): void => {
-    setTyped(next);
-    onChange(toNumber(next));
-  };
-  return (
-    <Field {...frame}>
-      <Input
-        ref={ref}
-        aria-label={props.label}
-        invalid={invalid}
-        inputMode="numeric"
-        value={text}
-        onChangeText={type}
-        onBlur={onBlur}
-      />
-    </Field>
-  );
+  return <TextField {...props} inputMode="numeric" />;
 }
 
 export function DateField<Values extends FieldValues>(
