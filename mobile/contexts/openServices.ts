@@ -19,7 +19,8 @@ export interface Services {
   engine: SyncEngine;
   queryClient: QueryClient;
   figures: FigureCache;
-  wipe(): Promise<void>;
+  /** Stops. With `wipe`, it also removes all but unsent work. */
+  close(options?: { wipe: boolean }): Promise<void>;
 }
 
 export async function openServices(session: Session, onSignedOut: () => void): Promise<Services> {
@@ -55,13 +56,12 @@ export async function openServices(session: Session, onSignedOut: () => void): P
   void notifier.register();
   sync();
 
-  async function wipe(): Promise<void> {
+  async function close({ wipe = false } = {}): Promise<void> {
     for (const unsubscribe of subscriptions) unsubscribe();
     useSyncBadge.setState({ status: null });
-    await engine.signOut();
     queryClient.clear();
-    await figures.close();
+    await (wipe ? Promise.all([engine.signOut(), figures.close()]) : engine.close());
   }
 
-  return { serverUrl, engine, queryClient, figures, wipe };
+  return { serverUrl, engine, queryClient, figures, close };
 }

@@ -1,4 +1,4 @@
-import { firstHeldDay, isHeadOffice, type Rows, type TableName } from "@field/core";
+import { firstHeldDay, isHeadOffice, ON_DEMAND_TABLES, type Rows, type TableName } from "@field/core";
 import type { Filter, RowSource, SliceRequest, SyncEngine } from "@field/sync";
 import { hashKey, keepPreviousData, useQuery, type QueryKey } from "@tanstack/react-query";
 import type { Loadable } from "@/components/ui";
@@ -7,7 +7,6 @@ import { useToday } from "./clock";
 import { ROWS, SLICE, tablesRead } from "./freshness";
 
 const HISTORY: TableName[] = ["attendance", "sessionLogs"];
-const CHILDRENS: TableName[] = ["students", "assessments", "groupMembers", "enrolments", ...HISTORY];
 const SLICE_FRESH_MS = 30_000;
 
 interface Options {
@@ -80,7 +79,7 @@ function useTablesNotHeld(slice: SliceRequest | undefined): TableName[] {
   const today = useToday();
   if (!slice) return [];
   const reachesBack = slice.from !== undefined && slice.from < firstHeldDay(today);
-  const tables = isHeadOffice(role) ? CHILDRENS : reachesBack ? HISTORY : [];
+  const tables = isHeadOffice(role) ? ON_DEMAND_TABLES : reachesBack ? HISTORY : [];
   return tables.filter((table) => slice.tables?.includes(table) ?? true);
 }
 

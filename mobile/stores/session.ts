@@ -49,7 +49,7 @@ export async function signOut({ byServer = false } = {}): Promise<void> {
   become({ phase: "opening" });
   useLanguage.setState({ unsent: false });
   try {
-    await state.services.wipe().finally(forgetSession);
+    await state.services.close({ wipe: true }).finally(forgetSession);
     become({ phase: "signedOut", byServer });
   } catch (error) {
     become({ phase: "failed", error });

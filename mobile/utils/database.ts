@@ -1,1 +1,1 @@
-export { openDatabaseAsync as openDatabase } from "expo-sqlite";
+export { deleteDatabaseAsync as deleteDatabase, openDatabaseAsync as openDatabase } from "expo-sqlite";

@@ -2,6 +2,8 @@ import type { SqlDatabase } from "@field/sync";
 import { openDatabaseAsync } from "expo-sqlite";
 import { AppError } from "@/locales/errors";
 
+export { deleteDatabaseAsync as deleteDatabase } from "expo-sqlite";
+
 /** Long enough for a page that is being reloaded to let go. */
 const WAIT_MS = 2000;
 let claimed = false;

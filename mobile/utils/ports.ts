@@ -4,12 +4,13 @@ import axios from "axios";
 import { randomUUID } from "expo-crypto";
 import { deleteDatabaseAsync } from "expo-sqlite";
 import { Platform } from "react-native";
-import { openDatabase } from "./database";
+import { deleteDatabase, openDatabase } from "./database";
 
 /** The device's services, as the sync engine asks for them. */
 export const ports: Ports = {
   storage: AsyncStorage,
   openDatabase,
+  deleteDatabase,
   deleteDatabase: deleteDatabaseAsync,
   http: { client: axios.create(), nativeGzip: Platform.OS === "android" },
   timers: systemTimers,

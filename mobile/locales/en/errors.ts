@@ -48,10 +48,11 @@ export const errors = {
   unexpected: "Something went wrong. Try again.",
 
   not_invited: "No invitation found. Contact your coordinator.",
-  wrong_code: "Wrong or expired code. Check it, or ask for a new one.",
+  wrong_code: "Wrong code. Check it and try again.",
+  code_expired: "This code no longer works. Ask for a new one.",
   code_length: "Enter the six digits from the email.",
   no_address: "Set the server address first.",
-  mail_failed: "The code could not be emailed. Try again in a few minutes.",
+  mail_unavailable: "The code could not be emailed. Try again in a few minutes.",
   invalid_address: "Enter an address, such as https://staff.example.org.",
   insecure_address: "The address must start with https://, so that data travels encrypted.",
   second_tab: "The app is open in another tab. Close that tab, then try again.",

@@ -1,0 +1,55 @@
+// Stand-ins for the phone's native modules. Everything above them is the app's own code.
+import "react-native-gesture-handler/jestSetup";
+import { configure } from "@testing-library/react-native";
+import { readFileSync } from "node:fs";
+import { View } from "react-native";
+import { injectData } from "react-native-css-interop/dist/runtime/native/styles";
+import "react-native-css-interop/dist/runtime/components";
+
+jest.mock("@react-native-async-storage/async-storage", () =>
+  jest.requireActual("@react-native-async-storage/async-storage/jest/async-storage-mock"),
+);
+jest.mock("@react-native-community/netinfo", () =>
+  jest.requireActual("@react-native-community/netinfo/jest/netinfo-mock"),
+);
+jest.mock("@react-native-community/datetimepicker", () => ({ DateTimePickerAndroid: { open: jest.fn() } }));
+jest.mock(
+  "react-native-safe-area-context",
+  () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
+);
+jest.mock("@expo/vector-icons/Ionicons", () => "Icon");
+jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
+jest.mock("expo-constants", () => ({
+  __esModule: true,
+  ...jest.requireActual("expo-constants"),
+  default: { expoConfig: { version: "0.0.0", extra: { apiUrl: "https://staff.test" } } },
+}));
+jest.mock("expo-secure-store", () => {
+  const values = new Map();
+  return {
+    getItemAsync: async (key) => values.get(key) ?? null,
+    setItemAsync: async (key, value) => void values.set(key, value),
+    deleteItemAsync: async (key) => void values.delete(key),
+  };
+});
+jest.mock("expo-sqlite", () => {
+  const { openDatabase, deleteDatabase } = jest.requireActual("../../sync/test/device").sqliteFiles();
+  return { openDatabaseAsync: openDatabase, deleteDatabaseAsync: deleteDatabase };
+});
+// Nothing has a size here, so lists and dropdowns are given one.
+jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
+  const sized = (height) => () => ({ x: 0, y: 0, width: 360, height });
+  return {
+    ...jest.requireActual("@shopify/flash-list/dist/recyclerview/utils/measureLayout"),
+    measureParentSize: sized(4000),
+    measureFirstChildLayout: sized(4000),
+    measureItemLayout: sized(100),
+  };
+});
+View.prototype.measureInWindow = (report) => report(20, 100, 320, 48);
+
+// Hermes has none.
+delete (Intl as any).PluralRules;
+
+injectData(JSON.parse(readFileSync(process.env.COMPILED_STYLES, "utf8")));
+configure({ asyncUtilTimeout: 20_000 });
