@@ -7,7 +7,8 @@ import { signInCodes, users } from "../db/schema";
 import { ApiError } from "../http/api";
 import { hashOf } from "./secrets";
 
-const CODE_LIFE_MS = 10 * MINUTE_MS;
+export const CODE_LIFE_MINUTES = 10;
+const CODE_LIFE_MS = CODE_LIFE_MINUTES * MINUTE_MS;
 const TRIES = 5;
 const CODES_PER_WINDOW = 6;
 const WINDOW_MS = 60 * MINUTE_MS;

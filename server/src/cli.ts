@@ -1,0 +1,57 @@
+#!/usr/bin/env node
+import { Command } from "commander";
+import { fileURLToPath } from "node:url";
+import { version } from "../../package.json";
+import { invite, resetPhones } from "./command/maintenance";
+import { runUntilStopped, type Installation } from "./command/listen";
+import { startServer } from "./command/serve";
+import { readDemoSettings, readSettings, readStorage, SETTINGS_HELP } from "./command/settings";
+import { startDemo } from "./demo/start";
+
+// The bundle is in dist/bin, so these hold there as they do here.
+const installation: Installation = {
+  migrations: fileURLToPath(new URL("../migrations", import.meta.url)),
+  web: fileURLToPath(new URL("../../dist/web", import.meta.url)),
+};
+
+const program = new Command("field-staff")
+  .description("The server and web build of the Field Staff app.")
+  .version(version)
+  .showHelpAfterError("Run field-staff --help for the commands and settings.")
+  .addHelpText("afterAll", SETTINGS_HELP);
+
+program
+  .command("demo")
+  .description("serve a made-up organisation, kept apart from real data")
+  .option("--lan", "let phones on this network in: anyone who can reach it can sign in")
+  .action(({ lan = false }) =>
+    runUntilStopped(() => startDemo(readDemoSettings(process.env, lan), installation)),
+  );
+
+program
+  .command("serve")
+  .description("migrate the database and serve: in production with DATABASE_URL, else as a trial")
+  .action(() => runUntilStopped(() => startServer(readSettings(process.env), installation)));
+
+program
+  .command("invite")
+  .description("make someone an admin, whether they are new, disabled or in another role")
+  .argument("<email>")
+  .option("--name <name>", "their name, if they are new")
+  .action(async (email: string, { name }) =>
+    console.log(await invite(readStorage(process.env), installation, email, name)),
+  );
+
+program
+  .command("reset-phones")
+  .description("make every phone download afresh: run it after restoring a backup")
+  .action(async () => console.log(await resetPhones(readStorage(process.env), installation)));
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  // A failed query's own message quotes its values; its cause names the fault.
+  const { message } = error instanceof Error && error.cause instanceof Error ? error.cause : (error as Error);
+  console.error(`field-staff: ${message}`);
+  process.exit(1);
+}

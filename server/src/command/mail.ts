@@ -1,0 +1,68 @@
+import type { Language } from "@field/core";
+import { createTransport } from "nodemailer";
+import { CODE_LIFE_MINUTES } from "../auth/codes";
+import type { CodeMessage, Context } from "../context";
+import { isLoopback, type MailSettings } from "./settings";
+
+const WORDS: Record<Language, { subject: string; body(code: string): string }> = {
+  en: {
+    subject: "Your Field Staff sign-in code",
+    body: (code) =>
+      `Your sign-in code is ${code}\n\nIt works once, for ${CODE_LIFE_MINUTES} minutes. Do not share it. If you did not ask for it, ignore this mail.`,
+  },
+  hi: {
+    subject: "Field Staff में साइन इन करने का कोड",
+    body: (code) =>
+      `आपका साइन इन कोड है ${code}\n\nयह ${CODE_LIFE_MINUTES} मिनट तक, एक ही बार चलेगा। इसे किसी को न बताएँ। अगर आपने कोड नहीं माँगा था, तो इस मेल को अनदेखा करें।`,
+  },
+};
+
+/** Short enough that the app hears "mail is down" before its own time-out. */
+const PATIENCE_MS = 8000;
+const WRONG_SETTING = ["EAUTH", "ENOAUTH", "ETLS"];
+
+interface MailFault extends Error {
+  code?: string;
+  responseCode?: number;
+}
+
+/** A mail server's own words may quote an address. */
+const kindOf = ({ code, responseCode }: MailFault): string => [code, responseCode].filter(Boolean).join(" ");
+
+export async function printCode({ email, code }: CodeMessage): Promise<void> {
+  console.log(`Sign-in code for ${email}: ${code}`);
+}
+
+/** A refused login stops the start. A mail server that is down does not: signed-in phones can still sync. */
+export async function openMail({ url, from }: MailSettings): Promise<Context["sendCode"]> {
+  const transport = createTransport({
+    url,
+    requireTLS: !isLoopback(new URL(url).hostname),
+    dnsTimeout: PATIENCE_MS,
+    connectionTimeout: PATIENCE_MS,
+    greetingTimeout: PATIENCE_MS,
+    socketTimeout: PATIENCE_MS,
+  });
+  await transport.verify().catch((fault: MailFault) => {
+    if (WRONG_SETTING.includes(fault.code ?? ""))
+      throw new Error(`SMTP_URL does not work: the mail server refused the login or TLS (${kindOf(fault)}).`);
+    console.warn(`SMTP_URL does not answer (${fault.message}). Nobody can sign in until it does.`);
+  });
+
+  return async ({ email, code, language }) => {
+    // Nobody has chosen a language before their first sign-in, so each mail has both, theirs first.
+    const [first, second] = language === "hi" ? [WORDS.hi, WORDS.en] : [WORDS.en, WORDS.hi];
+    await transport
+      .sendMail({
+        from,
+        to: { name: "", address: email },
+        subject: first.subject,
+        text: `${first.body(code)}\n\n---\n\n${second.body(code)}\n`,
+        headers: { "Auto-Submitted": "auto-generated" },
+      })
+      .catch((fault: MailFault) => {
+        console.warn(`A sign-in code could not be sent through SMTP_URL (${kindOf(fault)}).`);
+        throw fault;
+      });
+  };
+}

@@ -1,0 +1,59 @@
+import { fields } from "@field/core";
+import { eq } from "drizzle-orm";
+import { existsSync } from "node:fs";
+import { join } from "node:path";
+import { findUser } from "../access/viewer";
+import { changeUser, inviteUser } from "../admin/users";
+import type { Context } from "../context";
+import { users } from "../db/schema";
+import { ApiError } from "../http/api";
+import { resetAllPhones } from "../sync/staff-syncs";
+import type { Installation } from "./listen";
+import type { Storage } from "./settings";
+import { openStorage } from "./storage";
+
+type Writing = Pick<Context, "db" | "now">;
+
+export async function makeAdmin(context: Writing, email: string, name = "Admin"): Promise<void> {
+  await inviteUser(context, { email, name, role: "admin", scopes: [] }).catch(async (error: unknown) => {
+    const known = error instanceof ApiError && (await findUser(context.db, eq(users.email, email)));
+    if (!known) throw error;
+    const status = known.status === "disabled" ? "invited" : known.status;
+    await changeUser(context, known.id, { role: "admin", status, scopes: [] });
+  });
+}
+
+async function withDatabase(
+  storage: Storage,
+  { migrations }: Installation,
+  work: (context: Writing) => Promise<string>,
+): Promise<string> {
+  // Run without the server's settings, a command would otherwise succeed on a new, empty database.
+  if (!storage.databaseUrl && !existsSync(join(storage.dataDir, "database")))
+    throw new Error(`There is no database in ${storage.dataDir}. Set DATABASE_URL or DATA_DIR as for serve.`);
+  const { db, close } = await openStorage(storage, migrations);
+  return work({ db, now: Date.now }).finally(close);
+}
+
+export function invite(
+  storage: Storage,
+  installation: Installation,
+  typedEmail: string,
+  typedName?: string,
+): Promise<string> {
+  const email = fields.email.safeParse(typedEmail).data;
+  if (!email) throw new Error(`"${typedEmail}" is not an email address.`);
+  const name = fields.personName.optional().safeParse(typedName);
+  if (!name.success) throw new Error("--name must be 2 to 80 characters.");
+  return withDatabase(storage, installation, async (context) => {
+    await makeAdmin(context, email, name.data);
+    return `${email} is an admin, and can now ask for a sign-in code in the app.`;
+  });
+}
+
+export function resetPhones(storage: Storage, installation: Installation): Promise<string> {
+  return withDatabase(storage, installation, async (context) => {
+    const count = await resetAllPhones(context);
+    return `Every phone will send its pending changes and download afresh at its next sync (accounts: ${count}).`;
+  });
+}
