@@ -1,4 +1,5 @@
 export * from "./dates";
+export * from "./engagement";
 export * as fields from "./fields";
 export * from "./formulas";
 export * from "./limits";

@@ -1,4 +1,5 @@
 export * from "./bookkeeping";
+export * from "./counts";
 export * from "./fieldwork";
 export * from "./organisation";
 export * from "./staff";

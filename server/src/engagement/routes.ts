@@ -1,0 +1,38 @@
+import { fields, THRESHOLDS } from "@field/core";
+import { z } from "zod";
+import type { Context } from "../context";
+import type { Api } from "../http/api";
+import { sendIfChanged } from "../http/etag";
+import { engagement } from "./engagement";
+
+const optionalId = fields.orElse(fields.id, null);
+const optionalDay = fields.orElse(fields.day, null);
+
+const querystring = z
+  .object({
+    programId: fields.id,
+    from: optionalDay,
+    to: optionalDay,
+    classId: optionalId,
+    centerId: optionalId,
+    batches: z
+      .stringbool()
+      .optional()
+      .describe(
+        `Lists each center's batches. The default is true up to ${THRESHOLDS.centersWithBatches} centers.`,
+      ),
+  })
+  .refine(({ from, to }) => from || !to, { error: "required", path: ["from"] })
+  .refine(({ from, to }) => to || !from, { error: "required", path: ["to"] })
+  .refine(({ from, to }) => !from || !to || from <= to, { error: "ends_before_start", path: ["to"] });
+
+export function engagementRoutes(api: Api, context: Context): void {
+  api.get(
+    "/engagement",
+    { schema: { summary: "Enrolment, attendance and completion for each center in reach", querystring } },
+    async ({ user, query: { from, to, batches, ...choice } }, reply) => {
+      const range = from && to ? { from, to } : null;
+      return sendIfChanged(reply, await engagement(context, user.id, { ...choice, range }, batches));
+    },
+  );
+}
