@@ -55,14 +55,10 @@ export interface PullReply {
   reset: boolean;
   changes: Partial<RowSets>;
   removed: Partial<Record<TableName, string[]>>;
-<<<<<<< Updated upstream
-  /** Students deleted since the cursor, whoever sees them: a phone may still list a change that names one. */
-=======
   /**
    * On a pull's last page: students whose data was deleted since the last pull, in reach or not. A phone may
    * still hold their name in a slice or in a change that was discarded.
    */
->>>>>>> Stashed changes
   erased?: string[];
   nextPage: string | null;
   cursor: Instant;

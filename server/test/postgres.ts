@@ -52,14 +52,18 @@ export async function startPostgres(settings: Record<string, string> = {}) {
 
   run("initdb", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--no-locale", "--no-sync");
   control("start");
+  const stop = () => {
+    process.off("exit", stop);
+    control("-m", "immediate", "stop");
+    rmSync(folder, { recursive: true });
+  };
+  // The cluster would outlive a run that throws.
+  process.on("exit", stop);
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
     /** As after a crash. */
     restart: () => control("-m", "immediate", "restart"),
-    stop() {
-      control("-m", "immediate", "stop");
-      rmSync(folder, { recursive: true });
-    },
+    stop,
   };
 }
 
