@@ -1,3 +1,4 @@
+export * from "./catalogue";
 export * from "./dates";
 export * from "./engagement";
 export * as fields from "./fields";

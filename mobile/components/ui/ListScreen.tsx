@@ -18,6 +18,8 @@ interface Props<Item> extends FrameProps {
   header?: ReactNode;
   /** Scrolls with the list, below the last item. */
   after?: ReactNode;
+  /** Rows 6 apart in place of 12, for a long list of short rows. */
+  dense?: boolean;
 }
 
 // The list would otherwise scroll to follow its first row through a change of sort or filter.
@@ -25,7 +27,7 @@ const STAY_PUT = { disabled: true };
 
 /** A screen whose body is a virtualised list. Rows are recycled, so they must hold no state of their own. */
 export function ListScreen<Item>(props: Props<Item>): ReactElement {
-  const { items, keyOf, renderItem, query, empty, summary, header, after, ...frame } = props;
+  const { items, keyOf, renderItem, query, empty, summary, header, after, dense, ...frame } = props;
   const refreshControl = useRefreshControl(frame.onRefresh);
   const beside = useIsWide() && Boolean(summary);
   const above = beside ? null : summary;
@@ -43,7 +45,9 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
           <FlashList
             data={items}
             keyExtractor={keyOf}
-            renderItem={({ item, index }) => <View className="px-5 pb-3">{renderItem(item, index)}</View>}
+            renderItem={({ item, index }) => (
+              <View className={dense ? "px-5 pb-1.5" : "px-5 pb-3"}>{renderItem(item, index)}</View>
+            )}
             ListHeaderComponent={
               <View className={`gap-3 px-5 pt-2 ${above || header ? "pb-3" : ""}`}>
                 {above}

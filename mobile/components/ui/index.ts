@@ -15,7 +15,7 @@ export {
   TextField,
 } from "./form/fields";
 export { FormScreen } from "./form/FormScreen";
-export { useLeaveGuard } from "./form/useLeaveGuard";
+export { confirmLeaving, useLeaveGuard } from "./form/useLeaveGuard";
 export { useZodForm } from "./form/useZodForm";
 export { Icon, IconTile, type IconName } from "./Icon";
 export { Input, SearchBox } from "./Input";
@@ -30,3 +30,4 @@ export { Notice, StatusDot, Tag } from "./Status";
 export { Span, Text } from "./Text";
 export { Touch } from "./Touch";
 export { TrendChart } from "./TrendChart";
+export { WithRecord } from "./WithRecord";

@@ -1,0 +1,86 @@
+// The skills program's classes, each with its batches.
+import type { Day } from "./dates";
+import type { Batch, Center, SkillClass } from "./rows";
+import { foldName, sortedByName } from "./text";
+import type { StaffMember } from "./users";
+
+export const CATALOGUE_VIEWS = ["current", "ended", "archived"] as const;
+export type CatalogueView = (typeof CATALOGUE_VIEWS)[number];
+
+export interface ListedBatch {
+  batch: Batch;
+  centerName: string;
+  tutorNames: string[];
+}
+
+export interface ListedClass {
+  skillClass: SkillClass;
+  batches: ListedBatch[];
+}
+
+/** Classes by title; their batches by center, the latest first. */
+export function catalogueOf(rows: {
+  classes: readonly SkillClass[];
+  batches: readonly Batch[];
+  centers: readonly Center[];
+  staff: readonly StaffMember[];
+}): ListedClass[] {
+  const names = new Map([...rows.centers, ...rows.staff].map(({ id, name }) => [id, name]));
+  const listed = [...rows.batches]
+    .sort((a, b) => Date.parse(b.startDate) - Date.parse(a.startDate))
+    .map((batch) => ({
+      batch,
+      centerName: names.get(batch.centerId) ?? "",
+      tutorNames: batch.tutorIds.flatMap((id) => names.get(id) || []),
+    }));
+  const ofClass = new Map(rows.classes.map(({ id }) => [id, [] as ListedBatch[]]));
+  for (const entry of sortedByName(listed, ({ centerName }) => centerName))
+    ofClass.get(entry.batch.classId)?.push(entry);
+  return sortedByName(rows.classes, ({ title }) => title).map((skillClass) => ({
+    skillClass,
+    batches: ofClass.get(skillClass.id) ?? [],
+  }));
+}
+
+interface Wanted {
+  view: CatalogueView;
+  today: Day;
+  /** Part of a class's title, or of a center's or tutor's name. */
+  search: string;
+  /** Also lists the classes that have no batch in this view. */
+  withEmpty: boolean;
+}
+
+/** Archiving a class never hides a batch that is still to end. */
+export function filterCatalogue(catalogue: readonly ListedClass[], wanted: Wanted): ListedClass[] {
+  const { view, today, withEmpty } = wanted;
+  const search = foldName(wanted.search);
+  const matches = (name: string): boolean => !search || foldName(name).includes(search);
+  return catalogue.flatMap(({ skillClass, batches: all }) => {
+    const { archived, title } = skillClass;
+    const titleMatches = matches(title);
+    const batches = all.filter(
+      ({ batch, centerName, tutorNames }) =>
+        (view === "archived" ? archived : batch.endDate < today === (view === "ended")) &&
+        (titleMatches || [centerName, ...tutorNames].some(matches)),
+    );
+    const listedAlone = withEmpty && titleMatches && view === (archived ? "archived" : "current");
+    return batches.length > 0 || listedAlone ? [{ skillClass, batches }] : [];
+  });
+}
+
+/** Those who can be given a batch at a center, and any who have it already. */
+export function tutorChoices(
+  staff: readonly StaffMember[],
+  centerId: string,
+  assignedIds: readonly string[],
+): StaffMember[] {
+  const teachesThere = ({ role, status, scopes }: StaffMember): boolean =>
+    (role === "tutor" || role === "coordinator") &&
+    status !== "disabled" &&
+    scopes.some((scope) => scope.centerId === centerId);
+  return sortedByName(
+    staff.filter((member) => assignedIds.includes(member.id) || teachesThere(member)),
+    ({ name }) => name,
+  );
+}
