@@ -1,0 +1,154 @@
+import { DAY_MS, MINUTE_MS } from "@field/core";
+import { randomUUID } from "node:crypto";
+import { afterAll, beforeAll, expect, test } from "vitest";
+import { signIn } from "../../test/client";
+import { startTestServer } from "../../test/server";
+import { buildApp } from "../app";
+import { sessions, signInCodes } from "../db/schema";
+import { inviteUser } from "../admin/users";
+
+let server;
+let now = Date.parse("2027-01-06T06:00:00Z");
+beforeAll(async () => void (server = await startTestServer({ context: { now: () => now } })));
+afterAll(() => server.close());
+
+const post = (path, body) => server.request("POST", path, { body });
+const outcome = async (reply) => [(await reply).status, (await reply).body.error];
+const wrongCode = (email) => (server.codeFor(email) === "000000" ? "111111" : "000000");
+
+async function invited() {
+  const email = `${randomUUID()}@example.org`;
+  await inviteUser(server.context, { email, name: "Test tutor", role: "tutor", scopes: [] });
+  return email;
+}
+
+async function withCode() {
+  const email = await invited();
+  await post("/auth/code", { email });
+  return { email, code: server.codeFor(email) };
+}
+
+test("an uninvited email gets no code and no session", async () => {
+  const before = await server.db.$count(sessions);
+  const email = "stranger@example.org";
+  expect(await outcome(post("/auth/code", { email }))).toEqual([404, "not_invited"]);
+  expect(await outcome(post("/auth/verify", { email, code: "123456" }))).toEqual([400, "wrong_code"]);
+  expect(await server.db.$count(sessions)).toBe(before);
+});
+
+test("a code works once, typed in any case or script, and activates the account", async () => {
+  const { email, code } = await withCode();
+  const typed = {
+    email: ` ${email.toUpperCase()} `,
+    code: code.replace(/\d/g, (digit) => "०१२३४५६७८९"[digit]),
+  };
+  expect((await post("/auth/verify", typed)).body.user).toMatchObject({
+    email,
+    status: "active",
+    scopes: [],
+  });
+  expect((await post("/auth/verify", typed)).status).toBe(400);
+});
+
+test.each([
+  [4, 200],
+  [5, 400],
+])("after %i wrong tries at once, the right code gets %i", async (tries, status) => {
+  const { email, code } = await withCode();
+  await Promise.all(
+    Array.from({ length: tries }, () => post("/auth/verify", { email, code: wrongCode(email) })),
+  );
+  expect((await post("/auth/verify", { email, code })).status).toBe(status);
+});
+
+test.each([
+  [-1, 200],
+  [0, 400],
+])("%i ms past ten minutes, a code gets %i", async (past, status) => {
+  const answer = await withCode();
+  now += 10 * MINUTE_MS + past;
+  expect((await post("/auth/verify", answer)).status).toBe(status);
+});
+
+test("an email gets six codes an hour", async () => {
+  const email = await invited();
+  for (let sent = 0; sent < 6; sent += 1) expect((await post("/auth/code", { email })).status).toBe(204);
+  const refused = await post("/auth/code", { email });
+  expect([refused.status, refused.headers["retry-after"]]).toEqual([429, "3600"]);
+  now += 61 * MINUTE_MS;
+  expect((await post("/auth/code", { email })).status).toBe(204);
+});
+
+test("while mail is down the user is told, and loses none of their codes", async () => {
+  const email = await invited();
+  const mailless = await buildApp({ ...server.context, sendCode: () => Promise.reject(new Error("down")) });
+  for (let tried = 0; tried < 8; tried += 1) {
+    const reply = await mailless.inject({ method: "POST", url: "/auth/code", body: { email } });
+    expect([reply.statusCode, reply.json().error]).toEqual([503, "mail_unavailable"]);
+  }
+  expect((await signIn(server, email)).user.email).toBe(email);
+});
+
+test("sixty people at one address sign in within the default rate limit", async () => {
+  const room = await buildApp(server.context);
+  const statuses = new Set();
+  for (let person = 0; person < 60; person += 1) {
+    const email = await invited();
+    await room.inject({ method: "POST", url: "/auth/code", body: { email } });
+    const body = { email, code: server.codeFor(email) };
+    statuses.add((await room.inject({ method: "POST", url: "/auth/verify", body })).statusCode);
+  }
+  expect([...statuses]).toEqual([200]);
+});
+
+test("a user past the rate limit is refused, and another is not", async () => {
+  const strict = await buildApp(server.context, { requestsPerMinute: 2 });
+  const [busy, other] = [await signIn(server, await invited()), await signIn(server, await invited())];
+  const replies = [];
+  for (const { session } of [busy, busy, busy, other]) {
+    replies.push(
+      await strict.inject({ url: "/sync/pull", headers: { authorization: `Bearer ${session.token}` } }),
+    );
+  }
+  expect(replies.map(({ statusCode }) => statusCode)).toEqual([200, 200, 429, 200]);
+  expect(replies[2].json()).toEqual({ error: "too_many_requests" });
+  expect(Number(replies[2].headers["retry-after"])).toBeGreaterThan(0);
+});
+
+test("codes and tokens are stored hashed", async () => {
+  const { code } = await withCode();
+  const { session } = await signIn(server, await invited());
+  const stored = JSON.stringify([
+    await server.db.select().from(sessions),
+    await server.db.select().from(signInCodes),
+  ]);
+  for (const secret of [`"${code}"`, session.token, session.refreshToken])
+    expect(stored).not.toContain(secret);
+});
+
+test("a refresh token lasts 90 days from its last use", async () => {
+  const staff = await signIn(server, await invited());
+  const refresh = () => post("/auth/refresh", { refreshToken: staff.session.refreshToken });
+  for (const _ of ["first", "second"]) {
+    now += 89 * DAY_MS;
+    expect((await staff.request("GET", "/sync/pull")).status).toBe(401);
+    staff.session = (await refresh()).body;
+    expect((await staff.request("GET", "/sync/pull")).status).toBe(200);
+  }
+  now += 90 * DAY_MS;
+  expect(await outcome(refresh())).toEqual([401, "unauthorized"]);
+});
+
+test("signing out ends both tokens", async () => {
+  const staff = await signIn(server, await invited());
+  const { refreshToken } = staff.session;
+  await post("/auth/sign-out", { refreshToken });
+  expect((await staff.request("GET", "/sync/pull")).status).toBe(401);
+  expect((await post("/auth/refresh", { refreshToken })).status).toBe(401);
+});
+
+test("a user's language is kept", async () => {
+  const staff = await signIn(server, await invited());
+  await staff.call("PATCH", "/me", { language: "hi" });
+  expect((await staff.pull())[0].user.language).toBe("hi");
+});
