@@ -3,7 +3,7 @@ import rateLimit from "@fastify/rate-limit";
 import swagger from "@fastify/swagger";
 import { MINUTE_MS } from "@field/core";
 import { sql } from "drizzle-orm";
-import Fastify, { type FastifyServerOptions } from "fastify";
+import Fastify, { LogController, type FastifyServerOptions } from "fastify";
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 import { adminRoutes } from "./admin/routes";
 import { ownAccountRoutes, signInRoutes } from "./auth/routes";
@@ -34,7 +34,7 @@ export async function buildApp(
   const app = Fastify({
     bodyLimit: 256 * 1024,
     // Fastify's own lines hold the URL, and a search puts a child's name there.
-    disableRequestLogging: true,
+    logController: new LogController({ disableRequestLogging: true }),
     frameworkErrors: replyWithError,
     // Long enough for the largest push on a 2G link.
     requestTimeout: 5 * MINUTE_MS,

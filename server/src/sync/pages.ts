@@ -1,6 +1,17 @@
 // Cuts a selection of rows into pages, table by table and in key order. That order is stable while others
-// write, follows the indexes, and puts a roll's marks side by side, where they compress best.
-import { keyOf, LIMITS, TABLE_NAMES, type Reach, type Rows, type RowSets, type TableName } from "@field/core";
+// write, and follows the indexes.
+import {
+  keyOf,
+  LIMITS,
+  placeIdOf,
+  type Mark,
+  type PullReply,
+  TABLE_NAMES,
+  type Reach,
+  type Rows,
+  type RowSets,
+  type TableName,
+} from "@field/core";
 import { and, sql, type SQL } from "drizzle-orm";
 import { z } from "zod";
 import { hiddenFields, visibleTo } from "../access/visibility";
@@ -50,18 +61,24 @@ function leastBytes(table: TableName, compact: boolean): number {
   return compact ? COMPACT_MARK_BYTES : MARK_BYTES;
 }
 
+type Page = Pick<PullReply, "changes" | "nextPage">;
+
+/** A student's marks go side by side: gzip looks back only 32 KB, less than one large roll. */
+function pageOf(changes: Partial<RowSets>, nextPage: string | null): Page {
+  const runOf = (mark: Mark): string => placeIdOf(mark) + mark.studentId;
+  changes.attendance?.sort((a, b) => Number(runOf(a) > runOf(b)) - Number(runOf(a) < runOf(b)));
+  return { changes, nextPage };
+}
+
 export async function readPage(
   tx: Db,
   reach: Reach,
   selection: Selection,
   start: Position,
   compact: boolean,
-): Promise<{ changes: Partial<RowSets>; nextPage: string | null }> {
+): Promise<Page> {
   const changes: Partial<Record<TableName, Rows[TableName][]>> = {};
-  const page = (nextPage: string | null): Awaited<ReturnType<typeof readPage>> => ({
-    changes: changes as Partial<RowSets>,
-    nextPage,
-  });
+  const page = (nextPage: string | null): Page => pageOf(changes as Partial<RowSets>, nextPage);
   let rowsLeft: number = LIMITS.pageRows;
   let bytesLeft = PAGE_BYTES;
 
