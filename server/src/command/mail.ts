@@ -11,9 +11,9 @@ const WORDS: Record<Language, { subject: string; body(code: string): string }> =
       `Your sign-in code is ${code}\n\nIt works once, for ${CODE_LIFE_MINUTES} minutes. Do not share it. If you did not ask for it, ignore this mail.`,
   },
   hi: {
-    subject: "Field Staff में साइन इन करने का कोड",
+    subject: "Field Staff में लॉग इन करने का OTP",
     body: (code) =>
-      `आपका साइन इन कोड है ${code}\n\nयह ${CODE_LIFE_MINUTES} मिनट तक, एक ही बार चलेगा। इसे किसी को न बताएँ। अगर आपने कोड नहीं माँगा था, तो इस मेल को अनदेखा करें।`,
+      `लॉग इन करने के लिए आपका OTP है ${code}\n\nयह ${CODE_LIFE_MINUTES} मिनट तक, एक ही बार चलेगा। इसे किसी को न बताएँ। अगर आपने OTP नहीं माँगा था, तो इस मेल को अनदेखा करें।`,
   },
 };
 
