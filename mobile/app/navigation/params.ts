@@ -5,6 +5,7 @@ import {
 } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
+import type { MetadataTable } from "@/components/admin/metadataKinds";
 
 export type TabParams = { Home: undefined; Literacy: undefined; Skills: undefined; More: undefined };
 
@@ -44,6 +45,8 @@ export type StackParams = {
   AdminUsers: undefined;
   AdminUserForm: { userId?: string } | undefined;
   AdminMetadata: undefined;
+  AdminMetadataList: { table: MetadataTable };
+  AdminMetadataForm: { table: MetadataTable; id?: string };
   AdminDeletions: undefined;
 };
 

@@ -1,3 +1,16 @@
+import { DeletionsScreen } from "../../screens/admin/DeletionsScreen";
+import { MetadataFormScreen } from "../../screens/admin/MetadataFormScreen";
+import { MetadataListScreen } from "../../screens/admin/MetadataListScreen";
+import { MetadataScreen } from "../../screens/admin/MetadataScreen";
+import { UserFormScreen } from "../../screens/admin/UserFormScreen";
+import { UsersScreen } from "../../screens/admin/UsersScreen";
 import type { Routes } from "../params";
 
-export const adminRoutes: Routes = {};
+export const adminRoutes: Routes = {
+  AdminUsers: UsersScreen,
+  AdminUserForm: UserFormScreen,
+  AdminMetadata: MetadataScreen,
+  AdminMetadataList: MetadataListScreen,
+  AdminMetadataForm: MetadataFormScreen,
+  AdminDeletions: DeletionsScreen,
+};

@@ -1,0 +1,94 @@
+import { declarationOf, TABLES } from "@field/core";
+import type { Write } from "@field/sync";
+import type { ReactElement } from "react";
+import type { FieldValues } from "react-hook-form";
+import { useTranslation } from "react-i18next";
+import type { z } from "zod";
+import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { MetadataInput, offered } from "@/components/admin/MetadataInput";
+import { isArchived, kindOf, withArchived, type MetadataRow, type MetadataTable, type Wording } from "@/components/admin/metadataKinds";
+import { confirm } from "@/components/modals/confirm";
+import { Button, FormScreen, Notice, QueryState, Screen, useZodForm } from "@/components/ui";
+import { useMetadata } from "@/queries/metadata";
+import { useSave } from "@/queries/save";
+
+export function MetadataFormScreen({ route }: ScreenProps<"AdminMetadataForm">): ReactElement {
+  const { table, id } = route.params;
+  const { t } = useTranslation();
+  const query = useMetadata();
+  const title = t(`admin.kinds.${table}.${id ? "edit" : "add"}`);
+  if (!query.data) {
+    return (
+      <Screen title={title}>
+        <QueryState query={query}>{() => null}</QueryState>
+      </Screen>
+    );
+  }
+  const row = query.data.rows[table].find((candidate) => candidate.id === id);
+  return <MetadataForm {...{ title, table, row }} wording={query.data} />;
+}
+
+/** A new row starts blank, but for a required choice that has only one answer. */
+function blankOf(table: MetadataTable, wording: Wording): FieldValues {
+  return Object.fromEntries(
+    kindOf(table).fields.map((field) => {
+      const choices = field.input === "select" && !field.optional ? offered(field.choices(wording)) : [];
+      return [field.name, choices.length === 1 ? choices[0]?.value : null];
+    }),
+  );
+}
+
+function MetadataForm(props: { title: string; table: MetadataTable; row?: MetadataRow; wording: Wording }): ReactElement {
+  const { title, table, row, wording } = props;
+  const { t } = useTranslation();
+  const navigation = useNav();
+  const save = useSave();
+  const kind = kindOf(table);
+  const saved: FieldValues | undefined = row;
+  const schema: z.ZodType<FieldValues, FieldValues> = TABLES[table].schema;
+  const form = useZodForm(schema, saved ?? blankOf(table, wording));
+
+  const { isDirty } = form.formState;
+
+  async function store(values: FieldValues): Promise<void> {
+    // Only the fields on the form: the row may have been archived since it opened.
+    const typed = Object.fromEntries(kind.fields.map(({ name }) => [name, values[name]]));
+    await save([{ table, row: { ...row, ...typed } } as Write]);
+    navigation.goBack();
+  }
+
+  async function setArchived(held: MetadataRow, archived: boolean): Promise<void> {
+    const question = {
+      title: t("admin.metadata.archiveTitle", { name: kind.title(held, wording) }),
+      message: t("admin.metadata.archiveMessage"),
+      confirmLabel: t("admin.metadata.archive"),
+    };
+    if (archived && !(await confirm(question))) return;
+    await save([{ table, row: withArchived(held, archived) } as Write]);
+    if (!isDirty) navigation.goBack();
+  }
+
+  return (
+    <FormScreen title={title} form={form} onSave={store}>
+      {row && isArchived(row) && <Notice icon="archive" tone="watch" message={t("admin.metadata.isArchived")} />}
+      {kind.fields.map((field) => (
+        <MetadataInput
+          key={field.name}
+          {...{ field, wording }}
+          control={form.control}
+          saved={saved?.[field.name]}
+          locked={Boolean(row && declarationOf(table).fixed?.includes(field.name))}
+        />
+      ))}
+      {row && (
+        <Button
+          variant="secondary"
+          className="mt-3"
+          icon={isArchived(row) ? "arrow-undo" : "archive"}
+          label={t(isArchived(row) ? "admin.metadata.restore" : "admin.metadata.archive")}
+          onPress={() => setArchived(row, !isArchived(row))}
+        />
+      )}
+    </FormScreen>
+  );
+}

@@ -1,0 +1,41 @@
+import type { ReactElement } from "react";
+import type { Control, FieldValues } from "react-hook-form";
+import { DateField, NumberField, SelectField, TextField } from "@/components/ui";
+import type { Choice, MetadataField, Wording } from "./metadataKinds";
+
+interface Props {
+  field: MetadataField;
+  control: Control<FieldValues>;
+  wording: Wording;
+  /** The value that the row was saved with. */
+  saved: unknown;
+  /** It can never change once the row exists. */
+  locked: boolean;
+}
+
+export const offered = (choices: Choice[], saved?: unknown): Choice[] =>
+  choices.filter(({ archived, value }) => !archived || value === saved);
+
+export function MetadataInput({ field, control, wording, saved, locked }: Props): ReactElement {
+  const { t } = wording;
+  const bound = { control, name: field.name, label: t(field.label), hint: field.hint && t(field.hint) };
+  switch (field.input) {
+    case "text":
+      return <TextField {...bound} />;
+    case "digits":
+      return <TextField {...bound} inputMode="numeric" />;
+    case "number":
+      return <NumberField {...bound} />;
+    case "date":
+      return <DateField {...bound} />;
+    case "select":
+      return (
+        <SelectField
+          {...bound}
+          options={offered(field.choices(wording), saved)}
+          noneLabel={field.optional && t("common.none")}
+          disabled={locked}
+        />
+      );
+  }
+}

@@ -1,0 +1,153 @@
+// Each kind of metadata is declared here once. One list and one form are drawn from these declarations.
+import { PROGRAM_CODES, SUBJECTS, type Draft, type Program, type Rows, type RowSets } from "@field/core";
+import type { ParseKeys, TFunction } from "i18next";
+import type { IconName, Option } from "@/components/ui";
+import type { Format } from "@/locales/format";
+
+export const METADATA_TABLES = ["schools", "centers", "programs", "levels", "activities", "cohorts"] as const;
+export type MetadataTable = (typeof METADATA_TABLES)[number];
+export type MetadataRow = Rows[MetadataTable];
+
+/** What a declaration may use to put a row into words. */
+export interface Wording {
+  t: TFunction;
+  format: Format;
+  rows: Pick<RowSets, MetadataTable>;
+}
+
+export interface Choice extends Option<string> {
+  /** Offered only to a row that already holds it. */
+  archived?: boolean;
+}
+
+export type MetadataField<Name = string> = { name: Name; label: ParseKeys; hint?: ParseKeys } & (
+  | { input: "text" | "digits" | "number" | "date" }
+  | { input: "select"; choices(wording: Wording): Choice[]; optional?: true }
+);
+
+export interface Kind<Table extends MetadataTable> {
+  icon: IconName;
+  fields: MetadataField<keyof Draft<Table> & string>[];
+  title(row: Rows[Table], wording: Wording): string;
+  details(row: Rows[Table], wording: Wording): (string | null | undefined)[];
+  /** Left out, rows go by title. */
+  compare?(a: Rows[Table], b: Rows[Table]): number;
+}
+
+export const isArchived = (row: MetadataRow): boolean => ("active" in row ? !row.active : row.archived);
+
+export function withArchived<Row extends MetadataRow>(row: Row, archived: boolean): Row {
+  return "active" in row ? { ...row, active: !archived } : { ...row, archived };
+}
+
+/** Schools or centers by name. Many share a name, so each says its district. */
+export function placeChoices(places: Rows["schools" | "centers"][]): Choice[] {
+  return places
+    .map(({ id, name, district, archived }) => ({ value: id, label: `${name}, ${district}`, archived }))
+    .sort((a, b) => byTitle(a.label, b.label));
+}
+
+export const byTitle = new Intl.Collator("en", { numeric: true }).compare;
+
+const programField = (offers: (program: Program) => boolean): MetadataField<"programId"> => ({
+  name: "programId",
+  label: "admin.fields.program",
+  input: "select",
+  choices: ({ rows, format }) =>
+    rows.programs
+      .filter(offers)
+      .map((program) => ({ value: program.id, label: format.label(program), archived: !program.active })),
+});
+
+const inBothLanguages = <Stem extends "name" | "label">(stem: Stem): MetadataField<`${Stem}_${"en" | "hi"}`>[] => [
+  { name: `${stem}_en`, label: "admin.fields.english", input: "text" },
+  { name: `${stem}_hi`, label: "admin.fields.hindi", hint: "admin.fields.hindiHint", input: "text" },
+];
+
+const NAME = { name: "name", label: "common.name", input: "text" } as const;
+const DISTRICT = { name: "district", label: "admin.fields.district", input: "text" } as const;
+
+const KINDS: { [Table in MetadataTable]: Kind<Table> } = {
+  schools: {
+    icon: "school",
+    fields: [
+      NAME,
+      DISTRICT,
+      { name: "state", label: "admin.fields.state", input: "text" },
+      { name: "udiseCode", label: "admin.fields.udiseCode", input: "digits" },
+    ],
+    title: (school) => school.name,
+    details: (school) => [school.district, school.state, school.udiseCode],
+  },
+  centers: {
+    icon: "business",
+    fields: [
+      NAME,
+      DISTRICT,
+      {
+        name: "schoolId",
+        label: "admin.fields.hostSchool",
+        input: "select",
+        optional: true,
+        choices: ({ rows }) => placeChoices(rows.schools),
+      },
+    ],
+    title: (center) => center.name,
+    details: (center, { rows }) => [center.district, rows.schools.find(({ id }) => id === center.schoolId)?.name],
+  },
+  programs: {
+    icon: "library",
+    fields: [
+      {
+        name: "code",
+        label: "admin.fields.programKind",
+        input: "select",
+        choices: ({ t }) => PROGRAM_CODES.map((code) => ({ value: code, label: t(`common.programs.${code}`) })),
+      },
+      ...inBothLanguages("name"),
+    ],
+    title: (program, { format }) => format.label(program),
+    details: (program, { format }) => [format.language === "hi" ? program.name_en : program.name_hi],
+  },
+  levels: {
+    icon: "trending-up",
+    fields: [
+      programField(({ code }) => code === "literacy_numeracy"),
+      {
+        name: "subject",
+        label: "admin.fields.subject",
+        input: "select",
+        choices: ({ t }) => SUBJECTS.map((subject) => ({ value: subject, label: t(`common.subjects.${subject}`) })),
+      },
+      { name: "order", label: "admin.fields.order", hint: "admin.fields.orderHint", input: "number" },
+      ...inBothLanguages("label"),
+    ],
+    title: (level, { format }) => format.label(level),
+    details: ({ subject, order }, { t }) => [t(`common.subjects.${subject}`), t("admin.metadata.order", { order })],
+    compare: (a, b) => byTitle(a.subject, b.subject) || a.order - b.order,
+  },
+  activities: {
+    icon: "color-palette",
+    fields: inBothLanguages("label"),
+    title: (activity, { format }) => format.label(activity),
+    details: (activity, { format }) => [format.language === "hi" ? activity.label_en : activity.label_hi],
+  },
+  cohorts: {
+    icon: "calendar",
+    fields: [
+      programField(() => true),
+      NAME,
+      { name: "startDate", label: "admin.fields.startDate", input: "date" },
+      { name: "endDate", label: "admin.fields.endDate", input: "date" },
+    ],
+    title: (cohort) => cohort.name,
+    details: (cohort, { rows, format }) => [
+      ...rows.programs.filter(({ id }) => id === cohort.programId).map(format.label),
+      format.range({ from: cohort.startDate, to: cohort.endDate }),
+    ],
+    compare: (a, b) => byTitle(b.startDate, a.startDate),
+  },
+};
+
+/** The screens handle every kind alike, and only ever pass a declaration its own table's rows. */
+export const kindOf = (table: MetadataTable): Kind<MetadataTable> => KINDS[table] as Kind<MetadataTable>;

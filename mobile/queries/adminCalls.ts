@@ -1,0 +1,19 @@
+import type { Api } from "@field/sync";
+import { toast } from "@/components/modals/toast";
+import { useEngine } from "@/contexts/services";
+
+/** Runs a change that only the server can make, and says `done` once this phone has tried to fetch its result. */
+export function useAdminCall(): (call: (api: Api) => Promise<unknown>, done: string) => Promise<void> {
+  const engine = useEngine();
+  return async (call, done) => {
+    // The call may name a school or a request that is still in the Outbox.
+    if (engine.status.pending > 0) await engine.sync();
+    try {
+      await call(engine.api);
+    } finally {
+      // After a refusal too: another admin may have acted first.
+      await engine.sync();
+    }
+    toast(done);
+  };
+}
