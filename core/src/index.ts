@@ -1,4 +1,5 @@
 export * from "./catalogue";
+export * from "./dashboard";
 export * from "./dates";
 export * from "./engagement";
 export * as fields from "./fields";

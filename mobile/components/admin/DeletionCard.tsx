@@ -33,9 +33,13 @@ function useSubject({ studentId, status }: DeletionRequest, requesterName: strin
       const [school] = await source.read("schools", { id: student?.schoolId ?? [] });
       return student ? { student, school } : null;
     },
-    { slice: { studentId: studentId ?? undefined, tables: ["students"] }, enabled: studentId !== null && !erased },
+    {
+      slice: { studentId: studentId ?? undefined, tables: ["students"] },
+      enabled: studentId !== null && !erased,
+    },
   );
-  if (!studentId) return { name: requesterName, detail: t("admin.deletions.ownAccount"), error: null, retry: refetch };
+  if (!studentId)
+    return { name: requesterName, detail: t("admin.deletions.ownAccount"), error: null, retry: refetch };
   const id = t("admin.deletions.studentId", { id: shortId(studentId) });
   return {
     name: erased ? t("common.deletedStudent") : data ? format.studentName(data.student) : undefined,
@@ -64,7 +68,10 @@ export function DeletionCard({ request }: { request: DeletionRequest }): ReactEl
       destructive: action === "approve",
     });
     if (!sure) return;
-    await adminCall((api) => api.post(`/admin/deletion-requests/${id}/${action}`), t(`admin.deletions.${action}.done`));
+    await adminCall(
+      (api) => api.post(`/admin/deletion-requests/${id}/${action}`),
+      t(`admin.deletions.${action}.done`),
+    );
   }
 
   return (
@@ -93,12 +100,26 @@ export function DeletionCard({ request }: { request: DeletionRequest }): ReactEl
       {/* Nobody's data is erased unseen. */}
       {status === "open" && name !== undefined && (
         <View className="flex-row gap-2">
-          <Button className="flex-1" variant="secondary" label={t("admin.deletions.reject.button")} onPress={() => decide("reject")} />
-          <Button className="flex-1" variant="danger" label={t("admin.deletions.approve.button")} onPress={() => decide("approve")} />
+          <Button
+            className="flex-1"
+            variant="secondary"
+            label={t("admin.deletions.reject.button")}
+            onPress={() => decide("reject")}
+          />
+          <Button
+            className="flex-1"
+            variant="danger"
+            label={t("admin.deletions.approve.button")}
+            onPress={() => decide("approve")}
+          />
         </View>
       )}
       {studentId && name !== undefined && (
-        <Button variant="quiet" label={t("admin.deletions.openStudent")} onPress={() => navigation.navigate("StudentReport", { studentId })} />
+        <Button
+          variant="quiet"
+          label={t("admin.deletions.openStudent")}
+          onPress={() => navigation.navigate("StudentReport", { studentId })}
+        />
       )}
     </Card>
   );

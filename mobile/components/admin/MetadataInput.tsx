@@ -1,7 +1,7 @@
 import type { ReactElement } from "react";
 import type { Control, FieldValues } from "react-hook-form";
 import { DateField, NumberField, SelectField, TextField } from "@/components/ui";
-import type { Choice, MetadataField, Wording } from "./metadataKinds";
+import { offered, type MetadataField, type Wording } from "./metadataKinds";
 
 interface Props {
   field: MetadataField;
@@ -12,9 +12,6 @@ interface Props {
   /** It can never change once the row exists. */
   locked: boolean;
 }
-
-export const offered = (choices: Choice[], saved?: unknown): Choice[] =>
-  choices.filter(({ archived, value }) => !archived || value === saved);
 
 export function MetadataInput({ field, control, wording, saved, locked }: Props): ReactElement {
   const { t } = wording;

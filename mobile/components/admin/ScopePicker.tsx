@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, Field, Select, Tag, Text } from "@/components/ui";
 import { useTable } from "@/queries/rows";
-import { placeChoices } from "./metadataKinds";
+import { offered, placeChoices } from "./metadataKinds";
 
 interface Props {
   table: "schools" | "centers";
@@ -16,10 +16,13 @@ export function ScopePicker({ table, ids, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const places = useTable(table).data;
   const choices = useMemo(() => placeChoices(places ?? []), [places]);
-  const others = useMemo(() => choices.filter(({ value, archived }) => !archived && !ids.includes(value)), [choices, ids]);
+  const others = useMemo(() => offered(choices).filter(({ value }) => !ids.includes(value)), [choices, ids]);
   const noneYet = places && choices.every(({ archived }) => archived);
   return (
-    <Field label={t(`admin.kinds.${table}.title`)} hint={noneYet ? t(`admin.kinds.${table}.empty`) : undefined}>
+    <Field
+      label={t(`admin.kinds.${table}.title`)}
+      hint={noneYet ? t(`admin.kinds.${table}.empty`) : undefined}
+    >
       {choices
         .filter(({ value }) => ids.includes(value))
         .map(({ value, label, archived }) => (

@@ -1,5 +1,14 @@
 // Each kind of metadata is declared here once. One list and one form are drawn from these declarations.
-import { PROGRAM_CODES, SUBJECTS, type Draft, type Program, type Rows, type RowSets } from "@field/core";
+import {
+  compareText,
+  PROGRAM_CODES,
+  sortedByName,
+  SUBJECTS,
+  type Draft,
+  type Program,
+  type Rows,
+  type RowSets,
+} from "@field/core";
 import type { ParseKeys, TFunction } from "i18next";
 import type { IconName, Option } from "@/components/ui";
 import type { Format } from "@/locales/format";
@@ -42,12 +51,16 @@ export function withArchived<Row extends MetadataRow>(row: Row, archived: boolea
 
 /** Schools or centers by name. Many share a name, so each says its district. */
 export function placeChoices(places: Rows["schools" | "centers"][]): Choice[] {
-  return places
-    .map(({ id, name, district, archived }) => ({ value: id, label: `${name}, ${district}`, archived }))
-    .sort((a, b) => byTitle(a.label, b.label));
+  const choices = places.map(({ id, name, district, archived }) => ({
+    value: id,
+    label: `${name}, ${district}`,
+    archived,
+  }));
+  return sortedByName(choices, ({ label }) => label);
 }
 
-export const byTitle = new Intl.Collator("en", { numeric: true }).compare;
+export const offered = (choices: Choice[], saved?: unknown): Choice[] =>
+  choices.filter(({ archived, value }) => !archived || value === saved);
 
 const programField = (offers: (program: Program) => boolean): MetadataField<"programId"> => ({
   name: "programId",
@@ -59,7 +72,9 @@ const programField = (offers: (program: Program) => boolean): MetadataField<"pro
       .map((program) => ({ value: program.id, label: format.label(program), archived: !program.active })),
 });
 
-const inBothLanguages = <Stem extends "name" | "label">(stem: Stem): MetadataField<`${Stem}_${"en" | "hi"}`>[] => [
+const inBothLanguages = <Stem extends "name" | "label">(
+  stem: Stem,
+): MetadataField<`${Stem}_${"en" | "hi"}`>[] => [
   { name: `${stem}_en`, label: "admin.fields.english", input: "text" },
   { name: `${stem}_hi`, label: "admin.fields.hindi", hint: "admin.fields.hindiHint", input: "text" },
 ];
@@ -93,7 +108,10 @@ const KINDS: { [Table in MetadataTable]: Kind<Table> } = {
       },
     ],
     title: (center) => center.name,
-    details: (center, { rows }) => [center.district, rows.schools.find(({ id }) => id === center.schoolId)?.name],
+    details: (center, { rows }) => [
+      center.district,
+      rows.schools.find(({ id }) => id === center.schoolId)?.name,
+    ],
   },
   programs: {
     icon: "library",
@@ -102,7 +120,8 @@ const KINDS: { [Table in MetadataTable]: Kind<Table> } = {
         name: "code",
         label: "admin.fields.programKind",
         input: "select",
-        choices: ({ t }) => PROGRAM_CODES.map((code) => ({ value: code, label: t(`common.programs.${code}`) })),
+        choices: ({ t }) =>
+          PROGRAM_CODES.map((code) => ({ value: code, label: t(`common.programs.${code}`) })),
       },
       ...inBothLanguages("name"),
     ],
@@ -117,14 +136,18 @@ const KINDS: { [Table in MetadataTable]: Kind<Table> } = {
         name: "subject",
         label: "admin.fields.subject",
         input: "select",
-        choices: ({ t }) => SUBJECTS.map((subject) => ({ value: subject, label: t(`common.subjects.${subject}`) })),
+        choices: ({ t }) =>
+          SUBJECTS.map((subject) => ({ value: subject, label: t(`common.subjects.${subject}`) })),
       },
       { name: "order", label: "admin.fields.order", hint: "admin.fields.orderHint", input: "number" },
       ...inBothLanguages("label"),
     ],
     title: (level, { format }) => format.label(level),
-    details: ({ subject, order }, { t }) => [t(`common.subjects.${subject}`), t("admin.metadata.order", { order })],
-    compare: (a, b) => byTitle(a.subject, b.subject) || a.order - b.order,
+    details: ({ subject, order }, { t }) => [
+      t(`common.subjects.${subject}`),
+      t("admin.metadata.order", { order }),
+    ],
+    compare: (a, b) => compareText(a.subject, b.subject) || a.order - b.order,
   },
   activities: {
     icon: "color-palette",
@@ -145,7 +168,7 @@ const KINDS: { [Table in MetadataTable]: Kind<Table> } = {
       ...rows.programs.filter(({ id }) => id === cohort.programId).map(format.label),
       format.range({ from: cohort.startDate, to: cohort.endDate }),
     ],
-    compare: (a, b) => byTitle(b.startDate, a.startDate),
+    compare: (a, b) => compareText(b.startDate, a.startDate),
   },
 };
 

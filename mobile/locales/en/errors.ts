@@ -47,6 +47,10 @@ export const errors = {
   storage: "This phone's storage is full. Free some space and try again.",
   unexpected: "Something went wrong. Try again.",
 
+  email_taken: "Someone with this email is already a user.",
+  last_admin: "This is the only active admin. Another admin must sign in first.",
+  account_deleted: "This account has been deleted.",
+  already_decided: "Another admin has already decided this request.",
   not_invited: "No invitation found. Contact your coordinator.",
   wrong_code: "Wrong code. Check it and try again.",
   code_expired: "This code no longer works. Ask for a new one.",

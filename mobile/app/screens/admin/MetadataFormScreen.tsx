@@ -5,8 +5,16 @@ import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
 import { useNav, type ScreenProps } from "@/app/navigation/params";
-import { MetadataInput, offered } from "@/components/admin/MetadataInput";
-import { isArchived, kindOf, withArchived, type MetadataRow, type MetadataTable, type Wording } from "@/components/admin/metadataKinds";
+import { MetadataInput } from "@/components/admin/MetadataInput";
+import {
+  isArchived,
+  kindOf,
+  offered,
+  withArchived,
+  type MetadataRow,
+  type MetadataTable,
+  type Wording,
+} from "@/components/admin/metadataKinds";
 import { confirm } from "@/components/modals/confirm";
 import { Button, FormScreen, Notice, QueryState, Screen, useZodForm } from "@/components/ui";
 import { useMetadata } from "@/queries/metadata";
@@ -38,7 +46,12 @@ function blankOf(table: MetadataTable, wording: Wording): FieldValues {
   );
 }
 
-function MetadataForm(props: { title: string; table: MetadataTable; row?: MetadataRow; wording: Wording }): ReactElement {
+function MetadataForm(props: {
+  title: string;
+  table: MetadataTable;
+  row?: MetadataRow;
+  wording: Wording;
+}): ReactElement {
   const { title, table, row, wording } = props;
   const { t } = useTranslation();
   const navigation = useNav();
@@ -70,7 +83,9 @@ function MetadataForm(props: { title: string; table: MetadataTable; row?: Metada
 
   return (
     <FormScreen title={title} form={form} onSave={store}>
-      {row && isArchived(row) && <Notice icon="archive" tone="watch" message={t("admin.metadata.isArchived")} />}
+      {row && isArchived(row) && (
+        <Notice icon="archive" tone="watch" message={t("admin.metadata.isArchived")} />
+      )}
       {kind.fields.map((field) => (
         <MetadataInput
           key={field.name}

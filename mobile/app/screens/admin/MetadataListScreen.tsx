@@ -1,8 +1,14 @@
-import { foldName } from "@field/core";
+import { foldName, sortedByName } from "@field/core";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/params";
-import { byTitle, isArchived, kindOf, type MetadataRow, type MetadataTable, type Wording } from "@/components/admin/metadataKinds";
+import {
+  isArchived,
+  kindOf,
+  type MetadataRow,
+  type MetadataTable,
+  type Wording,
+} from "@/components/admin/metadataKinds";
 import { EmptyState, ListScreen, Row, SearchBox, Segmented } from "@/components/ui";
 import { useEngine } from "@/contexts/services";
 import { useMetadata } from "@/queries/metadata";
@@ -16,13 +22,12 @@ interface Entry {
 
 function entriesOf(table: MetadataTable, wording: Wording): Entry[] {
   const kind = kindOf(table);
-  return wording.rows[table]
-    .map((row) => {
-      const title = kind.title(row, wording);
-      const detail = kind.details(row, wording).filter(Boolean).join(" · ");
-      return { row, title, detail, searched: foldName(`${title} ${detail}`) };
-    })
-    .sort((a, b) => kind.compare?.(a.row, b.row) || byTitle(a.title, b.title));
+  const entries = wording.rows[table].map((row) => {
+    const title = kind.title(row, wording);
+    const detail = kind.details(row, wording).filter(Boolean).join(" · ");
+    return { row, title, detail, searched: foldName(`${title} ${detail}`) };
+  });
+  return sortedByName(entries, ({ title }) => title).sort((a, b) => kind.compare?.(a.row, b.row) ?? 0);
 }
 
 export function MetadataListScreen({ navigation, route }: ScreenProps<"AdminMetadataList">): ReactElement {
@@ -47,7 +52,9 @@ export function MetadataListScreen({ navigation, route }: ScreenProps<"AdminMeta
       action={add}
       onRefresh={() => engine.sync()}
       query={query}
-      items={entries.filter(({ row, searched }) => isArchived(row) === showsArchived && searched.includes(wanted))}
+      items={entries.filter(
+        ({ row, searched }) => isArchived(row) === showsArchived && searched.includes(wanted),
+      )}
       keyOf={({ row }) => row.id}
       header={
         <>

@@ -20,7 +20,9 @@ export function MetadataScreen({ navigation }: ScreenProps<"AdminMetadata">): Re
             icon={kindOf(table).icon}
             title={t(`admin.kinds.${table}.title`)}
             right={
-              <Text tone="muted">{data?.format.count(data.rows[table].filter((row) => !isArchived(row)).length)}</Text>
+              <Text tone="muted">
+                {data?.format.count(data.rows[table].filter((row) => !isArchived(row)).length)}
+              </Text>
             }
             onPress={() => navigation.navigate("AdminMetadataList", { table })}
           />

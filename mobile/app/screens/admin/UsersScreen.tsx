@@ -1,9 +1,8 @@
-import { foldName, isHeadOffice, scopedIds, type StaffMember } from "@field/core";
+import { foldName, isHeadOffice, scopedIds, sortedByName, type StaffMember } from "@field/core";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import type { ScreenProps } from "@/app/navigation/params";
-import { byTitle } from "@/components/admin/metadataKinds";
 import { NeedsConnection } from "@/components/admin/NeedsConnection";
 import { EmptyState, ListScreen, Row, SearchBox, Tag } from "@/components/ui";
 import { useEngine } from "@/contexts/services";
@@ -18,10 +17,10 @@ export function UsersScreen({ navigation }: ScreenProps<"AdminUsers">): ReactEle
   const [search, setSearch] = useState("");
   const entries = useMemo(
     () =>
-      query.data
+      sortedByName(query.data ?? [], ({ name }) => name)
         // A deleted account has no email, and nothing left to manage.
-        ?.filter(({ email }) => email)
-        .sort((a, b) => isDisabled(a) - isDisabled(b) || byTitle(a.name, b.name))
+        .filter(({ email }) => email)
+        .sort((a, b) => isDisabled(a) - isDisabled(b))
         .map((user) => ({
           user,
           searched: foldName(`${user.name} ${user.email} ${t(`common.roles.${user.role}`)}`),
@@ -32,10 +31,14 @@ export function UsersScreen({ navigation }: ScreenProps<"AdminUsers">): ReactEle
   return (
     <ListScreen
       title={t("home.more.users")}
-      action={{ label: t("admin.users.invite"), icon: "person-add", onPress: () => navigation.navigate("AdminUserForm") }}
+      action={{
+        label: t("admin.users.invite"),
+        icon: "person-add",
+        onPress: () => navigation.navigate("AdminUserForm"),
+      }}
       onRefresh={() => engine.sync()}
       query={query}
-      items={entries?.filter(({ searched }) => searched.includes(wanted))}
+      items={entries.filter(({ searched }) => searched.includes(wanted))}
       keyOf={({ user }) => user.id}
       header={
         <>
@@ -66,11 +69,16 @@ function UserTags({ user }: { user: StaffMember }): ReactElement {
     <View className="mt-1 flex-row flex-wrap gap-1.5">
       <Tag tone="accent" label={t(`common.roles.${user.role}`)} />
       {user.status !== "active" && (
-        <Tag tone={user.status === "disabled" ? "low" : "watch"} label={t(`common.userStatuses.${user.status}`)} />
+        <Tag
+          tone={user.status === "disabled" ? "low" : "watch"}
+          label={t(`common.userStatuses.${user.status}`)}
+        />
       )}
       {schools > 0 && <Tag label={t("admin.users.schools", { count: schools })} />}
       {centers > 0 && <Tag label={t("admin.users.centers", { count: centers })} />}
-      {schools + centers === 0 && !isHeadOffice(user.role) && <Tag tone="watch" label={t("admin.users.noScope")} />}
+      {schools + centers === 0 && !isHeadOffice(user.role) && (
+        <Tag tone="watch" label={t("admin.users.noScope")} />
+      )}
     </View>
   );
 }

@@ -1,0 +1,70 @@
+import type { StaffMember, StaffSync, UserChange } from "@field/core";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { Sheet } from "@/components/modals/Sheet";
+import { LastSynced } from "@/components/sync/LastSynced";
+import { Button, Notice, Text } from "@/components/ui";
+import { errorText } from "@/locales/errors";
+import { useAdminCall } from "@/queries/adminCalls";
+
+/** Disables an account, after showing when its phone last synced, or enables it again. */
+export function AccountSwitch({ user }: { user: StaffMember }): ReactElement {
+  const { t } = useTranslation();
+  const adminCall = useAdminCall();
+  const [asking, setAsking] = useState(false);
+  // Shown in the sheet, which would cover a toast.
+  const [failure, setFailure] = useState<unknown>(null);
+  const { id, name } = user;
+  const path = `/admin/users/${id}`;
+
+  function enable(): Promise<void> {
+    return adminCall(
+      async (api) => {
+        // Someone who never used the app goes back to invited, and is not counted as an active tutor.
+        const hasSynced = (await api.get<StaffSync[]>("/sync/staff")).some(({ userId }) => userId === id);
+        await api.patch(path, { status: hasSynced ? "active" : "invited" } satisfies UserChange);
+      },
+      t("admin.users.enabled", { name }),
+    );
+  }
+
+  function close(): void {
+    setAsking(false);
+    setFailure(null);
+  }
+
+  const disable = (): Promise<void> =>
+    adminCall(
+      (api) => api.patch(path, { status: "disabled" } satisfies UserChange),
+      t("admin.users.disabled"),
+    ).then(close, setFailure);
+
+  return (
+    <>
+      {user.status === "disabled" ? (
+        <Button variant="secondary" icon="lock-open" label={t("admin.users.enable")} onPress={enable} />
+      ) : (
+        <Button
+          variant="secondary"
+          icon="lock-closed"
+          label={t("admin.users.disable")}
+          onPress={() => setAsking(true)}
+        />
+      )}
+      <Sheet
+        visible={asking}
+        title={t("admin.users.disableTitle", { name })}
+        onClose={close}
+        footer={
+          <>
+            {failure !== null && <Notice tone="low" message={errorText(failure)} />}
+            <Button variant="danger" label={t("admin.users.disableNow")} onPress={disable} />
+          </>
+        }
+      >
+        <LastSynced user={user} />
+        <Text tone="muted">{t("admin.users.disableMessage")}</Text>
+      </Sheet>
+    </>
+  );
+}

@@ -1,0 +1,39 @@
+import { fields, PROGRAM_CODES } from "@field/core";
+import { z } from "zod";
+import type { Context } from "../context";
+import type { Api } from "../http/api";
+import { sendIfChanged } from "../http/etag";
+import { dashboard } from "./dashboard";
+
+const program = z
+  .string()
+  .trim()
+  .toLowerCase()
+  .pipe(
+    z.union(
+      [fields.oneOf(PROGRAM_CODES), fields.id],
+      `Give a program's id, or one of ${PROGRAM_CODES.join(", ")}`,
+    ),
+  );
+
+const querystring = z
+  .object({
+    program: fields.orElse(program, null),
+    school: fields.orElse(fields.id, null),
+    from: fields.orElse(fields.day, null),
+    to: fields.orElse(fields.day, null),
+  })
+  .refine(({ from, to }) => !from || !to || from <= to, { error: "ends_before_start", path: ["to"] });
+
+export function dashboardRoutes(api: Api, context: Context): void {
+  api.get(
+    "/dashboards",
+    {
+      schema: {
+        summary: "Counts, with attendance and progression trends, within the user's reach",
+        querystring,
+      },
+    },
+    async ({ user, query }, reply) => sendIfChanged(reply, await dashboard(context, user.id, query)),
+  );
+}

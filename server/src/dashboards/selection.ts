@@ -1,0 +1,59 @@
+import type { Day, ProgramCode, Reach } from "@field/core";
+import { sql } from "drizzle-orm";
+import type { Db } from "../db/database";
+import { asList, readTogether } from "../db/json";
+import { centers, programs, schools } from "../db/schema";
+import { ApiError } from "../http/api";
+
+/** Null does not filter. */
+export interface Filters {
+  /** An id or a code. */
+  program: string | null;
+  school: string | null;
+  from: Day | null;
+  to: Day | null;
+}
+
+/** The filters as ids, with the reach that they narrow. */
+export interface Selection extends Pick<Filters, "from" | "to"> {
+  reach: Reach;
+  /** Several programs can share a code. */
+  program: { code: ProgramCode; ids: string[] } | null;
+  /** With the centers that are held in it. */
+  school: { id: string; centerIds: string[] } | null;
+}
+
+export async function select(
+  db: Db,
+  reach: Reach,
+  { program, school, from, to }: Filters,
+): Promise<Selection> {
+  const found = await readTogether(db, {
+    programs: asList<{ id: string; code: ProgramCode }>(
+      sql`select id, code from ${programs} where ${program}::text in (id::text, code)`,
+    ),
+    schools: asList<{ id: string; centerIds: string[] }>(
+      sql`select id, array(select id from ${centers} where school_id = ${school}) as "centerIds" from ${schools} where id = ${school}`,
+    ),
+  });
+  const [chosenProgram] = found.programs;
+  const [chosenSchool = null] = found.schools;
+  if (program && !chosenProgram) throw new ApiError(404, "unknown_program");
+  if (school && !chosenSchool) throw new ApiError(404, "unknown_school");
+  if (chosenSchool && !reachesSchool(reach, chosenSchool)) throw new ApiError(403, "out_of_reach");
+  return {
+    reach,
+    from,
+    to,
+    school: chosenSchool,
+    program: chosenProgram ? { code: chosenProgram.code, ids: found.programs.map(({ id }) => id) } : null,
+  };
+}
+
+function reachesSchool(reach: Reach, { id, centerIds }: NonNullable<Selection["school"]>): boolean {
+  return (
+    reach.everything ||
+    reach.schoolIds.includes(id) ||
+    centerIds.some((center) => reach.centerIds.includes(center))
+  );
+}
