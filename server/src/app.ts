@@ -10,12 +10,20 @@ import { ownAccountRoutes, signInRoutes } from "./auth/routes";
 import { requireSignIn } from "./auth/sessions";
 import type { Context } from "./context";
 import { engagementRoutes } from "./engagement/routes";
+import { dashboardRoutes } from "./dashboards/routes";
 import { ApiError, type Api } from "./http/api";
 import { replyWithError } from "./http/errors";
 import { photoRoutes } from "./photos/routes";
 import { syncRoutes } from "./sync/routes";
 
-const SIGNED_IN_ROUTES = [ownAccountRoutes, syncRoutes, engagementRoutes, photoRoutes, adminRoutes];
+const SIGNED_IN_ROUTES = [
+  ownAccountRoutes,
+  syncRoutes,
+  engagementRoutes,
+  dashboardRoutes,
+  photoRoutes,
+  adminRoutes,
+];
 
 export interface AppOptions {
   /** Logging, TLS and proxy settings, passed to Fastify. */

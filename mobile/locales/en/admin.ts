@@ -35,6 +35,7 @@ export const admin = {
     inUse: "In use",
     archive: "Archive",
     restore: "Restore",
+    archiveConfirm: "Archive it",
     archiveTitle: "Archive {{name}}?",
     archiveMessage: "Staff can no longer choose it. It stays in reports, and you can restore it at any time.",
     isArchived: "Archived: staff cannot choose it, and it stays in reports.",

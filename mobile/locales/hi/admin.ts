@@ -42,6 +42,7 @@ export const admin: typeof english = {
     inUse: "चालू",
     archive: "आर्काइव करें",
     restore: "फिर चालू करें",
+    archiveConfirm: "हाँ, आर्काइव करें",
     archiveTitle: "{{name}} को आर्काइव करें?",
     archiveMessage: "स्टाफ़ इसे चुन नहीं पाएगा। यह रिपोर्ट में बना रहेगा, और आप इसे कभी भी फिर चालू कर सकते हैं।",
     isArchived: "आर्काइव में है: स्टाफ़ इसे चुन नहीं सकता, पर यह रिपोर्ट में बना रहेगा।",

@@ -5,20 +5,11 @@ import type { Api } from "../http/api";
 import { sendIfChanged } from "../http/etag";
 import { dashboard } from "./dashboard";
 
-const program = z
-  .string()
-  .trim()
-  .toLowerCase()
-  .pipe(
-    z.union(
-      [fields.oneOf(PROGRAM_CODES), fields.id],
-      `Give a program's id, or one of ${PROGRAM_CODES.join(", ")}`,
-    ),
-  );
-
 const querystring = z
   .object({
-    program: fields.orElse(program, null),
+    program: fields
+      .orElse(fields.label.toLowerCase(), null)
+      .describe(`An id, or one of ${PROGRAM_CODES.join(", ")}`),
     school: fields.orElse(fields.id, null),
     from: fields.orElse(fields.day, null),
     to: fields.orElse(fields.day, null),

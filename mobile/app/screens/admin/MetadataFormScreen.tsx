@@ -16,7 +16,7 @@ import {
   type Wording,
 } from "@/components/admin/metadataKinds";
 import { confirm } from "@/components/modals/confirm";
-import { Button, FormScreen, Notice, QueryState, Screen, useZodForm } from "@/components/ui";
+import { Button, FormScreen, Notice, useZodForm, WithRecord } from "@/components/ui";
 import { useMetadata } from "@/queries/metadata";
 import { useSave } from "@/queries/save";
 
@@ -25,15 +25,13 @@ export function MetadataFormScreen({ route }: ScreenProps<"AdminMetadataForm">):
   const { t } = useTranslation();
   const query = useMetadata();
   const title = t(`admin.kinds.${table}.${id ? "edit" : "add"}`);
-  if (!query.data) {
-    return (
-      <Screen title={title}>
-        <QueryState query={query}>{() => null}</QueryState>
-      </Screen>
-    );
-  }
-  const row = query.data.rows[table].find((candidate) => candidate.id === id);
-  return <MetadataForm {...{ title, table, row }} wording={query.data} />;
+  return (
+    <WithRecord title={title} query={query}>
+      {(wording) => (
+        <MetadataForm {...{ title, table, wording }} row={wording.rows[table].find((row) => row.id === id)} />
+      )}
+    </WithRecord>
+  );
 }
 
 /** A new row starts blank, but for a required choice that has only one answer. */
@@ -74,7 +72,7 @@ function MetadataForm(props: {
     const question = {
       title: t("admin.metadata.archiveTitle", { name: kind.title(held, wording) }),
       message: t("admin.metadata.archiveMessage"),
-      confirmLabel: t("admin.metadata.archive"),
+      confirmLabel: t("admin.metadata.archiveConfirm"),
     };
     if (archived && !(await confirm(question))) return;
     await save([{ table, row: withArchived(held, archived) } as Write]);

@@ -19,7 +19,7 @@ import { AccountSwitch } from "@/components/admin/AccountSwitch";
 import { NeedsConnection } from "@/components/admin/NeedsConnection";
 import { ScopePicker } from "@/components/admin/ScopePicker";
 import { LastSynced } from "@/components/sync/LastSynced";
-import { ChoiceField, FormScreen, Notice, QueryState, Screen, TextField, useZodForm } from "@/components/ui";
+import { ChoiceField, FormScreen, Notice, TextField, useZodForm, WithRecord } from "@/components/ui";
 import { useUser } from "@/contexts/services";
 import { useAdminCall } from "@/queries/adminCalls";
 import { useTable } from "@/queries/rows";
@@ -48,11 +48,10 @@ export function UserFormScreen({ route }: ScreenProps<"AdminUserForm">): ReactEl
   const { t } = useTranslation();
   const userId = route.params?.userId;
   const query = useTable("users", { id: userId ?? [] });
-  if (query.data) return <UserForm user={query.data[0]} />;
   return (
-    <Screen title={t(userId ? "admin.users.edit" : "admin.users.invite")}>
-      <QueryState query={query}>{() => null}</QueryState>
-    </Screen>
+    <WithRecord title={t(userId ? "admin.users.edit" : "admin.users.invite")} query={query}>
+      {([user]) => <UserForm user={user} />}
+    </WithRecord>
   );
 }
 

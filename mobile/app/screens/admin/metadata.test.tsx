@@ -1,0 +1,112 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { choose, engine, goTo, openApp, pickDate, server, setOnline, syncNow, tap, type } from "@/test/app";
+
+const onServer = async (table, fields) => {
+  await syncNow();
+  const rows = await server.admin.synced(table);
+  expect(rows).toContainEqual(expect.objectContaining(fields));
+};
+
+test("a school and its center are made offline, and reach the server", async () => {
+  await openApp(server.admin, "AdminMetadata");
+  await setOnline(false);
+  await tap(/Schools/);
+  await screen.findByText("No schools yet");
+  await goTo("AdminMetadataForm", { table: "schools" });
+  await type("Name", "  GPS   Rampur ");
+  await tap("Save");
+  expect(await screen.findAllByText("This is required.")).toHaveLength(2);
+  await type("District", "Sitapur");
+  await type("State", "Uttar Pradesh");
+  await type("UDISE code (optional)", "०९२४");
+  await tap("Save");
+  await screen.findByText("Sitapur · Uttar Pradesh · 0924");
+
+  await goTo("AdminMetadataForm", { table: "centers" });
+  await type("Name", "Rampur hub");
+  await type("District", "Sitapur");
+  await choose("Held at a school \\(optional\\)", "GPS Rampur, Sitapur");
+  await tap("Save");
+  await waitFor(() => expect(engine().status.pending).toBe(2));
+
+  await setOnline(true);
+  await onServer("schools", { name: "GPS Rampur", udiseCode: "0924", archived: false });
+  await onServer("centers", { name: "Rampur hub", schoolId: server.admin.rows("schools")[0].id });
+});
+
+test("an archived school leaves the pickers, stays on its center, and can be restored", async () => {
+  const school = await server.admin.save("schools", { name: "Old school", district: "Hardoi", state: "UP" });
+  const center = await server.admin.save("centers", {
+    name: "Old hub",
+    district: "Hardoi",
+    schoolId: school.id,
+  });
+  await openApp(server.admin, "AdminMetadataList", { table: "schools" });
+  await tap(/Old school/);
+  await tap("Archive");
+  await tap("Archive it");
+  await onServer("schools", { id: school.id, archived: true });
+  await screen.findByRole("radio", { name: "Archived" });
+  expect(screen.queryByText("Old school")).toBeNull();
+
+  await goTo("AdminMetadataForm", { table: "centers", id: center.id });
+  await screen.findByRole("button", { name: /: Old school, Hardoi/ });
+  await tap("Back");
+  await goTo("AdminMetadataForm", { table: "centers" });
+  await tap(/^Held at a school/);
+  await screen.findByRole("radio", { name: /None/ });
+  expect(screen.queryByRole("radio", { name: /Old school/ })).toBeNull();
+  await tap(/None/, "radio");
+  await tap("Back");
+
+  await tap("Archived", "radio");
+  await tap(/Old school/);
+  await tap("Restore");
+  await onServer("schools", { id: school.id, archived: false });
+});
+
+test("a director edits program metadata, and is offered no places", async () => {
+  await openApp(await server.admin.invite("director"), "AdminMetadata");
+  await screen.findByRole("button", { name: /Cohorts/ });
+  expect(screen.queryByRole("button", { name: /Schools|Centers/ })).toBeNull();
+
+  await tap(/Levels/);
+  await tap(/Paragraph/);
+  expect(await screen.findByRole("button", { name: "Subject: Literacy" })).toBeDisabled();
+  await type("Order", "१००");
+  await tap("Save");
+  await screen.findByText("Enter a whole number from 0 to 99.");
+  await type("Order", "९");
+  await type("Name in Hindi (optional)", "");
+  await tap("Save");
+  await onServer("levels", { label_en: "Paragraph", label_hi: "", order: 9, subject: "literacy" });
+
+  await goTo("AdminMetadataForm", { table: "cohorts" });
+  await choose("Program", "Skills program");
+  await type("Name", "Winter");
+  await pickDate("Start date", "2026-11-01");
+  await pickDate("End date", "2026-10-31");
+  await tap("Save");
+  await screen.findByText("The end cannot be before the start.");
+  await pickDate("End date", "2027-02-28");
+  await tap("Save");
+  await onServer("cohorts", { name: "Winter", startDate: "2026-11-01", endDate: "2027-02-28" });
+
+  await goTo("AdminMetadataForm", { table: "activities" });
+  await type("Name in English", "Drawing");
+  await tap("Save");
+  await onServer("activities", { label_en: "Drawing", archived: false });
+});
+
+test("a program is added, and archiving switches it off", async () => {
+  await openApp(server.admin, "AdminMetadataList", { table: "programs" });
+  await tap("Add program");
+  await choose("Kind of program", "Skills");
+  await type("Name in English", "Healthcare");
+  await tap("Save");
+  await onServer("programs", { name_en: "Healthcare", code: "skills", active: true });
+  await tap(/Healthcare/);
+  await tap("Archive");
+  await tap("Archive it");
+  await onServer("programs", { name_en: "Healthcare", active: false });
+});
