@@ -28,7 +28,6 @@ beforeAll(async () => void Object.assign(server, await startServer()));
 afterAll(() => server.close());
 afterEach(async () => {
   await act(() => signOut());
-  screen.unmount();
   await AsyncStorage.clear();
   useLanguage.setState({ language: "en", unsent: false });
   useToast.setState({ current: null });

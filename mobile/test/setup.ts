@@ -52,4 +52,4 @@ View.prototype.measureInWindow = (report) => report(20, 100, 320, 48);
 delete (Intl as any).PluralRules;
 
 injectData(JSON.parse(readFileSync(process.env.COMPILED_STYLES, "utf8")));
-configure({ asyncUtilTimeout: 20_000 });
+configure({ asyncUtilTimeout: 15_000 });

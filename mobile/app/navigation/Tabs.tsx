@@ -1,7 +1,7 @@
 import { createBottomTabNavigator, type BottomTabBarProps } from "@react-navigation/bottom-tabs";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { Platform, View } from "react-native";
 import { enableScreens } from "react-native-screens";
 import { Icon, Text, Touch } from "@/components/ui";
 import { useProgramsInReach } from "@/queries/reach";
@@ -11,8 +11,8 @@ import { MoreTab } from "../tabs/MoreTab";
 import { SkillsTab } from "../tabs/SkillsTab";
 import type { TabParams } from "./params";
 
-// Already so on a phone. On the web it takes hidden tabs out of the keyboard's path.
-enableScreens();
+// As on a phone: hidden tabs leave the page, and so the keyboard's path.
+if (Platform.OS === "web") enableScreens();
 
 const Tab = createBottomTabNavigator<TabParams>();
 
