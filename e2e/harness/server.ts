@@ -1,0 +1,85 @@
+// The built `field-staff` command, on a database of its own.
+import { dayAt } from "@field/core";
+import { expect } from "@playwright/test";
+import { spawn } from "node:child_process";
+import { once } from "node:events";
+import { cpSync, existsSync, mkdirSync, mkdtempSync, readFileSync, renameSync, rmSync } from "node:fs";
+import { tmpdir } from "node:os";
+import { join } from "node:path";
+import { createInterface } from "node:readline";
+import { ADMIN_EMAIL, signIn, type Backend } from "../../server/test/client";
+import { IST } from "../../server/test/district";
+
+async function launch(command: "serve" | "demo", dataDir: string) {
+  const child = spawn(process.execPath, ["dist/bin/field-staff.js", command], {
+    // Nothing is inherited: a DATABASE_URL in the shell must not become a test's database.
+    env: { PORT: "0", DATA_DIR: dataDir, ...(command === "serve" && { ADMIN_EMAIL }) },
+    stdio: ["ignore", "pipe", "inherit"],
+  });
+  const exited = once(child, "exit");
+  const codes = new Map<string, string>();
+  const url = await new Promise<string>((resolve, reject) => {
+    exited.then(() => reject(new Error(`field-staff ${command} stopped before it served`)));
+    createInterface(child.stdout).on("line", (line) => {
+      const [, email, code] = /^Sign-in code for (\S+): (\d+)/.exec(line) ?? [];
+      if (code) codes.set(email, code);
+      const [, address] = /serving at (http\S+)/.exec(line) ?? [];
+      if (address) resolve(address);
+    });
+  });
+  return { url, codes, stop: () => (child.kill(), exited) };
+}
+
+/** Making the demo is slow, so it is made once for each build and day, and then copied. */
+async function madeDemo() {
+  const name = `${readFileSync(".cache/build/server", "utf8").slice(0, 12)}-${dayAt(Date.now(), IST)}`;
+  const folder = join(".cache/e2e-demo", name);
+  if (!existsSync(folder)) {
+    rmSync(".cache/e2e-demo", { recursive: true, force: true });
+    mkdirSync(`${folder}-draft`, { recursive: true });
+    await (await launch("demo", `${folder}-draft`)).stop();
+    renameSync(`${folder}-draft`, folder);
+  }
+  return folder;
+}
+
+export async function startServer({ demo }: { demo: boolean }) {
+  const dataDir = mkdtempSync(join(tmpdir(), "field-staff-e2e-"));
+  if (demo) cpSync(await madeDemo(), dataDir, { recursive: true });
+  const { url, codes, stop } = await launch(demo ? "demo" : "serve", dataDir);
+
+  const backend: Backend = {
+    now: () => Date.now(),
+    /** Each printed code is handed out once, so an old one is never taken for the new. */
+    async codeFor(email) {
+      await expect.poll(() => codes.has(email), `a printed code for ${email}`).toBe(true);
+      const code = codes.get(email);
+      codes.delete(email);
+      return code;
+    },
+    async request(method, path, { token, body, headers } = {}) {
+      const isJson = body !== undefined && !(body instanceof Uint8Array);
+      const reply = await fetch(url + path, {
+        method,
+        body: isJson ? JSON.stringify(body) : (body as BodyInit),
+        headers: { ...(token && { authorization: `Bearer ${token}` }), ...(isJson && { "content-type": "application/json" }), ...headers },
+      });
+      const hasJson = reply.headers.get("content-type")?.includes("json") && reply.status !== 304;
+      return { status: reply.status, headers: Object.fromEntries(reply.headers), body: hasJson ? await reply.json() : Buffer.from(await reply.arrayBuffer()) };
+    },
+  };
+
+  return {
+    ...backend,
+    url,
+    admin: await signIn(backend),
+    /** An API client for anyone invited. */
+    as: (email: string) => signIn(backend, email),
+    async close() {
+      await stop();
+      rmSync(dataDir, { recursive: true, force: true });
+    },
+  };
+}
+
+export type Server = Awaited<ReturnType<typeof startServer>>;
