@@ -1,7 +1,7 @@
 // The skills program's classes, each with its batches.
 import type { Day } from "./dates";
 import type { Batch, Center, SkillClass } from "./rows";
-import { foldName, sortedByName } from "./text";
+import { compareText, foldName, sortedByName } from "./text";
 import type { StaffMember } from "./users";
 
 export const CATALOGUE_VIEWS = ["current", "ended", "archived"] as const;
@@ -27,7 +27,7 @@ export function catalogueOf(rows: {
 }): ListedClass[] {
   const names = new Map([...rows.centers, ...rows.staff].map(({ id, name }) => [id, name]));
   const listed = [...rows.batches]
-    .sort((a, b) => Date.parse(b.startDate) - Date.parse(a.startDate))
+    .sort((a, b) => compareText(b.startDate, a.startDate))
     .map((batch) => ({
       batch,
       centerName: names.get(batch.centerId) ?? "",

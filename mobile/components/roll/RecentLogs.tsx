@@ -1,4 +1,4 @@
-import { firstHeldDay, HELD_DAYS, mayWrite, type SessionLog } from "@field/core";
+import { compareText, firstHeldDay, HELD_DAYS, mayWrite, type SessionLog } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -12,7 +12,7 @@ import { useRows, useTable } from "@/queries/rows";
 const FIRST_SHOWN = 5;
 
 const newestFirst = (a: SessionLog, b: SessionLog): number =>
-  a.date + a.updatedAt < b.date + b.updatedAt ? 1 : -1;
+  compareText(b.date + b.updatedAt, a.date + a.updatedAt);
 
 /** A group's or batch's session logs of the days that a phone holds, with the button that adds one. */
 export function RecentLogs({ place }: { place: GroupOrBatch }): ReactElement {

@@ -90,5 +90,6 @@ export const skills = {
     removeMessage: "Do this only if they were enrolled by mistake. If they left, mark them as dropped.",
     removeConfirm: "Remove",
     removed: "Enrolment deleted",
+    hasMarks: "This student has attendance here, so the enrolment cannot be deleted.",
   },
 };

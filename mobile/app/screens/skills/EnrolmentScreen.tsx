@@ -4,7 +4,17 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useNav, type ScreenProps } from "@/app/navigation/params";
 import { confirm } from "@/components/modals/confirm";
-import { Button, Chips, DateField, Field, FormScreen, Row, useZodForm, WithRecord } from "@/components/ui";
+import {
+  Button,
+  Chips,
+  DateField,
+  Field,
+  FormScreen,
+  Row,
+  Text,
+  useZodForm,
+  WithRecord,
+} from "@/components/ui";
 import { useFormat } from "@/locales/format";
 import { useBatch, useEnrolled, type Enrolled, type NamedBatch } from "@/queries/batch";
 import { useToday } from "@/queries/clock";
@@ -32,14 +42,15 @@ export function EnrolmentScreen({ route }: ScreenProps<"Enrolment">): ReactEleme
 }
 
 /** Marks older than the phone holds are asked for. Offline it goes by the phone, and the server has the last word. */
-function useHasNoMarks({ batch }: NamedBatch, studentId: string): boolean {
+function useHasMarks({ batch }: NamedBatch, studentId: string): boolean | undefined {
   const filter = { batchId: batch.id, studentId };
   const held = useRows(["marks", filter], (source) => source.read("attendance", filter));
   const older = useRows(["olderMarks", filter], (source) => source.read("attendance", filter), {
     slice: { studentId, from: batch.startDate, tables: ["attendance"] },
     enabled: held.data?.length === 0,
   });
-  return held.data?.length === 0 && (older.data ? older.data.length === 0 : Boolean(older.error));
+  if (held.data?.length || older.data?.length) return true;
+  return older.data || older.error ? false : undefined;
 }
 
 function CompletionEditor({ named, enrolment, student }: Enrolled & { named: NamedBatch }): ReactElement {
@@ -48,7 +59,7 @@ function CompletionEditor({ named, enrolment, student }: Enrolled & { named: Nam
   const navigation = useNav();
   const today = useToday();
   const save = useSave();
-  const removable = useHasNoMarks(named, student.id);
+  const hasMarks = useHasMarks(named, student.id);
   const form = useZodForm(enrolmentSchema, enrolment);
   const { control } = form;
   const [completion, enrolledOn] = useWatch({ control, name: ["completion", "enrolledOn"] });
@@ -112,7 +123,12 @@ function CompletionEditor({ named, enrolment, student }: Enrolled & { named: Nam
         title={t("skills.enrolment.report")}
         onPress={() => navigation.navigate("StudentReport", { studentId: student.id })}
       />
-      {removable && (
+      {hasMarks && (
+        <Text variant="caption" tone="muted">
+          {t("skills.enrolment.hasMarks")}
+        </Text>
+      )}
+      {hasMarks === false && (
         <Button
           variant="secondary"
           icon="trash-outline"
