@@ -18,6 +18,7 @@ module.exports = {
     ({ addBase }) =>
       addBase({
         ":root": variables(palettes.light),
+        "input::placeholder, textarea::placeholder": { color: "var(--muted)" },
         "@media (prefers-color-scheme: dark)": { ":root": variables(palettes.dark) },
       }),
   ],

@@ -68,7 +68,9 @@ export class Phone {
     if (!this.page.url().startsWith(this.server.url)) await this.open();
     await this.page.getByRole("textbox", { name: /^(Email|ईमेल)$/ }).fill(email);
     await this.tap(/^(Send code|OTP भेजें)$/);
-    await this.page.getByRole("textbox", { name: /^(One-time code|OTP)$/ }).fill(await this.server.codeFor(email));
+    await this.page
+      .getByRole("textbox", { name: /^(One-time code|OTP)$/ })
+      .fill(await this.server.codeFor(email));
     await this.tap(/^(Sign in|लॉग इन करें)$/);
     await expect(this.badge).toContainText(/Last synced|पिछला सिंक/, { timeout: 60_000 });
   }
@@ -116,6 +118,8 @@ export class Phone {
   async expectAccessible() {
     const { violations } = await new AxeBuilder({ page: this.page }).analyze();
     const serious = violations.filter(({ impact }) => impact === "serious" || impact === "critical");
-    expect(serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`))).toEqual([]);
+    expect(
+      serious.flatMap(({ id, nodes }) => nodes.map((node) => `${id}: ${node.html}\n${node.failureSummary}`)),
+    ).toEqual([]);
   }
 }

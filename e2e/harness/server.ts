@@ -62,10 +62,18 @@ export async function startServer({ demo }: { demo: boolean }) {
       const reply = await fetch(url + path, {
         method,
         body: isJson ? JSON.stringify(body) : (body as BodyInit),
-        headers: { ...(token && { authorization: `Bearer ${token}` }), ...(isJson && { "content-type": "application/json" }), ...headers },
+        headers: {
+          ...(token && { authorization: `Bearer ${token}` }),
+          ...(isJson && { "content-type": "application/json" }),
+          ...headers,
+        },
       });
       const hasJson = reply.headers.get("content-type")?.includes("json") && reply.status !== 304;
-      return { status: reply.status, headers: Object.fromEntries(reply.headers), body: hasJson ? await reply.json() : Buffer.from(await reply.arrayBuffer()) };
+      return {
+        status: reply.status,
+        headers: Object.fromEntries(reply.headers),
+        body: hasJson ? await reply.json() : Buffer.from(await reply.arrayBuffer()),
+      };
     },
   };
 
