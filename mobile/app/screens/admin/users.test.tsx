@@ -66,7 +66,7 @@ test("a coordinator made a volunteer keeps their schools and loses their centers
 
 test.each([
   ["active", true, /last synced/],
-  ["invited", false, /never synced|not synced/],
+  ["invited", false, /has never synced/],
 ])("a disabled user is enabled again as %s", async (status, hasSynced, lastSync) => {
   const staff = await server.admin.invite("tutor");
   if (hasSynced) await staff.pull();
