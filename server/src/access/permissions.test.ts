@@ -229,7 +229,7 @@ describe.each(
     const all = (await districts[side].coordinator.synced("students")).filter(
       ({ schoolId }) => schoolId === school.id,
     ).length;
-    expect(dashboard.body.counts?.students ?? dashboard.body.students).toBe(near || headOffice ? all : seen);
+    expect(dashboard.body.counts.students).toBe(near || headOffice ? all : seen);
   });
 
   test("admin calls", async () => {

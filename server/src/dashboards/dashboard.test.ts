@@ -174,6 +174,11 @@ describe("two districts", () => {
       () => [server.admin, { program: "", school: "", from: "", to: " " }],
       figures(2, 2, 6, 4, [3, 2, 1], [2, 1]),
     ],
+    [
+      "a school out of reach shows nothing",
+      () => [north.coordinator, { school: south.school.id }],
+      figures(0, 0, 0, 0, [0, 0, 0], [0, 0]),
+    ],
   ])("%s", async (_name, call, expected) => {
     const [staff, query] = call();
     expect(headline(await read(staff, query))).toEqual(expected);
@@ -238,7 +243,6 @@ describe("two districts", () => {
     [() => "program=skills&program=skills", 400, { issues: [{ field: "program" }] }],
     [() => `program=${randomUUID()}`, 404, { error: "unknown_program" }],
     [() => `school=${randomUUID()}`, 404, { error: "unknown_school" }],
-    [() => `school=${south.school.id}`, 403, { error: "out_of_reach" }],
   ])("bad input %# names its cause", async (query, status, body) => {
     expect(await north.coordinator.request("GET", `/dashboards?${query()}`)).toMatchObject({ status, body });
   });

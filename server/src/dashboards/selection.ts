@@ -14,7 +14,7 @@ export interface Filters {
   to: Day | null;
 }
 
-/** The filters as ids, with the reach that they narrow. */
+/** The filters as ids, with the reach. They only ever narrow it. */
 export interface Selection extends Pick<Filters, "from" | "to"> {
   reach: Reach;
   /** Several programs can share a code. */
@@ -40,7 +40,6 @@ export async function select(
   const [chosenSchool = null] = found.schools;
   if (program && !chosenProgram) throw new ApiError(404, "unknown_program");
   if (school && !chosenSchool) throw new ApiError(404, "unknown_school");
-  if (chosenSchool && !reachesSchool(reach, chosenSchool)) throw new ApiError(403, "out_of_reach");
   return {
     reach,
     from,
@@ -48,12 +47,4 @@ export async function select(
     school: chosenSchool,
     program: chosenProgram ? { code: chosenProgram.code, ids: found.programs.map(({ id }) => id) } : null,
   };
-}
-
-function reachesSchool(reach: Reach, { id, centerIds }: NonNullable<Selection["school"]>): boolean {
-  return (
-    reach.everything ||
-    reach.schoolIds.includes(id) ||
-    centerIds.some((center) => reach.centerIds.includes(center))
-  );
 }
