@@ -2,6 +2,7 @@ import type { Session } from "@field/sync";
 import { create } from "zustand";
 import { openServices, type Services } from "@/contexts/openServices";
 import { forgetSession, keepProfile, keepTokens, readSession } from "./cachedSession";
+import { restoreEngagementFilter } from "./engagementFilter";
 import { adoptLanguage, restoreLanguage, useLanguage } from "./language";
 import { restoreServer } from "./server";
 
@@ -24,7 +25,7 @@ async function open(session: Session): Promise<void> {
 export async function restoreSession(): Promise<void> {
   become({ phase: "opening" });
   try {
-    await Promise.all([restoreLanguage(), restoreServer()]);
+    await Promise.all([restoreLanguage(), restoreServer(), restoreEngagementFilter()]);
     const session = await readSession();
     if (session) await open(session);
     else become({ phase: "signedOut", byServer: false });

@@ -4,6 +4,8 @@ import { attendancePct, completionPct } from "../formulas";
 import { isRunning } from "../rules";
 import { batchFlags, centerFlags } from "./flags";
 import { freshnessOn, mergeGaps, type Marking } from "./freshness";
+import { unsettledIn } from "./settling";
+import { runsDuring } from "./periods";
 import { totalOf } from "./totals";
 import type { BatchEngagement, CenterEngagement, EngagementCounts } from "./types";
 
@@ -37,7 +39,7 @@ function batchEntry(batch: BatchFacts, today: Day, judge: ReturnType<typeof fres
 }
 
 function isWorthListing(batch: BatchEngagement, range: DayRange | null): boolean {
-  const overlaps = !range || (batch.startDate <= range.to && batch.endDate >= range.from);
+  const overlaps = !range || runsDuring(batch, range);
   const { present, absent, excused, flags, waiting, unmarked } = batch;
   return overlaps || present + absent + excused + flags.length + waiting.length + unmarked.length > 0;
 }
@@ -59,6 +61,7 @@ export function centerEntries(
       openStatuses: all.reduce((sum, batch) => sum + batch.openStatuses, 0),
       ...mergeGaps(all),
       asOf: today,
+      unsettled: unsettledIn(range, all),
       batchCount: batches.length,
       batches,
     };

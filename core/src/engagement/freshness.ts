@@ -16,7 +16,8 @@ export interface Marking extends Pick<Batch, "startDate" | "endDate" | "weekdays
 }
 
 /** A sync on the day itself may have come before the class. */
-const mayHoldMarks = ({ syncedOn }: TutorSync, day: Day): boolean => syncedOn === null || syncedOn <= day;
+export const mayHoldMarks = ({ syncedOn }: TutorSync, day: Day): boolean =>
+  syncedOn === null || syncedOn <= day;
 
 function hasRoll({ firstJoinedOn, lastLeftOn }: Marking, day: Day): boolean {
   return firstJoinedOn !== null && firstJoinedOn <= day && (lastLeftOn === null || day <= lastLeftOn);

@@ -1,7 +1,11 @@
+export * from "./csv";
 export * from "./entries";
-export { attendanceBand, FLAGS } from "./flags";
+export { attendanceBand } from "./flags";
 export { isUpToDate, mergeGaps } from "./freshness";
 export * from "./periods";
+export { settlingOf } from "./settling";
+export { CENTER_SORTS, searchCenters, sortBatches, sortCenters, type CenterSort } from "./sorting";
+export * from "./students";
 export * from "./thresholds";
 export * from "./totals";
 export type * from "./types";

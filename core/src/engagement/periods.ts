@@ -60,6 +60,10 @@ export function trendMondays(range: DayRange | null, today: Day): Day[] {
   return Array.from({ length: trendWeeks }, (_, week) => addDays(last, 7 * (week + 1 - trendWeeks)));
 }
 
+export function runsDuring(batch: { startDate: Day; endDate: Day }, { from, to }: DayRange): boolean {
+  return batch.startDate <= to && batch.endDate >= from;
+}
+
 export function stripRange(today: Day): DayRange {
   return lastDays(today, THRESHOLDS.stripDays);
 }

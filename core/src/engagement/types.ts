@@ -63,6 +63,14 @@ export interface WeeklyMarks {
   absent: number[];
 }
 
+/** What may yet change a range's figures. All time has no end, so both are 0. */
+export interface Unsettled {
+  /** Batches with a tutor whose phone has not synced since their last day in the range. */
+  batches: number;
+  /** Open statuses of batches that ended in the range: closing one dates it at the batch's end. */
+  statuses: number;
+}
+
 export interface CenterEngagement extends Standing {
   centerId: string;
   name: string;
@@ -71,6 +79,7 @@ export interface CenterEngagement extends Standing {
   /** The server's date when it counted. */
   asOf: Day;
   weeks: WeeklyMarks;
+  unsettled: Unsettled;
   /** Batches that bear on the period or need attention now. */
   batchCount: number;
   /** Left out of a long list of centers, unless the request says `batches=true`. */

@@ -1,5 +1,5 @@
-import type { ReactElement } from "react";
-import { ScrollView, View } from "react-native";
+import { useCallback, useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from "react";
+import { ScrollView, View, type LayoutChangeEvent, type LayoutRectangle } from "react-native";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
@@ -49,29 +49,67 @@ export interface ChoiceProps<Value> {
 
 /** One choice among chips. They wrap, or with `scroll` stay on one line that runs to the screen's edges. */
 export function Chips<Value extends string | number>(
-  props: ChoiceProps<Value> & { scroll?: boolean },
+  props: ChoiceProps<Value> & { scroll?: boolean; before?: ReactNode },
 ): ReactElement {
-  const { label, options, value, onChange, scroll } = props;
+  const { label, options, value, onChange, scroll, before } = props;
+  const { scroller, measure } = useInView(value);
   const group = (
     <View
       role="radiogroup"
       aria-label={label}
-      className={`flex-row gap-x-2 ${scroll ? "px-5" : "flex-wrap"}`}
+      onLayout={measure(GROUP)}
+      className={`flex-row gap-x-2 ${scroll ? "" : "flex-wrap"}`}
     >
       {options.map((option) => (
-        <Chip
-          key={option.value}
-          label={option.label}
-          selected={option.value === value}
-          onPress={() => onChange(option.value)}
-        />
+        <View key={option.value} onLayout={measure(option.value)} className="max-w-full">
+          <Chip
+            label={option.label}
+            selected={option.value === value}
+            onPress={() => onChange(option.value)}
+          />
+        </View>
       ))}
     </View>
   );
   if (!scroll) return group;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-5 grow-0">
-      {group}
+    <ScrollView
+      ref={scroller}
+      horizontal
+      showsHorizontalScrollIndicator={false}
+      onLayout={measure(FRAME)}
+      className="-mx-5 grow-0"
+    >
+      <View className="flex-row gap-x-2 px-5">
+        {before}
+        {group}
+      </View>
     </ScrollView>
   );
+}
+
+const FRAME = Symbol();
+const GROUP = Symbol();
+
+/** Centres the chosen chip in its line, so that a remembered choice is never off the screen. */
+function useInView(chosen: unknown): {
+  scroller: RefObject<ScrollView | null>;
+  measure: (part: unknown) => (event: LayoutChangeEvent) => void;
+} {
+  const scroller = useRef<ScrollView>(null);
+  const boxes = useRef(new Map<unknown, LayoutRectangle>());
+  const reveal = useCallback(() => {
+    const [frame, group, chip] = [FRAME, GROUP, chosen].map((part) => boxes.current.get(part));
+    if (!frame || !group || !chip) return;
+    const x = Math.max(0, group.x + chip.x + (chip.width - frame.width) / 2);
+    scroller.current?.scrollTo({ x, animated: false });
+  }, [chosen]);
+  useEffect(reveal, [reveal]);
+  return {
+    scroller,
+    measure: (part) => (event) => {
+      boxes.current.set(part, event.nativeEvent.layout);
+      reveal();
+    },
+  };
 }

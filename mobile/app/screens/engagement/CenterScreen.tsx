@@ -1,0 +1,96 @@
+import { isHeadOffice, sortBatches } from "@field/core";
+import { useState, type ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import type { ScreenProps } from "@/app/navigation/params";
+import { Caveats, HeldPeriod, LastUpdated } from "@/components/engagement/Caveats";
+import { Filters } from "@/components/engagement/Filters";
+import { RemarksCard } from "@/components/engagement/Remarks";
+import { ReportActions } from "@/components/engagement/ReportActions";
+import { BatchCard } from "@/components/engagement/StandingCard";
+import { Trend } from "@/components/engagement/Trend";
+import { useFrame } from "@/components/engagement/useFrame";
+import { useWords } from "@/components/engagement/words";
+import { Working } from "@/components/engagement/Working";
+import { Card, EmptyState, ListScreen, Segmented, Tag, Text } from "@/components/ui";
+import { useUser } from "@/contexts/services";
+import { useCenterEngagement } from "@/queries/engagement";
+import { useTable } from "@/queries/rows";
+
+const VIEWS = ["batches", "trends"] as const;
+
+export function CenterScreen({ route }: ScreenProps<"EngagementCenter">): ReactElement {
+  const { centerId } = route.params;
+  const { t } = useTranslation();
+  const words = useWords();
+  const { role } = useUser();
+  const query = useCenterEngagement(centerId);
+  const { data: center, centers, choice, updatedAt } = query;
+  const stored = useTable("centers", { id: centerId }).data?.[0];
+  const { name = t("common.center"), district = "" } = center ?? stored ?? {};
+  const [view, setView] = useState<(typeof VIEWS)[number]>("batches");
+  const showsTrend = center && view === "trends";
+
+  function inPlaceOfBatches(): ReactElement {
+    if (!center) return <EmptyState icon="lock-closed-outline" title={t("engagement.centers.gone")} />;
+    if (!showsTrend) {
+      return (
+        <EmptyState
+          icon="people-outline"
+          title={t("engagement.center.noBatches")}
+          message={t("engagement.center.noBatchesHelp")}
+        />
+      );
+    }
+    const beside = { label: isHeadOffice(role) ? t("engagement.trend.program") : words.reach(role), centers };
+    return (
+      <Card compact className="gap-2">
+        <Text weight="semibold">{t("engagement.trend.title")}</Text>
+        <Trend label={name} centers={[center]} beside={beside} range={choice.range} asOf={center.asOf} />
+        <Text variant="caption" tone="muted">
+          {t("engagement.trend.help")}
+        </Text>
+      </Card>
+    );
+  }
+
+  return (
+    <ListScreen
+      title={name}
+      {...useFrame(query, district)}
+      query={showsTrend || !center ? query : query.withBatches}
+      summary={
+        <>
+          <Filters choice={choice} />
+          <Caveats query={query} />
+          {center?.archived && <Tag label={t("common.archived")} />}
+          {center && <RemarksCard standing={center} />}
+          {center && <Working standing={center} range={choice.range} asOf={center.asOf} />}
+          <LastUpdated query={query} />
+        </>
+      }
+      header={
+        center && (
+          <Segmented
+            label={t("engagement.center.view")}
+            options={VIEWS.map((value) => ({ value, label: t(`engagement.center.${value}`) }))}
+            value={view}
+            onChange={setView}
+          />
+        )
+      }
+      items={center && !showsTrend ? sortBatches(center) : []}
+      keyOf={({ batchId }) => batchId}
+      renderItem={(batch) =>
+        center ? <BatchCard batch={batch} centerId={centerId} asOf={center.asOf} /> : null
+      }
+      empty={inPlaceOfBatches()}
+      after={
+        center && updatedAt ? (
+          <ReportActions centers={[center]} choice={choice} updatedAt={updatedAt} narrowedTo={name} />
+        ) : (
+          <HeldPeriod query={query} />
+        )
+      }
+    />
+  );
+}
