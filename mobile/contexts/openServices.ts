@@ -6,6 +6,8 @@ import { FigureCache } from "@/queries/figureCache";
 import { keepQueriesFresh } from "@/queries/freshness";
 import { keepProfile, keepTokens } from "@/stores/cachedSession";
 import { sendLanguage, useLanguage } from "@/stores/language";
+import { useLiteracyFilter } from "@/stores/literacyFilter";
+import { wipeStudentDraft } from "@/stores/studentDraft";
 import { onSynced, useSyncBadge } from "@/stores/syncBadge";
 import { onConnectionChange } from "@/utils/connection";
 import { onForeground } from "@/utils/foreground";
@@ -59,8 +61,9 @@ export async function openServices(session: Session, onSignedOut: () => void): P
   async function close({ wipe = false } = {}): Promise<void> {
     for (const unsubscribe of subscriptions) unsubscribe();
     useSyncBadge.setState({ status: null });
+    useLiteracyFilter.setState({}, true);
     queryClient.clear();
-    await (wipe ? Promise.all([engine.signOut(), figures.close()]) : engine.close());
+    await (wipe ? Promise.all([engine.signOut(), figures.close(), wipeStudentDraft()]) : engine.close());
   }
 
   return { serverUrl, engine, queryClient, figures, close };

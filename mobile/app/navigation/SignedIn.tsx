@@ -10,7 +10,7 @@ import { useColors } from "@/contexts/theme";
 import { navigationRef, type Routes, type StackParams } from "./params";
 import { adminRoutes } from "./routes/admin";
 import { engagementRoutes } from "./routes/engagement";
-import { literacyRoutes } from "./routes/literacy";
+import { literacyRoutes, reopenStudentForm } from "./routes/literacy";
 import { settingsRoutes } from "./routes/settings";
 import { skillsRoutes } from "./routes/skills";
 import { Tabs } from "./Tabs";
@@ -46,6 +46,7 @@ export function SignedIn({ services }: { services: Services }): ReactElement {
         <NavigationContainer
           ref={navigationRef}
           theme={theme}
+          onReady={() => void reopenStudentForm(services)}
           documentTitle={{ formatter: () => t("common.appName") }}
         >
           <Stack.Navigator screenOptions={{ headerShown: false }}>

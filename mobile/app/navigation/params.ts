@@ -1,3 +1,4 @@
+import type { Subject } from "@field/core";
 import {
   createNavigationContainerRef,
   useNavigation,
@@ -6,6 +7,7 @@ import {
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 import type { MetadataTable } from "@/components/admin/metadataKinds";
+import type { StudentDraft } from "@/stores/studentDraft";
 
 export type TabParams = { Home: undefined; Literacy: undefined; Skills: undefined; More: undefined };
 
@@ -33,12 +35,12 @@ export type StackParams = {
   SessionLog: GroupOrBatch & { date?: string; logId?: string };
 
   Students: undefined;
-  StudentForm: { studentId?: string; batchId?: string } | undefined;
+  StudentForm: { studentId?: string; batchId?: string; schoolId?: string; draft?: StudentDraft } | undefined;
   StudentReport: { studentId: string };
-  Assessment: { studentId: string; type: "baseline" | "level" };
-  Groups: undefined;
+  Assessment: { studentId: string; type: "baseline" | "level"; subject?: Subject };
   Group: { groupId: string };
   GroupForm: { groupId?: string; schoolId?: string } | undefined;
+  GroupAdd: { groupId: string; suggested: boolean };
   GroupReport: { groupId: string };
 
   Dashboard: undefined;

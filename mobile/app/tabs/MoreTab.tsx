@@ -35,6 +35,14 @@ export function MoreTab(): ReactElement {
         )}
       </RowGroup>
       <RowGroup title={t("home.more.manage")}>
+        {programs.includes("skills") && !programs.includes("literacy_numeracy") && (
+          <Row
+            icon="people"
+            title={t("literacy.students.title")}
+            detail={t("literacy.students.detail")}
+            onPress={() => navigate("Students")}
+          />
+        )}
         {admin && (
           <Row
             icon="people"

@@ -1,3 +1,28 @@
-import type { Routes } from "../params";
+import type { Services } from "@/contexts/openServices";
+import { readStudentDraft } from "@/stores/studentDraft";
+import { AssessmentScreen } from "../../screens/literacy/AssessmentScreen";
+import { GroupAddScreen } from "../../screens/literacy/GroupAddScreen";
+import { GroupFormScreen } from "../../screens/literacy/GroupFormScreen";
+import { GroupReportScreen } from "../../screens/literacy/GroupReportScreen";
+import { GroupScreen } from "../../screens/literacy/GroupScreen";
+import { StudentFormScreen } from "../../screens/literacy/StudentFormScreen";
+import { StudentReportScreen } from "../../screens/literacy/StudentReportScreen";
+import { StudentsScreen } from "../../screens/literacy/StudentsScreen";
+import { navigationRef, type Routes } from "../params";
 
-export const literacyRoutes: Routes = {};
+export const literacyRoutes: Routes = {
+  Students: StudentsScreen,
+  StudentForm: StudentFormScreen,
+  StudentReport: StudentReportScreen,
+  Assessment: AssessmentScreen,
+  Group: GroupScreen,
+  GroupForm: GroupFormScreen,
+  GroupAdd: GroupAddScreen,
+  GroupReport: GroupReportScreen,
+};
+
+/** At launch, returns to the form that was open when Android killed the app behind the camera. */
+export async function reopenStudentForm(services: Services): Promise<void> {
+  const draft = await readStudentDraft(services);
+  if (draft) navigationRef.navigate("StudentForm", { draft });
+}
