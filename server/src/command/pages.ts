@@ -25,8 +25,6 @@ export async function pages(app: FastifyInstance, { folder }: { folder: string }
         frameAncestors: ["'none'"],
       },
     },
-    // With helmet's opener policy, this gives expo-sqlite's worker shared memory.
-    crossOriginEmbedderPolicy: true,
     strictTransportSecurity: false,
   });
   await app.register(staticFiles, {
