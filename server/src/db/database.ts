@@ -5,6 +5,7 @@ import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 import pg from "pg";
 import { lockFolder } from "./folder-lock";
+import { refuseNewerSchema } from "./version";
 
 interface Found<Row> {
   rows: Row[];
@@ -24,6 +25,21 @@ export interface Database {
 
 const MIGRATION_LOCK = 1;
 
+async function upgraded(
+  database: Database,
+  migrationsFolder: string,
+  migrate: () => Promise<void>,
+): Promise<Database> {
+  try {
+    await migrate();
+    await refuseNewerSchema(database.db, migrationsFolder);
+    return database;
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}
+
 /** Opens PostgreSQL and brings its schema up to date. */
 export async function openPostgres(url: string, migrationsFolder: string): Promise<Database> {
   const pool = new pg.Pool({
@@ -36,7 +52,8 @@ export async function openPostgres(url: string, migrationsFolder: string): Promi
   });
   // A database restart fails the queries in flight, which report it; unheard, these events would end the process.
   pool.on("error", () => {}).on("connect", (client) => client.on("error", () => {}));
-  try {
+  const database = { db: drizzlePostgres(pool) as unknown as Db, close: () => pool.end() };
+  return upgraded(database, migrationsFolder, async () => {
     const client = await pool.connect();
     try {
       // Several processes may start at once.
@@ -45,11 +62,7 @@ export async function openPostgres(url: string, migrationsFolder: string): Promi
     } finally {
       client.release(true);
     }
-  } catch (error) {
-    await pool.end();
-    throw error;
-  }
-  return { db: drizzlePostgres(pool) as unknown as Db, close: () => pool.end() };
+  });
 }
 
 /** Opens the embedded database in `folder`, or in memory without one, and brings its schema up to date. */
@@ -60,12 +73,11 @@ export async function openEmbedded(folder: string | null, migrationsFolder: stri
   if (folder) await mkdir(folder, { recursive: true, mode: 0o700 });
   const unlock = folder ? await lockFolder(folder) : null;
   const db = drizzle(folder ? join(folder, "database") : "memory://");
-  await migrate(db, { migrationsFolder });
-  return {
-    db: db as unknown as Db,
-    async close() {
-      await db.$client.close();
-      await unlock?.();
-    },
+  const close = async (): Promise<void> => {
+    await db.$client.close();
+    await unlock?.();
   };
+  return upgraded({ db: db as unknown as Db, close }, migrationsFolder, () =>
+    migrate(db, { migrationsFolder }),
+  );
 }
