@@ -4,9 +4,11 @@ import { MetadataListScreen } from "../../screens/admin/MetadataListScreen";
 import { MetadataScreen } from "../../screens/admin/MetadataScreen";
 import { UserFormScreen } from "../../screens/admin/UserFormScreen";
 import { UsersScreen } from "../../screens/admin/UsersScreen";
+import { DashboardScreen } from "../../screens/dashboard/DashboardScreen";
 import type { Routes } from "../params";
 
 export const adminRoutes: Routes = {
+  Dashboard: DashboardScreen,
   AdminUsers: UsersScreen,
   AdminUserForm: UserFormScreen,
   AdminMetadata: MetadataScreen,

@@ -1,0 +1,51 @@
+import { isHeadOffice, rangeOfPeriod, type Dashboard } from "@field/core";
+import type { ReactElement } from "react";
+import { useTranslation } from "react-i18next";
+import { CountTiles } from "@/components/dashboard/CountTiles";
+import { DashboardFilters } from "@/components/dashboard/DashboardFilters";
+import { AttendanceCard, ProgressionCard } from "@/components/dashboard/TrendCards";
+import { Notice, QueryState, Screen, Text } from "@/components/ui";
+import { useUser } from "@/contexts/services";
+import { errorText } from "@/locales/errors";
+import { useToday, useWhen } from "@/queries/clock";
+import { useServerFigures } from "@/queries/figures";
+import { useMetadata } from "@/queries/metadata";
+import { useDashboardFilters } from "@/stores/dashboardFilters";
+
+export function DashboardScreen(): ReactElement {
+  const { t } = useTranslation();
+  const when = useWhen();
+  const { role } = useUser();
+  const metadata = useMetadata().data;
+  const { program, school, period } = useDashboardFilters();
+  const range = rangeOfPeriod(period, useToday());
+  const query = useServerFigures<Dashboard>("/dashboards", { program, school, ...range });
+  const { updatedAt, error, isFetching, refetch } = query;
+  const hasLevels = metadata?.rows.programs.find(({ id }) => id === program)?.code !== "skills";
+  return (
+    <Screen
+      title={t("home.more.dashboard")}
+      subtitle={updatedAt && t("common.lastUpdated", { when: when.ago(updatedAt) })}
+      action={{ label: t("common.refresh"), icon: "refresh", busy: isFetching, onPress: refetch }}
+      onRefresh={refetch}
+    >
+      {metadata && <DashboardFilters metadata={metadata} />}
+      <QueryState query={query}>
+        {(figures) => (
+          <>
+            {Boolean(error) && (
+              <Notice tone="watch" message={t("dashboard.notRefreshed", { cause: errorText(error) })} />
+            )}
+            {!isHeadOffice(role) && <Notice message={t("dashboard.yourReach")} />}
+            <CountTiles counts={figures.counts} />
+            <AttendanceCard figures={figures} />
+            {hasLevels && <ProgressionCard figures={figures} />}
+            <Text variant="caption" tone="muted">
+              {t("dashboard.howCounted")}
+            </Text>
+          </>
+        )}
+      </QueryState>
+    </Screen>
+  );
+}
