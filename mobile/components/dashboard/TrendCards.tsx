@@ -1,7 +1,8 @@
-import { attendanceBand, attendancePct, type Dashboard, type TrendPoint } from "@field/core";
+import { attendancePct, type Dashboard, type TrendPoint } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
+import { toneOfAttendance } from "@/components/engagement/words";
 import { Card, Ring, StatusDot, Text, TrendChart } from "@/components/ui";
 import { useFormat } from "@/locales/format";
 
@@ -39,7 +40,7 @@ export function AttendanceCard({ figures }: Props): ReactElement {
   return (
     <Card compact className="gap-4">
       <View className="flex-row items-center gap-4">
-        <Ring label={title} percent={pct} tone={attendanceBand(pct) ?? "muted"} />
+        <Ring label={title} percent={pct} tone={toneOfAttendance(pct)} />
         <View className="flex-1">
           <Text variant="heading" role="heading" aria-level={2}>
             {title}

@@ -4,9 +4,10 @@ import { useTranslation } from "react-i18next";
 import { CountTiles } from "@/components/dashboard/CountTiles";
 import { DashboardFilters } from "@/components/dashboard/DashboardFilters";
 import { AttendanceCard, ProgressionCard } from "@/components/dashboard/TrendCards";
-import { Notice, QueryState, Screen, Text } from "@/components/ui";
+import { Notice, QueryState, Screen, SectionTitle, Text } from "@/components/ui";
 import { useUser } from "@/contexts/services";
 import { errorText } from "@/locales/errors";
+import { useFormat } from "@/locales/format";
 import { useToday, useWhen } from "@/queries/clock";
 import { useServerFigures } from "@/queries/figures";
 import { useMetadata } from "@/queries/metadata";
@@ -14,6 +15,7 @@ import { useDashboardFilters } from "@/stores/dashboardFilters";
 
 export function DashboardScreen(): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const when = useWhen();
   const { role } = useUser();
   const metadata = useMetadata().data;
@@ -30,6 +32,7 @@ export function DashboardScreen(): ReactElement {
       onRefresh={refetch}
     >
       {metadata && <DashboardFilters metadata={metadata} />}
+      {range && <SectionTitle title={format.range(range)} />}
       <QueryState query={query}>
         {(figures) => (
           <>
