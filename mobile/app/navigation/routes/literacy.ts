@@ -24,5 +24,5 @@ export const literacyRoutes: Routes = {
 /** At launch, returns to the form that was open when Android killed the app behind the camera. */
 export async function reopenStudentForm(services: Services): Promise<void> {
   const draft = await readStudentDraft(services);
-  if (draft) navigationRef.navigate("StudentForm", { draft });
+  if (draft && navigationRef.isReady()) navigationRef.navigate("StudentForm", { draft });
 }

@@ -1,0 +1,52 @@
+import { screen, waitFor } from "@testing-library/react-native";
+import { choose, createDistrict, openApp, server, setOnline, tap, type } from "@/test/app";
+
+const SEARCH = "Search by name or ID";
+let district;
+beforeEach(async () => void (district = await createDistrict(server.admin)));
+
+const expectListed = (names) =>
+  waitFor(() => {
+    const rows = screen.queryAllByRole("button", { name: /Grade 5/ });
+    expect(rows).toHaveLength(names.length);
+    for (const name of names) screen.getByRole("button", { name: new RegExp(`^${name}`) });
+  });
+
+test("the list narrows by name, ID and group", async () => {
+  const [asha, ravi] = await district.addStudents(["Asha", "Ravi", "चाँदनी"]);
+  await district.addToGroup(await district.addGroup(), [asha]);
+  await openApp(district.teacher, "Students");
+  await expectListed(["Asha", "Ravi", "चाँदनी"]);
+  await type(SEARCH, "चांद");
+  await expectListed(["चाँदनी"]);
+  await type(SEARCH, ravi.id.slice(0, 8).toUpperCase());
+  await expectListed(["Ravi"]);
+  await choose("Group", "Sunflowers");
+  await screen.findByText("Nothing matches");
+  await tap("Clear");
+  await expectListed(["Asha"]);
+});
+
+test("head office searches on the server, and offline is never told that there are no students", async () => {
+  await district.addStudents(["Rukhsar", "Mohan"]);
+  await openApp(await server.admin.invite("director"), "Students");
+  await screen.findByText("Find a student");
+  await type(SEARCH, "rukh");
+  await expectListed(["Rukhsar"]);
+  await setOnline(false);
+  await type(SEARCH, "mohan");
+  await screen.findByText("Not loaded on this phone");
+});
+
+test("center staff reach the list from More, where a deleted student shows as deleted", async () => {
+  const students = await district.addStudents(["Asha"]);
+  await district.enrol(await district.addBatch(), students);
+  await district.deleteStudent(students[0]);
+  await openApp(district.tutor);
+  await tap("More", "tab");
+  await tap(/^Students/);
+  await tap(/^Deleted student/);
+  await screen.findByText(/personal details and photo were deleted/);
+  expect(screen.queryByText(/Asha|Kamla|Date of birth/)).toBeNull();
+  expect(screen.queryByRole("button", { name: /Edit|Record|Request/ })).toBeNull();
+});
