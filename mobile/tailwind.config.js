@@ -7,6 +7,14 @@ module.exports = {
   content: { relative: true, files: ["./{app,components}/**/*.{ts,tsx}", "!./**/*.test.tsx"] },
   presets: [require("nativewind/preset")],
   darkMode: "class",
+  // On a phone these need Reanimated, which metro.config.js leaves out of the bundle.
+  corePlugins: {
+    animation: false,
+    transitionProperty: false,
+    transitionDuration: false,
+    transitionDelay: false,
+    transitionTimingFunction: false,
+  },
   theme: {
     // Only the tokens exist, so no class can name a colour that ignores the theme.
     colors: {
