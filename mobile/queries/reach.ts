@@ -20,7 +20,9 @@ export function useProgramsInReach(): ProgramCode[] {
     literacy_numeracy: scopedIds(user, "schoolId").length > 0,
     skills: reachOf(user, [], []).centerIds.length > 0,
   };
-  return PROGRAM_CODES.filter(
-    (code) => scoped[code] && programs?.find((program) => program.code === code)?.active !== false,
-  );
+  const isOff = (code: ProgramCode): boolean => {
+    const named = programs?.filter((program) => program.code === code) ?? [];
+    return named.length > 0 && named.every((program) => !program.active);
+  };
+  return PROGRAM_CODES.filter((code) => scoped[code] && !isOff(code));
 }

@@ -1,5 +1,6 @@
 import type { Session } from "@field/sync";
 import { create } from "zustand";
+import { useQuestion } from "@/components/modals/confirm";
 import { openServices, type Services } from "@/contexts/openServices";
 import { forgetSession, keepProfile, keepTokens, readSession } from "./cachedSession";
 import { restoreEngagementFilter } from "./engagementFilter";
@@ -49,6 +50,8 @@ export async function signOut({ byServer = false } = {}): Promise<void> {
   if (state.phase !== "signedIn") return;
   become({ phase: "opening" });
   useLanguage.setState({ unsent: false });
+  // An open question may name a child.
+  useQuestion.getState().current?.answer(false);
   try {
     await state.services.close({ wipe: true }).finally(forgetSession);
     become({ phase: "signedOut", byServer });

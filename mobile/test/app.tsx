@@ -5,7 +5,6 @@ import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { App } from "@/app/App";
 import { navigationRef } from "@/app/navigation/params";
-import { useQuestion } from "@/components/modals/confirm";
 import { useToast } from "@/components/modals/toast";
 import { keepProfile, keepTokens } from "@/stores/cachedSession";
 import { useLanguage } from "@/stores/language";
@@ -31,7 +30,6 @@ afterEach(async () => {
   await AsyncStorage.clear();
   useLanguage.setState({ language: "en", unsent: false });
   useToast.setState({ current: null });
-  useQuestion.setState({ current: null });
   Object.assign(link, { interference: clear, calls: [] });
 });
 

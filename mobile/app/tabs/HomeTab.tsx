@@ -29,8 +29,9 @@ export function HomeTab(): ReactElement {
   const codes = useProgramsInReach();
   const programs = useTable("programs").data;
   const nameOf = (code: ProgramCode): string => {
-    const program = programs?.find((row) => row.code === code);
-    return program ? format.label(program) : t(`common.programs.${code}`);
+    // A tile that stands for several programs takes the name of their kind.
+    const [program, another] = programs?.filter((row) => row.code === code && row.active) ?? [];
+    return program && !another ? format.label(program) : t(`common.programs.${code}`);
   };
   const name = user.name.split(" ")[0];
   return (

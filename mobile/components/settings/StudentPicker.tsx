@@ -1,68 +1,83 @@
-import { matchesSearch, shortId, type Student } from "@field/core";
-import { useState, type ReactElement } from "react";
+import { shortId, type Student } from "@field/core";
+import { useState, type ComponentProps, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, QueryState, Row, RowGroup, SearchBox, Text } from "@/components/ui";
 import { useRows, useTable } from "@/queries/rows";
+import { SERVER_SEARCH_FROM, useStudentSearch } from "@/queries/studentSearch";
 
 const SHOWN = 8;
-const SEARCH_FROM = 2;
 
 /** Finds one student whom the user can see. */
-export function StudentPicker({
-  studentId,
-  onChange,
-}: {
+export function StudentPicker(props: {
   studentId: string | null;
   onChange: (id: string | null) => void;
 }): ReactElement {
+  const { studentId, onChange } = props;
+  return studentId ? (
+    <Chosen studentId={studentId} onClear={() => onChange(null)} />
+  ) : (
+    <Search onPick={onChange} />
+  );
+}
+
+function Search({ onPick }: { onPick: (id: string) => void }): ReactElement {
   const { t } = useTranslation();
-  const [search, setSearch] = useState("");
-  const q = search.trim();
-  const schools = useTable("schools").data;
-  const searching = q.length >= SEARCH_FROM;
-  const students = useRows(
-    ["studentPicker", studentId ?? q],
-    async (source) => {
-      if (studentId) return source.read("students", { id: studentId });
-      const all = await source.read("students");
-      return all
-        .filter((student) => student.status !== "deleted" && matchesSearch(student, q))
-        .slice(0, SHOWN);
-    },
-    {
-      enabled: Boolean(studentId) || searching,
-      slice: { ...(studentId ? { studentId } : { q }), tables: ["students"] },
-    },
-  );
-  const rowOf = ({ id, name, schoolId }: Student): ReactElement => (
-    <Row
-      key={id}
-      title={name}
-      detail={[shortId(id), schools?.find((school) => school.id === schoolId)?.name]
-        .filter(Boolean)
-        .join(" · ")}
-      right={
-        studentId && (
-          <Button variant="secondary" label={t("settings.deletion.change")} onPress={() => onChange(null)} />
-        )
-      }
-      onPress={studentId ? undefined : () => onChange(id)}
-    />
-  );
+  const [text, setText] = useState("");
+  const search = useStudentSearch(text);
+  const note = (message: string): ReactElement => <Text tone="muted">{message}</Text>;
+  function results(students: Student[]): ReactElement {
+    const found = students.filter(({ status }) => status !== "deleted");
+    return (
+      <>
+        <RowGroup>
+          {found.slice(0, SHOWN).map((student) => (
+            <StudentRow key={student.id} student={student} onPress={() => onPick(student.id)} />
+          ))}
+        </RowGroup>
+        {found.length === 0 && note(t("common.noMatches"))}
+        {found.length > SHOWN && note(t("settings.deletion.more", { count: found.length - SHOWN }))}
+      </>
+    );
+  }
   return (
     <>
-      {!studentId && <SearchBox label={t("settings.deletion.search")} value={search} onChange={setSearch} />}
-      {(studentId || searching) && (
-        <QueryState query={students}>
-          {(found) =>
-            found.length > 0 ? (
-              <RowGroup>{found.map(rowOf)}</RowGroup>
-            ) : (
-              <Text tone="muted">{t("common.noMatches")}</Text>
-            )
-          }
-        </QueryState>
-      )}
+      <SearchBox label={t("settings.deletion.search")} value={text} onChange={setText} />
+      {text.trim() !== "" &&
+        (search.needsNarrowing ? (
+          note(t("settings.deletion.typeMore", { letters: SERVER_SEARCH_FROM }))
+        ) : (
+          <QueryState query={search}>{results}</QueryState>
+        ))}
     </>
+  );
+}
+
+function Chosen({ studentId, onClear }: { studentId: string; onClear: () => void }): ReactElement {
+  const { t } = useTranslation();
+  const { data } = useRows(
+    ["chosenStudent", studentId],
+    (source) => source.read("students", { id: studentId }),
+    { slice: { studentId, tables: ["students"] } },
+  );
+  const right = <Button variant="secondary" label={t("settings.deletion.change")} onPress={onClear} />;
+  // Head office may be offline by now, and the request needs only the ID.
+  return data?.[0] ? (
+    <StudentRow standalone student={data[0]} right={right} />
+  ) : (
+    <Row standalone title={shortId(studentId)} right={right} />
+  );
+}
+
+function StudentRow({
+  student,
+  ...row
+}: { student: Student } & Partial<ComponentProps<typeof Row>>): ReactElement {
+  const school = useTable("schools", { id: student.schoolId }).data?.[0];
+  return (
+    <Row
+      title={student.name}
+      detail={[shortId(student.id), school?.name].filter(Boolean).join(" · ")}
+      {...row}
+    />
   );
 }

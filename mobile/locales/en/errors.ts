@@ -39,7 +39,7 @@ export const errors = {
 
   offline: "No connection to the server.",
   timeout: "The server took too long to answer.",
-  busy: "Too many tries. Wait a few minutes and try again.",
+  busy: "Too many tries. Wait a while and try again.",
   server: "The server has a problem. Try again later.",
   garbled: "The answer did not come from the app's server. Check the Wi-Fi and the server address.",
   refused: "The server refused this.",

@@ -31,7 +31,7 @@ export const home = {
     deletions: "Deletion requests",
     deletionsDetail: "Approve or reject",
     phone: "This phone",
-    settingsDetail: "Language, sync, your data, sign-out",
+    settingsDetail: "Language, sync and account",
   },
   clock: {
     title: "What is today's date?",

@@ -65,6 +65,8 @@ export const settings = {
     aboutAccount:
       "If an admin approves, your account is closed and your name and email are erased. The attendance you marked stays.",
     search: "Search by name or ID",
+    typeMore: "Type at least {{letters}} letters.",
+    more: "And {{count}} more. Type more of the name.",
     chooseStudent: "Choose a student.",
     change: "Change",
     reason: "Reason",

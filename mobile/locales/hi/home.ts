@@ -29,7 +29,7 @@ export const home: typeof english = {
     deletions: "जानकारी हटाने की रिक्वेस्ट",
     deletionsDetail: "मंज़ूर या नामंज़ूर करें",
     phone: "यह फ़ोन",
-    settingsDetail: "भाषा, सिंक, आपकी जानकारी, लॉग आउट",
+    settingsDetail: "भाषा, सिंक और अकाउंट",
   },
   clock: {
     title: "आज क्या तारीख है?",

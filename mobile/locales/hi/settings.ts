@@ -67,6 +67,8 @@ export const settings: typeof english = {
     aboutAccount:
       "एडमिन की मंज़ूरी पर आपका अकाउंट बंद होगा और आपका नाम और ईमेल मिट जाएँगे। आपकी लगाई हाज़िरी बनी रहेगी।",
     search: "नाम या ID से खोजें",
+    typeMore: "कम से कम {{letters}} अक्षर लिखें।",
+    more: "{{count}} और नाम मिलते हैं। पूरा नाम लिखें।",
     chooseStudent: "बच्चा चुनें।",
     change: "बदलें",
     reason: "वजह",

@@ -1,0 +1,108 @@
+import AsyncStorage from "@react-native-async-storage/async-storage";
+import { act, screen } from "@testing-library/react-native";
+import { getItemAsync } from "expo-secure-store";
+import { signOut } from "@/stores/session";
+import {
+  createRunningBatch,
+  engine,
+  link,
+  openApp,
+  restartApp,
+  server,
+  setOnline,
+  syncNow,
+  tap,
+  type,
+} from "@/test/app";
+import { answering, clear, down } from "../../../sync/test/link";
+
+const inDevanagari = (digits) => digits.replace(/\d/g, (digit) => "०१२३४५६७८९"[digit]);
+const home = () => screen.findByRole("heading", { name: "Home" });
+
+async function askForCode(email) {
+  await type("Email", email);
+  await tap("Send code");
+}
+
+async function enter(code) {
+  await type("One-time code", code);
+  await tap("Sign in");
+}
+
+async function signIn({ user }) {
+  await askForCode(user.email);
+  await screen.findByLabelText("One-time code");
+  await enter(await server.codeFor(user.email));
+  await home();
+}
+
+test("an email in capitals and a code in Devanagari sign in, after a short and a wrong code", async () => {
+  const { user } = await server.admin.invite("tutor");
+  await openApp();
+  await askForCode(` ${user.email.toUpperCase()} `);
+  await enter("123");
+  expect(await screen.findByText("Enter the six digits from the email.")).toBeOnTheScreen();
+  const code = await server.codeFor(user.email);
+  await enter(code === "000000" ? "111111" : "000000");
+  expect(await screen.findByText(/^Wrong code/)).toBeOnTheScreen();
+  await enter(inDevanagari(`${code.slice(0, 3)} ${code.slice(3)}`));
+  await home();
+
+  const { token } = JSON.parse(await getItemAsync("tokens"));
+  expect(JSON.stringify(await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()))).not.toContain(token);
+});
+
+test.each([
+  ["not an email", "asha", clear, /^Enter an email address/],
+  ["not invited", "asha@example.org", clear, "No invitation found. Contact your coordinator."],
+  ["too many tries", "asha@example.org", answering(429, { error: "too_many_requests" }), /^Too many tries/],
+  ["mail down", "asha@example.org", answering(503, { error: "mail_unavailable" }), /could not be emailed/],
+  ["a Wi-Fi portal", "asha@example.org", answering(200, "<html>"), /did not come from the app's server/],
+  ["offline", "asha@example.org", down, "No connection to the server."],
+])("%s is said beside the field, which keeps its text", async (_name, email, interference, message) => {
+  await openApp();
+  link.interference = interference;
+  await askForCode(email);
+  expect(await screen.findByRole("alert", { name: message })).toBeOnTheScreen();
+  expect(screen.getByLabelText("Email")).toHaveDisplayValue(email);
+  expect(screen.queryByText("Try the demo")).toBeNull();
+});
+
+test("a cached session opens Home with no connection", async () => {
+  await openApp((await createRunningBatch(server.admin, 1)).tutor);
+  link.interference = down;
+  await restartApp();
+  await home();
+  expect(await screen.findByText("Digital basics")).toBeOnTheScreen();
+  expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
+});
+
+test("a disabled user is signed out at the next sync, and told", async () => {
+  const tutor = await server.admin.invite("tutor");
+  await openApp(tutor);
+  await server.admin.call("PATCH", `/admin/users/${tutor.id}`, { status: "disabled" });
+  await syncNow();
+  expect(await screen.findByText(/^You have been signed out/)).toBeOnTheScreen();
+  expect(await getItemAsync("tokens")).toBeNull();
+});
+
+test("unsent work goes only to the server that it was made for", async () => {
+  const { tutor, students, markOf } = await createRunningBatch(server.admin, 1);
+  await openApp(tutor);
+  await setOnline(false);
+  await act(() => engine().save([{ table: "attendance", row: markOf(students[0]) }]));
+
+  // Both addresses lead to the one test server, so even the user's id is the same.
+  async function moveTo(address) {
+    await act(() => signOut());
+    link.interference = clear;
+    await tap(/^Server/);
+    await type("Server address", address);
+    await tap("Save");
+    await signIn(tutor);
+    await syncNow();
+    return tutor.synced("attendance");
+  }
+  expect(await moveTo("other.test")).toHaveLength(0);
+  expect(await moveTo(" STAFF.test/ ")).toHaveLength(1);
+});
