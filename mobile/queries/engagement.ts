@@ -82,9 +82,7 @@ export function useProgramEngagement(): Engagement<CenterEngagement[]> {
 }
 
 /** `data` is null for a center out of reach. In a large organisation its batches come in a request of their own. */
-export function useCenterEngagement(
-  centerId: string,
-): Engagement<CenterEngagement | null> & {
+export function useCenterEngagement(centerId: string): Engagement<CenterEngagement | null> & {
   centers: CenterEngagement[];
   withBatches: Loadable<CenterEngagement>;
 } {

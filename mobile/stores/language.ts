@@ -2,6 +2,7 @@ import type { Language } from "@field/core";
 import type { Api } from "@field/sync";
 import { create } from "zustand";
 import { i18n } from "@/locales/i18n";
+import { declareLanguage } from "@/utils/pageLanguage";
 import { bestEffort, readJson, writeJson } from "@/utils/storage";
 
 const KEY = "language";
@@ -16,6 +17,7 @@ export const useLanguage = create<Choice>(() => ({ language: "en", unsent: false
 
 useLanguage.subscribe((choice) => {
   if (i18n.language !== choice.language) void i18n.changeLanguage(choice.language);
+  declareLanguage(choice.language);
   void bestEffort(writeJson(KEY, choice));
 });
 

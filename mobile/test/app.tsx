@@ -23,7 +23,11 @@ export const server = {} as Awaited<ReturnType<typeof startServer>>;
 export const link = linkTo(server);
 ports.http.client = link.client;
 
-beforeAll(async () => void Object.assign(server, await startServer()));
+beforeAll(async () => {
+  // The engine and its timers update screens on their own, so tests wait with `findBy` and React need not warn.
+  (globalThis as any).IS_REACT_ACT_ENVIRONMENT = false;
+  Object.assign(server, await startServer());
+});
 afterAll(() => server.close());
 afterEach(async () => {
   await act(() => signOut());

@@ -48,6 +48,13 @@ jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
 });
 View.prototype.measureInWindow = (report) => report(20, 100, 320, 48);
 
+// The charts and the query cache leave timers running, which would fire in the next file or hold Jest open.
+const timers = [];
+globalThis.setTimeout = new Proxy(setTimeout, {
+  apply: (start, _this, args: [any]) => timers[timers.push(start(...args)) - 1],
+});
+afterAll(() => timers.forEach(clearTimeout));
+
 // Hermes has none.
 delete (Intl as any).PluralRules;
 

@@ -2,7 +2,6 @@ import { systemTimers, type Ports } from "@field/sync";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import axios from "axios";
 import { randomUUID } from "expo-crypto";
-import { deleteDatabaseAsync } from "expo-sqlite";
 import { Platform } from "react-native";
 import { deleteDatabase, openDatabase } from "./database";
 
@@ -11,7 +10,6 @@ export const ports: Ports = {
   storage: AsyncStorage,
   openDatabase,
   deleteDatabase,
-  deleteDatabase: deleteDatabaseAsync,
   http: { client: axios.create(), nativeGzip: Platform.OS === "android" },
   timers: systemTimers,
   uuid: randomUUID,
