@@ -5,7 +5,7 @@ const config = getDefaultConfig(__dirname);
 // expo-sqlite's web build is WebAssembly.
 config.resolver.assetExts.push("wasm");
 
-// Metro bundles all that is imported, used or not. These come to a quarter of the app.
+// Metro bundles all that is imported, used or not. These would add a quarter to the app.
 const isUnused = (name, importer) =>
   // zod's messages in 50 languages. Ours are in locales/.
   (name.endsWith("/locales/index.js") && /[\\/]zod[\\/]/.test(importer)) ||
