@@ -11,11 +11,15 @@ import { ADMIN_EMAIL, signIn, type Backend } from "../../server/test/client";
 import { IST } from "../../server/test/district";
 
 async function launch(command: "serve" | "demo", dataDir: string) {
-  const child = spawn(process.execPath, ["dist/bin/field-staff.js", command], {
-    // Nothing is inherited: a DATABASE_URL in the shell must not become a test's database.
-    env: { PORT: "0", DATA_DIR: dataDir, ...(command === "serve" && { ADMIN_EMAIL }) },
-    stdio: ["ignore", "pipe", "inherit"],
-  });
+  const child = spawn(
+    process.execPath,
+    ["--import", "./e2e/harness/movable-clock.js", "dist/bin/field-staff.js", command],
+    {
+      // Nothing is inherited: a DATABASE_URL in the shell must not become a test's database.
+      env: { PORT: "0", DATA_DIR: dataDir, ...(command === "serve" && { ADMIN_EMAIL }) },
+      stdio: ["ignore", "pipe", "inherit", "ipc"],
+    },
+  );
   const exited = once(child, "exit");
   const codes = new Map<string, string>();
   const url = await new Promise<string>((resolve, reject) => {
@@ -27,7 +31,7 @@ async function launch(command: "serve" | "demo", dataDir: string) {
       if (address) resolve(address);
     });
   });
-  return { url, codes, stop: () => (child.kill(), exited) };
+  return { url, codes, child, stop: () => (child.kill(), exited) };
 }
 
 /** Making the demo is slow, so it is made once for each build and day, and then copied. */
@@ -46,10 +50,11 @@ async function madeDemo() {
 export async function startServer({ demo }: { demo: boolean }) {
   const dataDir = mkdtempSync(join(tmpdir(), "field-staff-e2e-"));
   if (demo) cpSync(await madeDemo(), dataDir, { recursive: true });
-  const { url, codes, stop } = await launch(demo ? "demo" : "serve", dataDir);
+  const { url, codes, child, stop } = await launch(demo ? "demo" : "serve", dataDir);
 
+  let ahead = 0;
   const backend: Backend = {
-    now: () => Date.now(),
+    now: () => Date.now() + ahead,
     /** Each printed code is handed out once, so an old one is never taken for the new. */
     async codeFor(email) {
       await expect.poll(() => codes.has(email), `a printed code for ${email}`).toBe(true);
@@ -83,6 +88,11 @@ export async function startServer({ demo }: { demo: boolean }) {
     admin: await signIn(backend),
     /** An API client for anyone invited. */
     as: (email: string) => signIn(backend, email),
+    /** Moves the server's clock. Tokens may expire, so sign API clients in again with `as`. */
+    async skipAhead(milliseconds: number) {
+      child.send((ahead += milliseconds));
+      await once(child, "message");
+    },
     async close() {
       await stop();
       rmSync(dataDir, { recursive: true, force: true });
