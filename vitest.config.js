@@ -18,7 +18,7 @@ export default defineConfig({
         test: {
           ...patience,
           name: "postgres",
-          include: ["server/**/*.test.ts", "sync/**/*.pg.test.ts"],
+          include: ["server/**/*.test.ts", "sync/**/*.pg.test.ts", "sync/src/simulation.test.ts"],
           exclude: ["**/node_modules/**", "**/*.embedded.test.ts"],
           globalSetup: "server/test/postgres-setup.ts",
         },

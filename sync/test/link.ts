@@ -9,6 +9,7 @@ export interface Call {
   query: URLSearchParams;
   headers: Record<string, string>;
   body: any;
+  signal: AbortSignal;
 }
 
 /** Stands between phone and server. It may call `deliver` any number of times, answer by itself, or throw. */
@@ -16,7 +17,8 @@ export type Interference = (call: Call, deliver: () => Promise<Reply>) => Promis
 
 export const clear: Interference = (_call, deliver) => deliver();
 export const down: Interference = () => Promise.reject(new Error("Network Error"));
-export const hanging: Interference = () => new Promise(() => {});
+export const hanging: Interference = ({ signal }) =>
+  new Promise((_resolve, reject) => signal.addEventListener("abort", reject));
 export const losingReplies: Interference = (call, deliver) => deliver().then(() => down(call, deliver));
 export const answering =
   (status: number, body: unknown): Interference =>
@@ -40,11 +42,11 @@ export function linkTo(backend: Pick<Backend, "request">) {
       query: url.searchParams,
       headers: config.headers.toJSON() as Call["headers"],
       body: typeof data === "string" ? JSON.parse(data) : data && Buffer.from(data),
+      signal: config.signal as AbortSignal,
     };
     link.calls.push(call);
-    const aborted = new Promise<never>((_resolve, reject) => config.signal.addEventListener("abort", reject));
     const deliver = () => backend.request(call.method, url.pathname + url.search, call);
-    const { status, headers = {}, body } = await Promise.race([link.interference(call, deliver), aborted]);
+    const { status, headers = {}, body } = await link.interference(call, deliver);
     const asBytes = config.responseType === "arraybuffer" && !Buffer.isBuffer(body);
     const empty = status === 204 || status === 304;
     return {
