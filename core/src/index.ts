@@ -19,3 +19,4 @@ export * from "./tables";
 export * from "./text";
 export * from "./users";
 export type * from "./wire";
+export * from "./packed-marks";

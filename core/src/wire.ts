@@ -1,5 +1,6 @@
 // What phones and the server say to each other.
 import type { Day, Instant } from "./dates";
+import type { PackedMarks } from "./packed-marks";
 import type { Reason } from "./reasons";
 import type { Rows, RowSets, TableName, WritableTable } from "./rows";
 import type { User } from "./users";
@@ -54,6 +55,8 @@ export interface PullReply {
   user: User;
   reset: boolean;
   changes: Partial<RowSets>;
+  /** With `packed=true`, in place of `changes.attendance`. */
+  marks?: PackedMarks[];
   removed: Partial<Record<TableName, string[]>>;
   /**
    * On a pull's last page: students whose data was deleted since the last pull, in reach or not. A phone may

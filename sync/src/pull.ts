@@ -1,8 +1,8 @@
 import { addDays, firstHeldDay, TABLE_NAMES, type PullReply, type TableName } from "@field/core";
 import type { Connection } from "./connection";
 import { ApiError } from "./errors";
-import { isObject, TRANSFER_TIMEOUT_MS } from "./http";
 import type { Local } from "./local";
+import { fetchPage } from "./pages";
 import type { SyncStatus } from "./types";
 
 const WINDOWED: TableName[] = ["attendance", "sessionLogs"];
@@ -18,7 +18,7 @@ export async function pullAll(
 ): Promise<void> {
   let rows = 0;
   for (;;) {
-    const reply = await fetchPage(local, connection);
+    const reply = await nextPage(local, connection);
     if (!reply) continue;
     const whole = await local.inTurn(() => takePage(local, reply));
     if (whole) return local.inTurn(() => tidyUp(local));
@@ -32,21 +32,15 @@ const tablesIn = (lists: Partial<Record<TableName, unknown[]>>): TableName[] =>
   TABLE_NAMES.filter((table) => lists[table]?.length);
 
 /** Null when the server no longer knows the page, and the download must start again. */
-async function fetchPage(local: Local, connection: Connection): Promise<PullReply | null> {
+async function nextPage(local: Local, connection: Connection): Promise<PullReply | null> {
   const { position } = local.store.notes;
   try {
-    const reply = await connection.fetch<PullReply>({
-      method: "GET",
-      path: "/sync/pull",
-      params: {
-        since: position.since ?? undefined,
-        page: position.page ?? undefined,
-        compact: true,
-        pending: local.outbox.rowItems.length,
-      },
-      timeoutMs: TRANSFER_TIMEOUT_MS,
+    const reply = await fetchPage(connection, "/sync/pull", {
+      since: position.since ?? undefined,
+      page: position.page ?? undefined,
+      pending: local.outbox.rowItems.length,
     });
-    if (!isPage(reply) || reply.user.id !== local.user.id) throw new ApiError("garbled");
+    if (reply.user.id !== local.user.id) throw new ApiError("garbled");
     local.clock.setByServer(reply.serverTime);
     return reply;
   } catch (error) {
@@ -55,9 +49,6 @@ async function fetchPage(local: Local, connection: Connection): Promise<PullRepl
     return null;
   }
 }
-
-const isPage = ({ changes, removed, user, cursor, serverTime }: PullReply): boolean =>
-  [changes, removed, user].every(isObject) && [cursor, serverTime].every((time) => Date.parse(time));
 
 /** Stores a page with its position, and says whether the copy is now whole. */
 async function takePage(local: Local, reply: PullReply): Promise<boolean> {

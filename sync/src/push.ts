@@ -1,4 +1,4 @@
-import { LIMITS, type Mark, type PushItem, type PushReply, type PushResult } from "@field/core";
+import { LIMITS, placeIdOf, type Mark, type PushItem, type PushReply, type PushResult } from "@field/core";
 import type { Connection } from "./connection";
 import type { Refusal } from "./discards";
 import type { Edit } from "./edits";
@@ -57,7 +57,7 @@ export class Pusher {
       const { serverTime, results } = await this.connection.fetch<PushReply>({
         method: "POST",
         path: "/sync/push",
-        json: { items: items.map(wireItem) },
+        json: { items: byPlace(items).map(wireItem) },
         timeoutMs: TRANSFER_TIMEOUT_MS,
       });
       if (!Array.isArray(results) || !Date.parse(serverTime)) throw new ApiError("garbled");
@@ -76,6 +76,22 @@ export class Pusher {
 }
 
 const wireItem = ({ id, table, op, payload }: RowItem): PushItem => ({ id, table, op, payload });
+
+/**
+ * Brings each place's rolls together, since gzip looks back only 32 KB for a student's id.
+ * Marks and logs of different places cannot affect each other; nothing moves past any other kind of item.
+ */
+function byPlace(items: RowItem[]): RowItem[] {
+  let run = 0;
+  return items
+    .map((item) => {
+      if (item.table === "attendance" || item.table === "sessionLogs")
+        return { item, run, place: placeIdOf(item.payload as Mark) };
+      return { item, run: ++run, place: "" };
+    })
+    .sort((a, b) => a.run - b.run || Number(a.place > b.place) - Number(a.place < b.place))
+    .map(({ item }) => item);
+}
 
 function settleAnswers(local: Local, items: RowItem[], results: Map<string, PushResult>): Promise<void> {
   const edits: Edit[] = [];

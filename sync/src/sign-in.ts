@@ -6,10 +6,11 @@ import { systemTimers, type HttpPort } from "./ports";
 import type { Session } from "./types";
 
 export async function requestCode(http: HttpPort, serverUrl: string, email: string): Promise<void> {
-  await send(
+  const { status } = await send(
     { http, timers: systemTimers, serverUrl },
     { method: "POST", path: "/auth/code", json: { email } },
   );
+  if (status !== 204) throw new ApiError("garbled", status);
 }
 
 export function verifyCode(http: HttpPort, serverUrl: string, email: string, code: string): Promise<Session> {

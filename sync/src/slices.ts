@@ -4,7 +4,6 @@ import {
   matchesSearch,
   TABLE_NAMES,
   toInstant,
-  type PullReply,
   type Rows,
   type Student,
   type TableName,
@@ -14,8 +13,8 @@ import { latestEdits, layOver, type Edit, type Row } from "./edits";
 import { blanked, isErased } from "./erasure";
 import { ApiError } from "./errors";
 import { matcher } from "./filter";
-import { isObject, TRANSFER_TIMEOUT_MS } from "./http";
 import type { Local } from "./local";
+import { fetchPage } from "./pages";
 import type { Filter, Slice, SliceRequest } from "./types";
 
 const KEPT_SLICES = 20;
@@ -116,13 +115,7 @@ async function fetchPages(connection: Connection, { tables, ...query }: SliceReq
   const fetched: Fetched = new Map(TABLE_NAMES.map((table) => [table, new Map()]));
   let page: string | undefined;
   do {
-    const reply = await connection.fetch<Pick<PullReply, "changes" | "nextPage">>({
-      method: "GET",
-      path: "/sync/slice",
-      params: { ...query, tables: tables?.join(","), compact: true, page },
-      timeoutMs: TRANSFER_TIMEOUT_MS,
-    });
-    if (!isObject(reply.changes)) throw new ApiError("garbled");
+    const reply = await fetchPage(connection, "/sync/slice", { ...query, tables: tables?.join(","), page });
     for (const [table, rows] of fetched) {
       for (const row of reply.changes[table] ?? []) rows.set(keyOf(table, row), row);
     }

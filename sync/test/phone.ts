@@ -2,6 +2,7 @@
 import { keyOf, TABLE_NAMES } from "@field/core";
 import { openEngine, type Ports, type RowSource, type Session, type SyncEngine } from "@field/sync";
 import { randomUUID } from "node:crypto";
+import { setImmediate } from "node:timers/promises";
 import { expect } from "vitest";
 import { signIn, Staff, type Backend } from "../../server/test/client";
 import { manualTimers, memoryStorage, sqliteFiles } from "./device";
@@ -54,6 +55,18 @@ export class Phone {
     for (const name of ["user", "tokens"] as const) {
       engine.on(name, (event) => engine === this.engine && Object.assign(this.session, event));
     }
+  }
+
+  /** Lets time pass for the phone, and any sync that this starts finish. */
+  async wait(ms: number) {
+    this.timers.advance(ms);
+    while (this.engine.status.phase === "syncing") await setImmediate();
+  }
+
+  /** Whether a search of the phone's bytes finds this. */
+  holds(text: string) {
+    const files = [...this.disk.files.values()].map((db) => db.serialize());
+    return [...this.storage.values.values(), ...files].some((bytes) => bytes.includes(text));
   }
 
   eventsNamed(name: string) {

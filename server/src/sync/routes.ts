@@ -1,4 +1,4 @@
-import { fields, isHeadOffice, LIMITS, TABLE_NAMES } from "@field/core";
+import { fields, isHeadOffice, LIMITS, packMarks, TABLE_NAMES, type PullReply } from "@field/core";
 import { z } from "zod";
 import type { Context } from "../context";
 import { ApiError, type Api } from "../http/api";
@@ -22,7 +22,11 @@ const pushBody = z.object({
   ),
 });
 
-const paging = { page: z.string().max(500).optional(), compact: z.stringbool().optional() };
+const paging = {
+  page: z.string().max(500).optional(),
+  compact: z.stringbool().optional(),
+  packed: z.stringbool().optional().describe("Send marks by roll, in `marks`"),
+};
 
 const pullQuery = z.object({
   since: fields.instant.optional(),
@@ -51,6 +55,11 @@ const sliceQuery = z
   )
   .refine(({ from, to }) => !from || !to || from <= to, { error: "ends_before_start", path: ["to"] });
 
+function asAsked({ packed }: { packed?: boolean }, page: PullReply): PullReply {
+  const { attendance, ...changes } = page.changes;
+  return packed && attendance ? { ...page, changes, marks: packMarks(attendance) } : page;
+}
+
 export function syncRoutes(api: Api, context: Context): void {
   api.post(
     "/sync/push",
@@ -69,7 +78,7 @@ export function syncRoutes(api: Api, context: Context): void {
   api.get(
     "/sync/pull",
     { schema: { summary: "Get the rows that changed since a cursor", querystring: pullQuery } },
-    ({ user, query }) => pull(context, user.id, query),
+    async ({ user, query }) => asAsked(query, await pull(context, user.id, query)),
   );
 
   api.get(
@@ -80,7 +89,7 @@ export function syncRoutes(api: Api, context: Context): void {
         querystring: sliceQuery,
       },
     },
-    ({ user, query }) => slice(context, user.id, query),
+    async ({ user, query }) => asAsked(query, await slice(context, user.id, query)),
   );
 
   api.get("/sync/staff", { schema: { summary: "When each member of staff last synced" } }, ({ user }) => {

@@ -174,9 +174,7 @@ export class Handset {
   }
 
   expectNoTraceOf(studentIds: Set<string>) {
-    const { storage, disk } = this.phone;
-    const bytes = [...storage.values.values(), ...[...disk.files.values()].map((db) => db.serialize())];
-    const found = [...studentIds].map(tagOf).filter((tag) => bytes.some((held) => held.includes(tag)));
+    const found = [...studentIds].map(tagOf).filter((tag) => this.phone.holds(tag));
     expect(found, `deleted students on ${this.name}`).toEqual([]);
   }
 
