@@ -10,6 +10,8 @@ const BLANKS: Partial<Record<Kind, object>> = {
   photos: {},
 };
 
+export const PERSONAL = Object.keys(BLANKS) as Kind[];
+
 /** The student of whom a row says something personal. */
 export function personalTo(table: Kind, row: object): string | null {
   const { id, studentId } = row as { id?: string; studentId?: string | null };

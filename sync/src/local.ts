@@ -106,7 +106,7 @@ export class Local {
   }
 
   /** Takes deleted students' personal fields out of everything but the store's rows, which the server replaces. */
-  async erase(studentIds: string[]): Promise<boolean> {
+  async erase(studentIds: string[]): Promise<void> {
     const ids = new Set(studentIds);
     for (const id of ids) this.erased.add(id);
     // The server would refuse these.
@@ -119,7 +119,6 @@ export class Local {
       );
     }
     await this.discards.erase(ids);
-    return this.discards.items.some(({ table, payload }) => isErased(table, payload, ids));
   }
 
   announce(tables: Iterable<SyncEvents["changed"][number]>): void {
@@ -131,13 +130,13 @@ export class Local {
   close({ wipe }: { wipe: boolean }): Promise<void> {
     const closing = this.inTurn(async () => {
       this.slices.clear();
-      const nothingUnsent = this.outbox.items.length === 0;
+      const hasUnsent = this.outbox.items.length > 0;
       try {
-        if (wipe) await this.store.wipe();
+        if (wipe && hasUnsent) await this.store.wipe();
       } finally {
         await this.store.db.closeAsync();
       }
-      if (wipe && nothingUnsent) await this.deleteFile();
+      if (wipe && !hasUnsent) await this.deleteFile();
     });
     this.closed = true;
     return closing;

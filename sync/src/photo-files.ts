@@ -1,6 +1,9 @@
 import type { SqlDatabase } from "./ports";
 import { fieldSql } from "./store-schema";
 
+/** The oldest copies go beyond this, or a coordinator's phone would fill. */
+const KEPT_COPIES = 200;
+
 const isCurrent = (studentId: string, path: string): string =>
   `EXISTS (SELECT 1 FROM students WHERE key = ${studentId} AND ${fieldSql("photoPath")} = ${path})`;
 
@@ -32,6 +35,10 @@ export class PhotoFiles {
       studentId,
       path,
     ]);
+    await this.db.runAsync(
+      "DELETE FROM photos WHERE rowid NOT IN (SELECT rowid FROM photos ORDER BY rowid DESC LIMIT ?)",
+      [KEPT_COPIES],
+    );
   }
 
   copy(studentId: string, path: string): Promise<Uint8Array | null> {

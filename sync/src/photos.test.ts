@@ -76,3 +76,11 @@ test("a photo whose bytes are gone, or which the server refuses, is listed", asy
     reason: "too_long",
   });
 });
+test("the phone keeps the 200 photos that it got last", async () => {
+  const { tutor, students } = await world.batchOf(201);
+  const phone = await Phone.of(tutor);
+  for (const { id } of students) await phone.engine.savePhoto(id, jpegOf(`portrait of ${id}`));
+  await phone.engine.sync();
+  const kept = students.map(({ id }) => phone.holds(`portrait of ${id}`));
+  expect(kept).toEqual([false, ...Array(200).fill(true)]);
+});

@@ -1,11 +1,10 @@
 import { addDays, firstHeldDay, TABLE_NAMES, type PullReply, type TableName } from "@field/core";
 import type { Connection } from "./connection";
+import { PERSONAL } from "./erasure";
 import { ApiError } from "./errors";
 import type { Local } from "./local";
 import { fetchPage } from "./pages";
 import type { SyncStatus } from "./types";
-
-const WINDOWED: TableName[] = ["attendance", "sessionLogs"];
 
 /**
  * Pulls until the answer fits in one page. A longer download skips rows that change while it runs, so only
@@ -52,72 +51,75 @@ async function nextPage(local: Local, connection: Connection): Promise<PullReply
 
 /** Stores a page with its position, and says whether the copy is now whole. */
 async function takePage(local: Local, reply: PullReply): Promise<boolean> {
-  const { store, clock } = local;
+  const { store, clock, events } = local;
   const before = store.notes.position;
   const reset = !before.page && reply.reset;
   const whole = !before.page && !reply.nextPage;
-  const changed = new Set([...tablesIn(reply.changes), ...tablesIn(reply.removed)]);
-  const removedStudents = reply.removed.students ?? [];
+  const sweepDue = reset || before.sweepDue;
   takeUser(local, reply);
 
-  // Before the position moves on: a deletion arrives only once.
-  const deleted = (reply.changes.students ?? [])
-    .filter(({ status }) => status === "deleted")
-    .map(({ id }) => id);
-  const erased = [...new Set([...deleted, ...(reply.erased ?? [])])];
-  const wasListed = erased.length > 0 && (await local.erase(erased));
+  // Before the position moves on, since news of a deletion comes only once.
+  const erased = erasedIn(reply);
+  if (erased.length > 0) await local.erase(erased);
 
-  await store.transaction(async () => {
-    const wasHeld = erased.length > 0 && (await store.read("students", { id: erased })).length > 0;
-    const position = {
-      since: reply.nextPage ? before.since : reply.cursor,
-      page: reply.nextPage,
-      copy: before.copy + Number(reset),
-      sweepDue: !whole && (reset || before.sweepDue),
-      vacuumDue: before.vacuumDue || wasListed || wasHeld || removedStudents.length > 0,
-      lastSyncAt: whole ? reply.serverTime : before.lastSyncAt,
-    };
-    await store.note({ position, clock: clock.setting });
+  const changed = await store.transaction(async () => {
+    await store.note({
+      clock: clock.setting,
+      position: {
+        since: reply.nextPage ? before.since : reply.cursor,
+        page: reply.nextPage,
+        copy: before.copy + Number(reset),
+        sweepDue: sweepDue && !whole,
+        lastSyncAt: whole ? reply.serverTime : before.lastSyncAt,
+      },
+    });
     for (const table of tablesIn(reply.changes)) await store.put(table, reply.changes[table] ?? []);
     for (const table of tablesIn(reply.removed)) await store.remove(table, { id: reply.removed[table] });
-
-    if (whole && (reset || before.sweepDue)) {
-      const swept = await store.sweep();
-      for (const table of swept) changed.add(table);
-      if (swept.includes("students")) await store.note({ position: { ...position, vacuumDue: true } });
-    }
-    for (const table of whole ? WINDOWED : []) {
-      if (await store.remove(table, { date: { to: addDays(firstHeldDay(clock.today()), -1) } }))
-        changed.add(table);
-    }
-    if (changed.has("students")) await local.photos.dropStaleCopies();
+    const swept = whole && sweepDue ? await store.sweep() : [];
+    const aged = whole ? await dropOldDays(local) : [];
+    const tables = [...tablesIn(reply.changes), ...tablesIn(reply.removed), ...swept, ...aged];
+    if (tables.includes("students")) await local.photos.dropStaleCopies();
+    if (erased.length > 0 || swept.length > 0) await store.rewritePersonalTables();
+    return tables;
   });
 
+  const departed = [...erased, ...(reply.removed.students ?? [])];
   if (reset && before.since) {
     local.slices.clear();
-    local.events.emit("forget", { studentIds: "all" });
-  } else if (erased.length + removedStudents.length > 0) {
-    local.events.emit("forget", { studentIds: [...erased, ...removedStudents] });
+    events.emit("forget", { studentIds: "all" });
+  } else if (departed.length > 0) {
+    events.emit("forget", { studentIds: departed });
   }
-  local.announce([...changed, ...(erased.length > 0 ? PERSONAL : [])]);
+  local.announce(erased.length > 0 ? [...changed, ...PERSONAL] : changed);
   return whole;
 }
 
-const PERSONAL = ["students", "assessments", "deletionRequests", "photos"] as const;
+function erasedIn({ changes: { students = [] }, erased = [] }: PullReply): string[] {
+  const deleted = students.filter(({ status }) => status === "deleted").map(({ id }) => id);
+  return [...new Set([...deleted, ...erased])];
+}
 
 function takeUser(local: Local, { user, utcOffsetMinutes }: PullReply): void {
   const { clock } = local;
-  if (JSON.stringify(user) === JSON.stringify(local.user) && utcOffsetMinutes === clock.utcOffsetMinutes)
+  if (JSON.stringify([user, utcOffsetMinutes]) === JSON.stringify([local.user, clock.utcOffsetMinutes]))
     return;
   local.user = user;
   clock.utcOffsetMinutes = utcOffsetMinutes;
   local.events.emit("user", { user, utcOffsetMinutes });
 }
 
-async function tidyUp({ store, discards, photos, outbox, clock }: Local): Promise<void> {
+/** Names the tables that had any. */
+async function dropOldDays({ store, clock }: Local): Promise<TableName[]> {
+  const date = { to: addDays(firstHeldDay(clock.today()), -1) };
+  const aged: TableName[] = [];
+  for (const table of ["attendance", "sessionLogs"] as const) {
+    if (await store.remove(table, { date })) aged.push(table);
+  }
+  return aged;
+}
+
+async function tidyUp({ discards, photos, outbox, clock }: Local): Promise<void> {
   await discards.expire(clock.now());
   // A kill or a failed save can leave bytes that no item names.
   await photos.keepUnsent(outbox.photoItems);
-  // It needs free space; without it, the next sync tries again.
-  if (store.notes.position.vacuumDue) await store.vacuum().catch(() => undefined);
 }

@@ -1,6 +1,7 @@
 import { keyOf, TABLE_NAMES, type Instant, type Rows, type TableName } from "@field/core";
 import type { ClockSetting } from "./clock";
 import { latestEdits, type Edit, type Row } from "./edits";
+import { PERSONAL } from "./erasure";
 import { whereSql, type AnyFilter } from "./filter";
 import type { SqlDatabase } from "./ports";
 import { migrate } from "./store-schema";
@@ -14,8 +15,6 @@ export interface Position {
   copy: number;
   /** Rows of earlier copies are still to be swept. */
   sweepDue: boolean;
-  /** A child's record has gone, and its bytes may linger in the file's free space. */
-  vacuumDue: boolean;
   lastSyncAt: Instant | null;
 }
 
@@ -25,7 +24,7 @@ interface Notes {
 }
 
 const FIRST_NOTES: Notes = {
-  position: { since: null, page: null, copy: 0, sweepDue: false, vacuumDue: false, lastSyncAt: null },
+  position: { since: null, page: null, copy: 0, sweepDue: false, lastSyncAt: null },
   clock: { offset: 0, serverTime: 0, checkedAt: 0 },
 };
 
@@ -109,10 +108,16 @@ export class Store {
     return swept;
   }
 
-  /** Rewrites the file: SQLite zeroes a deleted row, but not the copies left where it once moved pages. */
-  async vacuum(): Promise<void> {
-    await this.db.execAsync("VACUUM");
-    await this.note({ position: { ...this.notes.position, vacuumDue: false } });
+  /**
+   * SQLite zeroes a deleted row, but not the copies left behind where it once moved rows between pages.
+   * Emptying a table zeroes its pages whole, and this is far quicker than a VACUUM of every mark.
+   */
+  async rewritePersonalTables(): Promise<void> {
+    const rewrite = (
+      table: string,
+    ): string => `CREATE TEMP TABLE kept AS SELECT * FROM ${table} ORDER BY rowid;
+      DELETE FROM ${table}; INSERT INTO ${table} SELECT * FROM kept; DROP TABLE kept;`;
+    await this.db.execAsync([...PERSONAL, "outbox", "unsentPhotos"].map(rewrite).join("\n"));
   }
 
   /** Leaves only unsent work and the clock. */
@@ -123,7 +128,6 @@ export class Store {
       );
       await this.note({ position: FIRST_NOTES.position });
     });
-    await this.vacuum();
   }
 
   private async deleteWhere(table: TableName, where: string, params: (string | number)[]): Promise<boolean> {
