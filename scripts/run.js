@@ -15,8 +15,6 @@ export function run(program, args, { cwd = ROOT, env, stdio = "inherit" } = {}) 
     stdio,
     env: { ...process.env, ...env },
     encoding: "utf8",
-    // On Windows npm is a batch file.
-    shell: program === "npm" && process.platform === "win32",
   });
   if (status !== 0) throw new Error(`${program} ${args.join(" ")} failed\n${error ?? stderr ?? ""}`);
   return stdout;
