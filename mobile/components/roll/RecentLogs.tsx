@@ -62,7 +62,7 @@ export function RecentLogs({ place }: { place: GroupOrBatch }): ReactElement {
       {writes && (
         <Button
           variant="secondary"
-          icon="create-outline"
+          icon="document-text-outline"
           label={t("roll.log.add")}
           onPress={() => navigation.navigate("SessionLog", place)}
         />

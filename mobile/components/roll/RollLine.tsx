@@ -14,6 +14,9 @@ const CHOSEN = {
 } as const;
 const UNCHOSEN = { fill: "bg-raised", tone: "ink" } as const;
 
+/** Beside the toggles, such a name would break inside a word or run past two lines. */
+const TOO_LONG_TO_FIT = /\S{13}|.{25}/;
+
 interface Props extends RosterLine {
   /** Puts the toggles under the name, for a narrow screen or large text. */
   stacked: boolean;
@@ -25,7 +28,7 @@ interface Props extends RosterLine {
 export const RollLine = memo(function RollLine(props: Props): ReactElement {
   const { student, status, hasNamesake, stacked, onMark } = props;
   const { t } = useTranslation();
-  const below = stacked && Boolean(onMark);
+  const below = Boolean(onMark) && (stacked || hasNamesake || TOO_LONG_TO_FIT.test(student.name));
   const telling = hasNamesake
     ? `${student.guardianName} · ${t("skills.batch.id", { id: shortId(student.id) })}`
     : null;

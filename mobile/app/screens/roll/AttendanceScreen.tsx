@@ -56,6 +56,18 @@ function DayRoll({ named, firstDate }: { named: NamedPlace; firstDate?: Day }): 
           {state && <Span tone={STATE_TONES[state]}>{t(`roll.states.${state}`)}</Span>}
         </>
       }
+      headerRight={
+        !locked &&
+        date <= roll.today && (
+          <Button
+            iconOnly
+            variant="secondary"
+            icon="document-text-outline"
+            label={t("roll.log.add")}
+            onPress={logSession}
+          />
+        )
+      }
       header={<RollHeader roll={roll} named={named} />}
       query={roll.roster}
       items={lines}
@@ -78,13 +90,6 @@ function DayRoll({ named, firstDate }: { named: NamedPlace; firstDate?: Day }): 
               : undefined
           }
         />
-      }
-      after={
-        !locked &&
-        lines.length > 0 &&
-        date <= roll.today && (
-          <Button variant="quiet" icon="create-outline" label={t("roll.log.add")} onPress={logSession} />
-        )
       }
       footer={lines.length > 0 && <RollFooter roll={roll} />}
     />

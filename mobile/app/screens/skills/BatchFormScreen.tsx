@@ -112,14 +112,6 @@ function BatchForm({ title, classId, held, classes, centers, staff }: Props): Re
         disabled={Boolean(held)}
         options={centers.map((row) => ({ value: row.id, label: row.name }))}
       />
-      <DateField control={control} name="startDate" label={t("skills.batchForm.startDate")} />
-      <DateField control={control} name="endDate" label={t("skills.batchForm.endDate")} min={startDate} />
-      <MultiChoiceField
-        control={control}
-        name="weekdays"
-        label={t("skills.batchForm.weekdays")}
-        options={WEEKDAYS.map((day) => ({ value: day, label: format.weekday(day) }))}
-      />
       <MultiChoiceField
         control={control}
         name="tutorIds"
@@ -134,6 +126,14 @@ function BatchForm({ title, classId, held, classes, centers, staff }: Props): Re
       {losing.map((tutor) => (
         <LastSynced key={tutor.id} user={tutor} />
       ))}
+      <DateField control={control} name="startDate" label={t("skills.batchForm.startDate")} />
+      <DateField control={control} name="endDate" label={t("skills.batchForm.endDate")} min={startDate} />
+      <MultiChoiceField
+        control={control}
+        name="weekdays"
+        label={t("skills.batchForm.weekdays")}
+        options={WEEKDAYS.map((day) => ({ value: day, label: format.weekday(day) }))}
+      />
     </FormScreen>
   );
 }

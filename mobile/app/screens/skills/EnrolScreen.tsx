@@ -1,18 +1,15 @@
-import { joiningDay, shortId, type Day, type Student } from "@field/core";
+import { joiningDay, shortId, type Day } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useNav, type ScreenProps } from "@/app/navigation/params";
 import {
   Button,
+  CheckRow,
   DateInput,
   EmptyState,
   Field,
-  Icon,
   ListScreen,
   SearchBox,
-  Text,
-  Touch,
   useLeaveGuard,
   WithRecord,
 } from "@/components/ui";
@@ -88,10 +85,19 @@ function StudentPicker({ named: { batch, name, site } }: { named: NamedBatch }):
       items={items}
       keyOf={({ id }) => id}
       renderItem={(student) => (
-        <Candidate
-          student={student}
-          enrolled={inBatch.has(student.id)}
-          ticked={chosen.includes(student.id)}
+        <CheckRow
+          title={student.name}
+          detail={
+            inBatch.has(student.id)
+              ? t("skills.enrol.already")
+              : t("skills.enrol.detail", {
+                  grade: student.grade,
+                  guardian: student.guardianName,
+                  id: shortId(student.id),
+                })
+          }
+          checked={inBatch.has(student.id) || chosen.includes(student.id)}
+          disabled={inBatch.has(student.id)}
           onPress={() =>
             setTicked((ids) =>
               ids.includes(student.id) ? ids.filter((id) => id !== student.id) : [...ids, student.id],
@@ -117,39 +123,5 @@ function StudentPicker({ named: { batch, name, site } }: { named: NamedBatch }):
         />
       }
     />
-  );
-}
-
-function Candidate(props: {
-  student: Student;
-  enrolled: boolean;
-  ticked: boolean;
-  onPress: () => void;
-}): ReactElement {
-  const { student, enrolled, ticked, onPress } = props;
-  const { t } = useTranslation();
-  const { name, grade, guardianName, id } = student;
-  return (
-    <Touch
-      role="checkbox"
-      aria-checked={ticked || enrolled}
-      disabled={enrolled}
-      onPress={onPress}
-      className="flex-row items-center gap-3 rounded-xl bg-card px-4 py-2"
-    >
-      <Icon
-        name={ticked || enrolled ? "checkbox" : "square-outline"}
-        size={28}
-        tone={ticked ? "accent" : "muted"}
-      />
-      <View className="flex-1">
-        <Text weight="semibold">{name}</Text>
-        <Text variant="label" tone="muted">
-          {enrolled
-            ? t("skills.enrol.already")
-            : t("skills.enrol.detail", { grade, guardian: guardianName, id: shortId(id) })}
-        </Text>
-      </View>
-    </Touch>
   );
 }
