@@ -85,6 +85,7 @@ export async function startServer({ demo }: { demo: boolean }) {
   return {
     ...backend,
     url,
+    dataDir,
     admin: await signIn(backend),
     /** An API client for anyone invited. */
     as: (email: string) => signIn(backend, email),

@@ -53,7 +53,7 @@ export function AccountSwitch({ user }: { user: StaffMember }): ReactElement {
       )}
       <Sheet
         visible={asking}
-        title={t("admin.users.disableTitle", { name })}
+        title={t("admin.users.disableTitle")}
         onClose={close}
         footer={
           <>

@@ -36,7 +36,7 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
             style={{ paddingBottom: insets.bottom }}
           >
             <View className="flex-row items-center gap-2 px-5 pb-2 pt-4">
-              <Text variant="name" role="heading" numberOfLines={3} className="flex-1">
+              <Text variant="name" role="heading" numberOfLines={3} className="min-w-0 flex-1">
                 {title}
               </Text>
               {onClose && (

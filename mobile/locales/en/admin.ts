@@ -68,7 +68,7 @@ export const admin = {
     changed: "User updated",
     disable: "Disable user",
     disableNow: "Disable now",
-    disableTitle: "Disable {{name}}?",
+    disableTitle: "Disable this user?",
     disableMessage: "They are signed out when their phone next connects. You can enable them again later.",
     disabled: "User disabled",
     isDisabled: "Disabled: they cannot sign in.",

@@ -75,7 +75,7 @@ export const admin: typeof english = {
     changed: "बदलाव हो गया",
     disable: "अकाउंट बंद करें",
     disableNow: "अभी बंद करें",
-    disableTitle: "{{name}} का अकाउंट बंद करें?",
+    disableTitle: "यह अकाउंट बंद करें?",
     disableMessage: "फ़ोन में नेटवर्क आते ही वे लॉग आउट हो जाएँगे। आप बाद में अकाउंट फिर चालू कर सकते हैं।",
     disabled: "अकाउंट बंद हो गया",
     isDisabled: "अकाउंट बंद है: वे लॉग इन नहीं कर सकते।",
