@@ -34,8 +34,9 @@ async function photographPupil(server, phone) {
 
   await phone.signIn(teacher);
   await openStudent(phone);
-  await phone.tap("Edit student");
+  await expect(phone.text(GUARDIAN)).toBeVisible();
   const buffer = await phone.page.screenshot();
+  await phone.tap("Edit student");
   const [camera] = await Promise.all([phone.page.waitForEvent("filechooser"), phone.tap("Take photo")]);
   await camera.setFiles({ name: "photo.png", mimeType: "image/png", buffer });
   await expect(phone.control("Retake photo")).toBeEnabled();
@@ -138,7 +139,7 @@ test("after a deletion, no server table and no synced phone holds the name or th
       server: all,
       tutor: all,
       coordinator: all,
-      admin: expect.arrayContaining(["name", "guardian"]),
+      admin: ["name", "guardian"],
     });
   });
   await phone.sync();

@@ -70,6 +70,8 @@ export function placesWithPhoto(stored: Stored, jpeg: Buffer): string[] {
   const pieces = [];
   for (let at = HEADERS; at + PIECE < jpeg.length; at += 10 * PIECE) {
     const piece = jpeg.subarray(at, at + PIECE);
+    // A flat part of a picture is a run of zeros, as is any empty page.
+    if (new Set(piece).size < PIECE / 2) continue;
     pieces.push(piece, piece.toString("hex"), piece.toString("base64"));
   }
   return Object.keys(stored).filter((place) => pieces.some((piece) => stored[place].includes(piece)));
