@@ -10,7 +10,7 @@ export interface Marking extends Pick<Batch, "startDate" | "endDate" | "weekdays
   tutors: TutorSync[];
   /** Must include every marked day of the strip. */
   markedDays: Day[];
-  /** The first and last day with anyone to mark: null while nobody has joined, and while anyone remains. */
+  /** When the first student joined, and when the last one left: null until each has happened. */
   firstJoinedOn: Day | null;
   lastLeftOn: Day | null;
 }
@@ -20,7 +20,7 @@ export const mayHoldMarks = ({ syncedOn }: TutorSync, day: Day): boolean =>
   syncedOn === null || syncedOn <= day;
 
 function hasRoll({ firstJoinedOn, lastLeftOn }: Marking, day: Day): boolean {
-  return firstJoinedOn !== null && firstJoinedOn <= day && (lastLeftOn === null || day <= lastLeftOn);
+  return firstJoinedOn !== null && firstJoinedOn <= day && (lastLeftOn === null || day < lastLeftOn);
 }
 
 function stateOf(batch: Marking, day: Day, today: Day): DayState {

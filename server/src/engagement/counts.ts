@@ -48,6 +48,8 @@ export interface Counts {
   staff: StaffRow[];
 }
 
+const HAS_MARKS = sql`present + absent + excused > 0`;
+
 export function readCounts(db: Db, reach: Reach, choice: Choice, today: Day): Promise<Counts> {
   const { programId, classId, centerId, range } = choice;
   const chosen = sql`${batches} join ${skillClasses} on ${and(
@@ -87,7 +89,7 @@ export function readCounts(db: Db, reach: Reach, choice: Choice, today: Day): Pr
         coalesce(roll.continuing, 0) as continuing, roll.first_day as "firstJoinedOn",
         case when roll.continuing = 0 then roll.last_day end as "lastLeftOn",
         coalesce(recent.days, '{}') as "markedDays",
-        (select max(date) from ${markDays} where place_id = batches.id) as "lastMarkedOn"
+        (select max(date) from ${markDays} where place_id = batches.id and ${HAS_MARKS}) as "lastMarkedOn"
       from ${chosen}
       left join (select batch_id, min(date) as first_day, max(date) as last_day,
           sum(enrolled - completed - dropped) as continuing,
@@ -98,7 +100,7 @@ export function readCounts(db: Db, reach: Reach, choice: Choice, today: Day): Pr
       left join (${marksByPlace(compared.latest, places)}) latest on latest.place_id = batches.id
       left join (${marksByPlace(compared.previous, places)}) previous on previous.place_id = batches.id
       left join (select place_id, array_agg(date) as days from ${markDays}
-        where ${places} and date between ${strip.from} and ${strip.to} group by place_id) recent
+        where ${places} and date between ${strip.from} and ${strip.to} and ${HAS_MARKS} group by place_id) recent
         on recent.place_id = batches.id
       order by start_date desc, batches.id`),
     weeks: asList(sql`select center_id as "centerId", monday, sum(present) as present, sum(absent) as absent

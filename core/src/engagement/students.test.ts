@@ -1,0 +1,68 @@
+import { expect, test } from "vitest";
+import { TODAY } from "../../test/engagement";
+import { addDays } from "../dates";
+import { studentsOfBatch } from "./students";
+
+const STATUS = { P: "present", A: "absent", E: "excused" };
+
+/** Each student's letters are their marks, one a day, ending today. */
+function linesOf(roll: Record<string, any>[], { range = null, endDate = "2026-12-15" } = {}) {
+  const rows = {
+    students: roll.map(({ name = "Asha", status = "active" }) => ({ id: name, name, status })),
+    enrolments: roll.map(({ name = "Asha", completion = "in_progress", enrolledOn = "2026-08-01" }) => ({
+      studentId: name,
+      completion,
+      enrolledOn,
+    })),
+    marks: roll.flatMap(({ name = "Asha", letters }) =>
+      [...letters].map((letter, at) => ({
+        studentId: name,
+        date: addDays(TODAY, at + 1 - letters.length),
+        status: STATUS[letter],
+      })),
+    ),
+  };
+  return studentsOfBatch(rows as any, { endDate }, range, TODAY);
+}
+
+test.each([
+  ["PAA", 2, false],
+  ["PAAA", 3, true],
+  ["AAAP", 0, false],
+  ["PAEAAE", 3, true],
+  ["PAEEE", 1, false],
+  ["AAAA", 4, true],
+])("%s is %i absences in a row", (letters, absencesInARow, slipping) => {
+  expect(linesOf([{ letters }])[0]).toMatchObject({ absencesInARow, slipping });
+});
+
+test("only a student who is still expected can be slipping away", () => {
+  const slipping = (student, options?) => linesOf([{ letters: "AAA", ...student }], options)[0].slipping;
+  expect(
+    [{ completion: "dropped" }, { completion: "completed" }, { status: "deleted" }].map((gone) =>
+      slipping(gone),
+    ),
+  ).toEqual([false, false, false]);
+  expect([TODAY, "2026-10-11"].map((endDate) => slipping({}, { endDate }))).toEqual([true, false]);
+});
+
+test("figures follow the period, while the run of absences is today's", () => {
+  const range = { from: "2026-10-06", to: "2026-10-09" };
+  const lines = linesOf(
+    [{ letters: "APEAPAAA" }, { name: "Latecomer", letters: "", enrolledOn: "2026-10-10" }],
+    { range },
+  );
+  expect(lines).toMatchObject([
+    { present: 2, absent: 1, excused: 1, attendancePct: 66.7, slipping: true, lastPresentOn: "2026-10-09" },
+  ]);
+});
+
+test("lowest attendance comes first, then no figure, then those who dropped", () => {
+  const lines = linesOf([
+    { name: "Dropped", letters: "A", completion: "dropped" },
+    { name: "New", letters: "" },
+    { name: "Regular", letters: "PP" },
+    { name: "Seldom", letters: "AP" },
+  ]);
+  expect(lines.map(({ student }) => student.name)).toEqual(["Seldom", "Regular", "New", "Dropped"]);
+});
