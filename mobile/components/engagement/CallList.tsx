@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useNav } from "@/app/navigation/params";
 import { Icon, Notice, Text, Touch } from "@/components/ui";
+import { TINTS } from "@/components/ui/tones";
 import { useEngagementFilter } from "@/stores/engagementFilter";
 import { useWords } from "./words";
 
@@ -49,16 +50,17 @@ function Call({ center, divided }: { center: CenterEngagement; divided: boolean 
       onPress={() => navigation.navigate("EngagementCenter", { centerId: center.centerId })}
       className={`flex-row items-center gap-3 border-line py-1.5 ${divided ? "border-t" : ""}`}
     >
-      <Icon name={worst.icon} tone={worst.tone} />
+      <View className={`size-8 items-center justify-center rounded-lg ${TINTS[worst.tone]}`}>
+        <Icon name={worst.icon} tone={worst.tone} size={18} />
+      </View>
       <View className="flex-1">
         <Text weight="semibold" numberOfLines={1}>
           {center.name}
         </Text>
-        <Text variant="caption" tone={worst.tone}>
+        <Text variant="caption" tone="muted">
           {worst.text}
         </Text>
       </View>
-      <Icon name="chevron-forward" size={16} tone="muted" />
     </Touch>
   );
 }

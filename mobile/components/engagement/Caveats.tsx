@@ -70,7 +70,11 @@ export function SettlingNotice(props: {
     return <Notice tone="good" icon="lock-closed" message={t("engagement.settling.settled")} />;
   return (
     <Notice icon="time" message={t("engagement.settling.open")}>
-      <Text variant="label">{causes.join("\n")}</Text>
+      {causes.map((cause, at) => (
+        <Text key={at} variant="label" weight="semibold">
+          {cause}
+        </Text>
+      ))}
     </Notice>
   );
 }

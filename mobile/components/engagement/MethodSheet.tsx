@@ -12,6 +12,7 @@ export function MethodSheet({ onClose }: { onClose: () => void }): ReactElement 
     [t("engagement.enrolled"), t("engagement.method.enrolled")],
     [t("engagement.attendance"), t("engagement.method.attendance")],
     [t("engagement.completion"), t("engagement.method.completion")],
+    [t("engagement.method.changeTitle"), t("engagement.method.change")],
     [t("engagement.method.totalsTitle"), t("engagement.method.totals")],
     [t("engagement.method.flagsTitle"), t("engagement.method.flags", THRESHOLDS)],
   ];

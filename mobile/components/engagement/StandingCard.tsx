@@ -8,6 +8,9 @@ import { useFormat } from "@/locales/format";
 import { Change } from "./Change";
 import { toneOfAttendance, useWords } from "./words";
 
+/** A longer name would wrap beside the ring, so it is set smaller. */
+const LONG_NAME = 13;
+
 interface Props {
   standing: Standing;
   name: string;
@@ -34,7 +37,7 @@ function StandingCard({ standing, name, subline, state, archived, children, ...c
       />
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text variant={name.length > 24 ? "heading" : "name"} weight="bold" numberOfLines={3}>
+          <Text variant={name.length > LONG_NAME ? "heading" : "name"} weight="bold" numberOfLines={3}>
             {name}
           </Text>
           <Text variant="label" tone="accent" numberOfLines={2}>

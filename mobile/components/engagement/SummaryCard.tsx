@@ -1,6 +1,5 @@
 import {
   changeInPoints,
-  comparedRanges,
   isUpToDate,
   totalOf,
   type CenterEngagement,
@@ -32,7 +31,7 @@ export function SummaryCard({ updatedAt, ...shown }: Props & { updatedAt: Instan
   const trend = (
     <View className="gap-1 px-4 pt-3">
       <Text weight="semibold">{t("engagement.trend.title")}</Text>
-      <Trend label={t("engagement.trend.title")} height={100} {...shown} />
+      <Trend label={t("engagement.trend.title")} height={120} {...shown} />
     </View>
   );
   return (
@@ -48,17 +47,15 @@ export function SummaryCard({ updatedAt, ...shown }: Props & { updatedAt: Instan
   );
 }
 
-function Totals({ centers, range, asOf }: Props): ReactElement {
+function Totals({ centers, range }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useWords();
   const { width, fontScale } = useWindowDimensions();
   const total = totalOf(centers);
-  const comparison = range
-    ? t("engagement.change.range", { range: format.range(comparedRanges(range, asOf).previous) })
-    : t("engagement.change.allTime");
+  const comparison = t(range ? "engagement.change.range" : "engagement.change.allTime");
   return (
-    <View className="gap-2 px-4 pb-2 pt-4">
+    <View className="gap-3 px-4 pb-2 pt-4">
       <View className="flex-row items-center gap-4">
         <Ring
           size={width / fontScale < 350 ? "medium" : "large"}
@@ -74,12 +71,12 @@ function Totals({ centers, range, asOf }: Props): ReactElement {
           <Text variant="caption" tone="muted">
             {changeInPoints(total) === null ? t("engagement.change.unknown") : comparison}
           </Text>
-          <Text variant="caption" tone="muted">
+          <Text variant="caption" tone="muted" className="pt-1.5">
             {words.marks(total)}
           </Text>
         </View>
       </View>
-      <View className="flex-row gap-4">
+      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
         <Stat
           value={format.count(total.enrolled)}
           label={t("engagement.enrolled")}
@@ -100,16 +97,16 @@ function Totals({ centers, range, asOf }: Props): ReactElement {
 
 function Stat({ value, label, detail }: Record<"value" | "label" | "detail", string>): ReactElement {
   return (
-    <View accessible className="flex-1">
-      <View className="flex-row flex-wrap items-baseline gap-x-1.5">
-        <Text variant="heading" weight="bold">
-          {value}
+    <View accessible className="flex-row items-center gap-2">
+      <Text variant="name">{value}</Text>
+      <View>
+        <Text variant="caption" weight="semibold">
+          {label}
         </Text>
-        <Text variant="caption">{label}</Text>
+        <Text variant="caption" tone="muted">
+          {detail}
+        </Text>
       </View>
-      <Text variant="caption" tone="muted">
-        {detail}
-      </Text>
     </View>
   );
 }

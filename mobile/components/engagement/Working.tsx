@@ -9,7 +9,7 @@ import {
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Card, Ring, StatusDot, Text } from "@/components/ui";
+import { Card, Ring, Text } from "@/components/ui";
 import { FILLS } from "@/components/ui/tones";
 import { useFormat } from "@/locales/format";
 import { Change } from "./Change";
@@ -23,10 +23,12 @@ export function Working(props: { standing: Standing; range: DayRange | null; asO
   const { count, percent, range: dates } = useFormat();
   const words = useWords();
   const leaving = (what: "excused" | "dropped", left: number): string =>
-    left > 0 ? `; ${t(`engagement.working.${what}`, { total: count(left) })}` : "";
+    left > 0
+      ? `; ${t(`engagement.working.${what}`, { total: count(left) }).replace(/(\d) /, "$1\u00a0")}`
+      : "";
   const [latest, previous] = [standing.latest, standing.previous].map((side) => percent(attendancePct(side)));
   return (
-    <Card compact testID="engagement-working" className="gap-3">
+    <Card compact testID="engagement-working" className="gap-2">
       <View className="flex-row items-center gap-4">
         <Ring
           percent={avgAttendancePct}
@@ -39,22 +41,17 @@ export function Working(props: { standing: Standing; range: DayRange | null; asO
             {t("engagement.working.attendance", { present: count(present), total: count(present + absent) }) +
               leaving("excused", excused)}
           </Text>
+          <Change large counts={standing} />
         </View>
       </View>
       {changeInPoints(standing) !== null && (
-        <View>
-          <Change large counts={standing} />
-          <Text variant="caption" tone="muted">
-            {range
-              ? t("engagement.change.before", {
-                  previous,
-                  range: dates(comparedRanges(range, asOf).previous),
-                })
-              : t("engagement.change.recent", { latest, previous })}
-          </Text>
-        </View>
+        <Text variant="caption" tone="muted">
+          {range
+            ? t("engagement.change.before", { previous, range: dates(comparedRanges(range, asOf).previous) })
+            : t("engagement.change.recent", { latest, previous })}
+        </Text>
       )}
-      <View className="gap-2 border-t border-line pt-3">
+      <View className="gap-2 border-t border-line pt-2">
         <Figure
           label={t("engagement.enrolled")}
           value={count(enrolled)}
@@ -113,9 +110,12 @@ function Split({ standing: { enrolled, completed, dropped } }: { standing: Stand
           ({ tone, size }) => size > 0 && <View key={tone} className={FILLS[tone]} style={{ flex: size }} />,
         )}
       </View>
-      <View className="flex-row flex-wrap gap-x-3">
+      <View className="flex-row flex-wrap justify-between gap-x-2">
         {parts.map(({ tone, size, label }) => (
-          <StatusDot key={tone} tone={tone} label={`${label} ${format.count(size)}`} />
+          <View key={tone} className="flex-row items-center gap-1">
+            <View className={`size-2 rounded-full ${FILLS[tone]}`} />
+            <Text variant="caption">{`${label} ${format.count(size)}`}</Text>
+          </View>
         ))}
       </View>
     </View>

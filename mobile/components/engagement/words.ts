@@ -36,6 +36,11 @@ const LOOKS: Record<Flag, Omit<Remark, "text">> = {
   open_statuses: { icon: "hourglass-outline", tone: "watch" },
 };
 
+const MOST_DATES = 3;
+
+/** Keeps a number on the same line as its word. */
+const unbroken = (text: string): string => text.replace(/ /g, "\u00a0");
+
 export const toneOfAttendance = (pct: number | null): Tone => (pct === null ? "muted" : attendanceBand(pct));
 
 export interface Words {
@@ -53,22 +58,25 @@ export interface Words {
 function wordsFor(t: TFunction, format: Format): Words {
   const points = (change: number): string => t("engagement.change.points", { count: Math.abs(change) });
   const remark = (flag: Flag, text: string): Remark => ({ text, ...LOOKS[flag] });
-  /** 31 Dec, 1, 2 Jan */
-  const dayList = (days: Day[]): string =>
-    days
-      .map((day, at) => (days[at + 1]?.startsWith(day.slice(0, 7)) ? Number(day.slice(8)) : format.date(day)))
-      .join(", ");
+  const date = (day: Day): string => unbroken(format.date(day));
   const waiting = (gaps: Gaps): Remark[] =>
     gaps.waiting.map(({ name, syncedOn, days: { length: count } }) =>
       remark(
         "not_synced",
         syncedOn
-          ? t("engagement.flags.not_synced", { name, count, date: format.date(syncedOn) })
+          ? t("engagement.flags.not_synced", { name, count, date: date(syncedOn) })
           : t("engagement.flags.never_synced", { name, count }),
       ),
     );
-  const unmarked = ({ unmarked: days }: Gaps): Remark[] =>
-    days.length > 0 ? [remark("not_marked", t("engagement.flags.not_marked", { days: dayList(days) }))] : [];
+  function unmarked({ unmarked: days }: Gaps): Remark[] {
+    const dates = days.map(date);
+    if (dates.length === 0) return [];
+    const text =
+      dates.length > MOST_DATES
+        ? t("engagement.flags.not_marked_span", { count: dates.length, first: dates[0], last: dates.at(-1) })
+        : t("engagement.flags.not_marked", { days: dates.join(", ") });
+    return [remark("not_marked", text)];
+  }
 
   function explain(flag: Flag, standing: Standing): Remark | Remark[] {
     switch (flag) {
@@ -103,7 +111,7 @@ function wordsFor(t: TFunction, format: Format): Words {
       });
       const parts = [
         count > 0 && counted,
-        excused > 0 && t("engagement.excused", { total: format.count(excused) }),
+        excused > 0 && unbroken(t("engagement.excused", { total: format.count(excused) })),
       ];
       return parts.filter(Boolean).join(", ") || t("engagement.noMarks");
     },

@@ -36,7 +36,7 @@ export const engagement = {
     dropped: "{{total}} dropped not counted",
     enrolled: "{{girls}}; includes those who dropped",
   },
-  continuing: "Still enrolled",
+  continuing: "Ongoing",
   change: {
     points_one: "{{count}} point",
     points_other: "{{count}} points",
@@ -44,8 +44,8 @@ export const engagement = {
     down: "Down {{points}}",
     same: "No change",
     unknown: "No change to show yet",
-    allTime: "last 4 weeks on the 4 before",
-    range: "on {{range}}",
+    allTime: "in the last 4 weeks",
+    range: "on the period before",
     recent: "{{latest}} in the last 4 weeks, {{previous}} in the 4 before",
     before: "{{previous}} in {{range}}",
   },
@@ -68,6 +68,7 @@ export const engagement = {
     never_synced_one: "{{name}}'s phone has never synced: {{count}} class day unknown",
     never_synced_other: "{{name}}'s phone has never synced: {{count}} class days unknown",
     not_marked: "Attendance not marked: {{days}}",
+    not_marked_span: "Attendance not marked: {{count}} days, {{first}} to {{last}}",
     low_attendance: "Attendance under {{percent}}%",
     falling: "Attendance down {{points}}",
     open_statuses_one: "Batch ended with {{count}} status still open",
@@ -159,6 +160,9 @@ export const engagement = {
       "Days present, out of days present or absent. Excused days are left out, and so are days that nobody marked. For a period, we count the marks dated in it.",
     completion:
       "Students who completed, out of all who enrolled and did not drop out. It stays low while a batch is still running. For a period, we take each student's status on its last day, so later results do not change a past report.",
+    changeTitle: "Change in points",
+    change:
+      "Attendance in the period, less attendance in the period of the same length before it. For all time, it is the last 4 weeks against the 4 before.",
     totalsTitle: "Totals",
     totals:
       "Centers and the program are worked out from the counts, never by averaging percentages, and are rounded once to one decimal. A dash means that there is nothing to divide by. Archived centers and deleted students stay in the counts. Literacy and numeracy attendance is never included.",
