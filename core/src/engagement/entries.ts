@@ -2,6 +2,7 @@
 import type { Day, DayRange } from "../dates";
 import { attendancePct, completionPct } from "../formulas";
 import { isRunning } from "../rules";
+import { compareText } from "../text";
 import { batchFlags, centerFlags } from "./flags";
 import { freshnessOn, mergeGaps, type Marking } from "./freshness";
 import { unsettledIn } from "./settling";
@@ -38,6 +39,10 @@ function batchEntry(batch: BatchFacts, today: Day, judge: ReturnType<typeof fres
   };
 }
 
+/** A fixed order keeps the reply's ETag the same while nothing changes. */
+const newestFirst = (a: BatchEngagement, b: BatchEngagement): number =>
+  compareText(b.startDate, a.startDate) || compareText(a.batchId, b.batchId);
+
 function isWorthListing(batch: BatchEngagement, range: DayRange | null): boolean {
   const overlaps = !range || runsDuring(batch, range);
   const { present, absent, excused, flags, waiting, unmarked } = batch;
@@ -51,7 +56,7 @@ export function centerEntries(
 ): (center: CenterFacts, batches: BatchFacts[]) => Required<CenterEngagement> {
   const judge = freshnessOn(today);
   return (center, facts) => {
-    const all = facts.map((batch) => batchEntry(batch, today, judge));
+    const all = facts.map((batch) => batchEntry(batch, today, judge)).sort(newestFirst);
     const batches = all.filter((batch) => isWorthListing(batch, range));
     const figures = totalOf(all);
     return {

@@ -1,27 +1,14 @@
-// The one statement behind the engagement view. It returns counts; `core` does the arithmetic.
-import {
-  comparedRanges,
-  stripRange,
-  trendMondays,
-  type BatchFacts,
-  type CenterFacts,
-  type Day,
-  type DayRange,
-  type Instant,
-  type Reach,
-  type StaffMember,
-} from "@field/core";
+// The queries behind the engagement view. They return counts; `core` does the arithmetic.
+import type { CenterFacts, Day, DayRange, Instant, Reach, StaffMember } from "@field/core";
 import { and, eq, sql, type SQL } from "drizzle-orm";
 import { inReach, visibleTo } from "../access/visibility";
 import type { Db } from "../db/database";
 import { asList, readTogether } from "../db/json";
-import { marksByPlace } from "../db/mark-counts";
 import {
+  batchCounts,
   batches,
   centers,
-  enrolmentDays,
-  markDays,
-  markWeeks,
+  programs,
   scopes,
   skillClasses,
   staffSyncs,
@@ -35,80 +22,61 @@ export interface Choice {
   range: DayRange | null;
 }
 
-export type BatchRow = Omit<BatchFacts, "tutors"> & { centerId: string; tutorIds: string[] };
+/** `marks` and `roll` are the flat lists of `batch_counts`. */
+export type BatchRow = {
+  batchId: string;
+  centerId: string;
+  classId: string;
+  tutorIds: string[];
+  startDate: Day;
+  endDate: Day;
+  weekdays: number[];
+  lastMarkedOn: Day | null;
+  present: number | null;
+  absent: number | null;
+  excused: number | null;
+  marks: number[] | null;
+  roll: number[] | null;
+};
+
 export type StaffRow = Pick<StaffMember, "id" | "name" | "role" | "status" | "scopes"> & {
   lastCleanSyncAt: Instant | null;
 };
-type WeekRow = { centerId: string; monday: Day; present: number; absent: number };
 
 export interface Counts {
+  hasProgram: boolean;
+  classes: { id: string; title: string }[];
   centers: Omit<CenterFacts, "weeks">[];
+  /** Of every program, unless a class is chosen. */
   batches: BatchRow[];
-  weeks: WeekRow[];
   staff: StaffRow[];
 }
 
-const HAS_MARKS = sql`present + absent + excused > 0`;
+/** Run it in a snapshot. A batch's marks come day by day only if some may fall in one of `windows`. */
+export async function readCounts(db: Db, reach: Reach, choice: Choice, windows: DayRange[]): Promise<Counts> {
+  const { programId, classId, centerId } = choice;
+  const isChosen = (
+    center: typeof centers.id | typeof batches.centerId | typeof scopes.centerId,
+  ): SQL | undefined => and(inReach(reach, "centerIds", center), centerId ? eq(center, centerId) : undefined);
+  const isNeeded = windows.map(({ from, to }) => sql`last_marked_on >= ${from} and first_marked_on <= ${to}`);
 
-export function readCounts(db: Db, reach: Reach, choice: Choice, today: Day): Promise<Counts> {
-  const { programId, classId, centerId, range } = choice;
-  const chosen = sql`${batches} join ${skillClasses} on ${and(
-    eq(skillClasses.id, batches.classId),
-    eq(skillClasses.programId, programId),
-    classId ? eq(batches.classId, classId) : undefined,
-    centerId ? eq(batches.centerId, centerId) : undefined,
-    visibleTo(reach, "batches"),
-  )}`;
-  // With nearly every batch chosen, reading all counts beats looking each batch up.
-  const narrowed = (id: SQL): SQL =>
-    reach.everything && !centerId ? sql`true` : sql`${id} = any(array(select batches.id from ${chosen}))`;
-  const places = narrowed(sql`place_id`);
-  const compared = comparedRanges(range, today);
-  const strip = stripRange(today);
-  const mondays = trendMondays(range, today);
-  const asOfEnd = range ? sql`date <= ${range.to}` : sql`true`;
-  const overlaps = range ? sql`start_date <= ${range.to} and end_date >= ${range.from}` : sql`true`;
-  const enrolment = (name: string): SQL =>
-    sql`coalesce(case when ${overlaps} then roll.${sql.raw(name)} end, 0)`;
-  const side = (name: string): SQL =>
-    sql.raw(
-      `json_build_object('present', coalesce(${name}.present, 0), 'absent', coalesce(${name}.absent, 0))`,
-    );
-
-  return readTogether<Counts>(db, {
+  const around = await readTogether<Omit<Counts, "batches">>(db, {
+    hasProgram: sql`exists (select from ${programs} where id = ${programId})`,
+    classes: asList(sql`select id, title from ${skillClasses} where program_id = ${programId}`),
     centers: asList(sql`select id as "centerId", name, district, archived from ${centers}
-      where ${and(inReach(reach, "centerIds", centers.id), centerId ? eq(centers.id, centerId) : undefined)}
-      order by name, id`),
-    batches:
-      asList(sql`select batches.id as "batchId", center_id as "centerId", title, tutor_ids as "tutorIds",
-        start_date as "startDate", end_date as "endDate", weekdays,
-        json_build_object('enrolled', ${enrolment("enrolled")}, 'girls', ${enrolment("girls")},
-          'completed', ${enrolment("completed")}, 'dropped', ${enrolment("dropped")},
-          'present', coalesce(marks.present, 0), 'absent', coalesce(marks.absent, 0),
-          'excused', coalesce(marks.excused, 0), 'latest', ${side("latest")}, 'previous', ${side("previous")}) as counts,
-        coalesce(roll.continuing, 0) as continuing, roll.first_day as "firstJoinedOn",
-        case when roll.continuing = 0 then roll.last_day end as "lastLeftOn",
-        coalesce(recent.days, '{}') as "markedDays",
-        (select max(date) from ${markDays} where place_id = batches.id and ${HAS_MARKS}) as "lastMarkedOn"
-      from ${chosen}
-      left join (select batch_id, min(date) as first_day, max(date) as last_day,
-          sum(enrolled - completed - dropped) as continuing,
-          sum(enrolled) filter (where ${asOfEnd}) as enrolled, sum(girls) filter (where ${asOfEnd}) as girls,
-          sum(completed) filter (where ${asOfEnd}) as completed, sum(dropped) filter (where ${asOfEnd}) as dropped
-        from ${enrolmentDays} where ${narrowed(sql`batch_id`)} group by batch_id) roll on roll.batch_id = batches.id
-      left join (${marksByPlace(range, places)}) marks on marks.place_id = batches.id
-      left join (${marksByPlace(compared.latest, places)}) latest on latest.place_id = batches.id
-      left join (${marksByPlace(compared.previous, places)}) previous on previous.place_id = batches.id
-      left join (select place_id, array_agg(date) as days from ${markDays}
-        where ${places} and date between ${strip.from} and ${strip.to} and ${HAS_MARKS} group by place_id) recent
-        on recent.place_id = batches.id
-      order by start_date desc, batches.id`),
-    weeks: asList(sql`select center_id as "centerId", monday, sum(present) as present, sum(absent) as absent
-      from ${chosen} join ${markWeeks} on place_id = batches.id
-      where monday between ${mondays[0]} and ${mondays.at(-1)} group by center_id, monday`),
-    staff: asList(sql`select id, name, role, status, last_clean_sync_at as "lastCleanSyncAt",
-        ${asList(sql`select center_id as "centerId" from ${scopes} where user_id = users.id`)} as scopes
-      from ${users} left join ${staffSyncs} on user_id = users.id
-      where id in (select unnest(tutor_ids) from ${chosen})`),
+      where ${isChosen(centers.id)} order by name, id`),
+    staff: asList(sql`select id, name, role, status, last_clean_sync_at as "lastCleanSyncAt", scopes
+      from (select user_id, json_agg(json_build_object('centerId', center_id)) as scopes
+        from ${scopes} where center_id is not null and ${isChosen(scopes.centerId)} group by user_id) at_centers
+      join ${users} on id = user_id left join ${staffSyncs} using (user_id)`),
   });
+  // Plain rows, since thousands of them take twice as long as one JSON list.
+  const { rows } =
+    await db.execute<BatchRow>(sql`select id as "batchId", center_id as "centerId", class_id as "classId",
+      to_json(tutor_ids) as "tutorIds", start_date::text as "startDate", end_date::text as "endDate",
+      to_json(weekdays) as weekdays, last_marked_on::text as "lastMarkedOn", present, absent, excused, roll,
+      case when ${sql.join(isNeeded, sql` or `)} then marks end as marks
+    from ${batches} left join ${batchCounts} on batch_id = id
+    where ${and(isChosen(batches.centerId), visibleTo(reach, "batches"), classId ? eq(batches.classId, classId) : undefined)}`);
+  return { ...around, batches: rows };
 }

@@ -3,26 +3,28 @@ import {
   dayAt,
   reachOf,
   THRESHOLDS,
-  trendMondays,
   type BatchFacts,
   type CenterEngagement,
   type TutorSync,
-  type WeeklyMarks,
 } from "@field/core";
-import { and, eq } from "drizzle-orm";
 import { loadViewer } from "../access/viewer";
 import { todayOf, type Context } from "../context";
 import type { Db } from "../db/database";
-import { programs, skillClasses } from "../db/schema";
 import { snapshot } from "../db/transactions";
 import { ApiError } from "../http/api";
-import { readCounts, type BatchRow, type Choice, type StaffRow } from "./counts";
+import { readCounts, type BatchRow, type Choice, type Counts, type StaffRow } from "./counts";
+import { Tally } from "./tally";
 
-async function checkChoice(tx: Db, { programId, classId }: Choice): Promise<void> {
-  if (!(await tx.$count(programs, eq(programs.id, programId)))) throw new ApiError(404, "unknown_program");
-  if (!classId) return;
-  const inProgram = and(eq(skillClasses.id, classId), eq(skillClasses.programId, programId));
-  if (!(await tx.$count(skillClasses, inProgram))) throw new ApiError(404, "unknown_class");
+async function countsInReach(tx: Db, userId: string, choice: Choice, tally: Tally): Promise<Counts> {
+  const { reach } = await loadViewer(tx, userId);
+  if (!reach.seesEngagement) throw new ApiError(403, "role_not_allowed");
+  const counts = await readCounts(tx, reach, choice, tally.windows);
+  if (!counts.hasProgram) throw new ApiError(404, "unknown_program");
+  if (choice.classId && !counts.classes.some(({ id }) => id === choice.classId))
+    throw new ApiError(404, "unknown_class");
+  if (choice.centerId && counts.centers.length === 0)
+    throw reach.everything ? new ApiError(404, "unknown_center") : new ApiError(403, "out_of_reach");
+  return counts;
 }
 
 /** A named tutor who is disabled, has never signed in or no longer reaches the center cannot mark the batch. */
@@ -50,37 +52,27 @@ export async function engagement(
   withBatches: boolean | undefined,
 ): Promise<CenterEngagement[]> {
   const today = todayOf(context);
-  const counts = await snapshot(context.db, async (tx) => {
-    const { reach } = await loadViewer(tx, userId);
-    if (!reach.seesEngagement) throw new ApiError(403, "role_not_allowed");
-    await checkChoice(tx, choice);
-    const found = await readCounts(tx, reach, choice, today);
-    if (choice.centerId && found.centers.length === 0)
-      throw reach.everything ? new ApiError(404, "unknown_center") : new ApiError(403, "out_of_reach");
-    return found;
-  });
+  const tally = new Tally(choice.range, today);
+  const counts = await snapshot(context.db, (tx) => countsInReach(tx, userId, choice, tally));
 
-  const mondays = trendMondays(choice.range, today);
+  const titles = new Map(counts.classes.map(({ id, title }) => [id, title]));
   const tutorsOf = activeTutors(counts.staff, context.utcOffsetMinutes());
-  const centers = new Map(
-    counts.centers.map((center) => {
-      const weeks: WeeklyMarks = { present: mondays.map(() => 0), absent: mondays.map(() => 0) };
-      return [center.centerId, { center: { ...center, weeks }, facts: [] as BatchFacts[] }];
-    }),
-  );
-  for (const batch of counts.batches)
-    centers.get(batch.centerId)?.facts.push({ ...batch, tutors: tutorsOf(batch) });
-  for (const { centerId, monday, present, absent } of counts.weeks) {
-    const weeks = centers.get(centerId)?.center.weeks;
-    if (!weeks) continue;
-    weeks.present[mondays.indexOf(monday)] = present;
-    weeks.absent[mondays.indexOf(monday)] = absent;
-  }
+  const rowsOf = new Map(counts.centers.map(({ centerId }) => [centerId, [] as BatchRow[]]));
+  for (const row of counts.batches) rowsOf.get(row.centerId)?.push(row);
 
+  const listsBatches = withBatches ?? counts.centers.length <= THRESHOLDS.centersWithBatches;
   const entryOf = centerEntries(choice.range, today);
-  const listsBatches = withBatches ?? centers.size <= THRESHOLDS.centersWithBatches;
-  return [...centers.values()].map(({ center, facts }) => {
-    const { batches, ...entry } = entryOf(center, facts);
-    return listsBatches ? { ...entry, batches } : entry;
+  const noWeeks = (): number[] => Array<number>(THRESHOLDS.trendWeeks).fill(0);
+  return counts.centers.map((center) => {
+    const weeks = { present: noWeeks(), absent: noWeeks() };
+    const facts: BatchFacts[] = [];
+    for (const row of rowsOf.get(center.centerId) ?? []) {
+      // A batch of another program's class has no title here.
+      const title = titles.get(row.classId);
+      if (title) facts.push(tally.factsOf(row, weeks, title, tutorsOf(row)));
+    }
+    const entry: CenterEngagement = entryOf({ ...center, weeks }, facts);
+    if (!listsBatches) entry.batches = undefined;
+    return entry;
   });
 }

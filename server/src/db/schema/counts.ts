@@ -1,34 +1,29 @@
 // Counts that triggers keep in step with marks and enrolments, in the writing transaction. Never write to them.
-import { date, index, integer, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
+import { date, index, integer, json, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
 
-const marks = {
-  /** A group or a batch. */
-  placeId: uuid("place_id").notNull(),
-  present: integer("present").notNull(),
-  absent: integer("absent").notNull(),
-  excused: integer("excused").notNull(),
-};
-
-export const markDays = pgTable("mark_days", { ...marks, date: date("date").notNull() }, (table) => [
-  primaryKey({ columns: [table.placeId, table.date] }),
-  index().on(table.date),
-]);
-
-export const markWeeks = pgTable("mark_weeks", { ...marks, monday: date("monday").notNull() }, (table) => [
-  primaryKey({ columns: [table.placeId, table.monday] }),
-  index().on(table.monday),
-]);
-
-/** Who joined, completed and dropped a batch on each day. Summed up to a date, they give the batch as it stood then. */
-export const enrolmentDays = pgTable(
-  "enrolment_days",
+export const markDays = pgTable(
+  "mark_days",
   {
-    batchId: uuid("batch_id").notNull(),
+    /** A group or a batch. */
+    placeId: uuid("place_id").notNull(),
     date: date("date").notNull(),
-    enrolled: integer("enrolled").notNull(),
-    girls: integer("girls").notNull(),
-    completed: integer("completed").notNull(),
-    dropped: integer("dropped").notNull(),
+    present: integer("present").notNull(),
+    absent: integer("absent").notNull(),
+    excused: integer("excused").notNull(),
   },
-  (table) => [primaryKey({ columns: [table.batchId, table.date] })],
+  (table) => [primaryKey({ columns: [table.placeId, table.date] }), index().on(table.date)],
 );
+
+/** A batch's whole history in one row, ready to send: the engagement view reads it with no aggregation. */
+export const batchCounts = pgTable("batch_counts", {
+  batchId: uuid("batch_id").primaryKey(),
+  /** `day, present, absent, excused` for each marked day, in one flat list. Days count from 1970. */
+  marks: json("marks").notNull().default([]),
+  firstMarkedOn: date("first_marked_on"),
+  lastMarkedOn: date("last_marked_on"),
+  present: integer("present").notNull().default(0),
+  absent: integer("absent").notNull().default(0),
+  excused: integer("excused").notNull().default(0),
+  /** Likewise `day, joined, girls, completed, dropped`, for each day on which the roll changed. */
+  roll: json("roll").notNull().default([]),
+});
