@@ -47,7 +47,7 @@ function seenStudents({ reach, school }: Selection, columns: SQL): SQL {
     where ${all(isSeenStudent(reach, sql`seen.id`), school && sql`school_id = ${school.id}`)}`;
 }
 
-/** Every status, so that a deletion moves nothing. A union, since an OR of subqueries cannot be joined. */
+/** Every status, so that a deletion moves nothing. */
 function countedStudents(selection: Selection): SQL {
   const seen = seenStudents(selection, sql`id, school_id, cohort_id`);
   const enrolled = sql`select from ${enrolments} where student_id = seen.id and not deleted`;
@@ -55,9 +55,12 @@ function countedStudents(selection: Selection): SQL {
     case "skills":
       return sql`${seen} and exists (${enrolled} and batch_id in (${programBatches(selection)}))`;
     case "literacy_numeracy":
-      return sql`${seen} and not exists (${enrolled})
-        union ${seen} and id in (select student_id from ${groupMembers} where group_id in (${programGroups(selection)}))
-        union ${seen} and id in (select student_id from ${assessments} where ${atProgramLevel(selection)})`;
+      // Everyone but those who are known only through a batch.
+      return sql`${seen} and not exists (${enrolled}
+        and not exists (select from ${groupMembers}
+          where student_id = ${enrolments.studentId} and group_id in (${programGroups(selection)}))
+        and not exists (select from ${assessments}
+          where student_id = ${enrolments.studentId} and ${atProgramLevel(selection)}))`;
     default:
       return seen;
   }
@@ -115,10 +118,10 @@ export function marksByDay(selection: Selection): SQL<(MarkCounts & { date: Day 
     group by date`);
 }
 
-const ofSeenStudent = (selection: Selection): SQL | null =>
-  selection.reach.everything && !selection.school
-    ? null
-    : sql`student_id in (${seenStudents(selection, sql`id`)})`;
+const ofSeenStudent = (selection: Selection): SQL =>
+  selection.school
+    ? sql`student_id in (${seenStudents(selection, sql`id`)})`
+    : isSeenStudent(selection.reach, sql`student_id`);
 
 const isCountedTest = (selection: Selection): SQL =>
   all(sql`type = 'level'`, during(selection, sql`assessed_at`), atProgramLevel(selection));
@@ -134,11 +137,15 @@ export function movementByStep(
   selection: Selection,
   step: TrendStep,
 ): SQL<(Movement & { start: Day | null })[]> {
+  // Ordering every history is the dear part, so a period keeps to the students who were assessed in it.
+  const assessedInPeriod =
+    selection.from &&
+    sql`student_id in (select student_id from ${assessments} where ${isCountedTest(selection)})`;
   return asList(sql`with moves as (
       select student_id, type, level_id, assessed_at, level."order" - lag(level."order")
         over (partition by student_id, taken.subject order by assessed_at, taken.updated_at, taken.id) as rise
       from ${assessments} taken join ${levels} level on level.id = level_id
-      where ${all(ofSeenStudent(selection))})
+      where ${all(ofSeenStudent(selection), assessedInPeriod)})
     select start,
       count(distinct student_id) filter (where rise > 0) as progressed,
       count(distinct student_id) filter (where rise < 0) as regressed
