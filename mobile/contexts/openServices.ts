@@ -4,7 +4,7 @@ import { toast } from "@/components/modals/toast";
 import { i18n } from "@/locales/i18n";
 import { FigureCache } from "@/queries/figureCache";
 import { keepQueriesFresh } from "@/queries/freshness";
-import { keepProfile, keepTokens } from "@/stores/cachedSession";
+import { keepProfile, keepTokens, type Profile } from "@/stores/cachedSession";
 import { sendLanguage, useLanguage } from "@/stores/language";
 import { useLiteracyFilter } from "@/stores/literacyFilter";
 import { wipeStudentDraft } from "@/stores/studentDraft";
@@ -25,10 +25,20 @@ export interface Services {
   close(options?: { wipe: boolean }): Promise<void>;
 }
 
+const figuresOf = ({ serverUrl, user }: Profile): FigureCache => new FigureCache(`${serverUrl} ${user.id}`);
+
+const wipeAll = (engine: SyncEngine, figures: FigureCache): Promise<unknown> =>
+  Promise.all([engine.signOut(), figures.close(), wipeStudentDraft()]);
+
+/** Wipes what a sign-out left behind when the app was killed during it. */
+export async function finishSignOut(profile: Profile): Promise<void> {
+  await wipeAll(await openEngine(ports, { ...profile, token: "", refreshToken: "" }), figuresOf(profile));
+}
+
 export async function openServices(session: Session, onSignedOut: () => void): Promise<Services> {
   const { serverUrl } = session;
   const engine = await openEngine(ports, session);
-  const figures = new FigureCache(`${serverUrl} ${session.user.id}`);
+  const figures = figuresOf(session);
   const queryClient = new QueryClient({
     // Reads must run with no connection, and the engine decides when to try again.
     defaultOptions: {
@@ -63,7 +73,7 @@ export async function openServices(session: Session, onSignedOut: () => void): P
     useSyncBadge.setState({ status: null });
     useLiteracyFilter.setState({}, true);
     queryClient.clear();
-    await (wipe ? Promise.all([engine.signOut(), figures.close(), wipeStudentDraft()]) : engine.close());
+    await (wipe ? wipeAll(engine, figures) : engine.close());
   }
 
   return { serverUrl, engine, queryClient, figures, close };

@@ -7,13 +7,12 @@ import { readJson, writeJson } from "@/utils/storage";
 const PROFILE = "session";
 const TOKENS = "tokens";
 
-type Profile = Pick<Session, "serverUrl" | "user" | "utcOffsetMinutes">;
+export type Profile = Pick<Session, "serverUrl" | "user" | "utcOffsetMinutes">;
 
-export async function readSession(): Promise<Session | null> {
-  const profile = await readJson<Profile>(PROFILE);
-  const tokens = profile && (await secrets.get(TOKENS));
-  return tokens ? { ...profile, ...(JSON.parse(tokens) as Tokens) } : null;
-}
+export const readProfile = (): Promise<Profile | null> => readJson(PROFILE);
+
+export const readTokens = async (): Promise<Tokens | null> =>
+  JSON.parse((await secrets.get(TOKENS)) ?? "null");
 
 export function keepProfile({ serverUrl, user, utcOffsetMinutes }: Profile): Promise<void> {
   return writeJson(PROFILE, { serverUrl, user, utcOffsetMinutes });
@@ -23,7 +22,6 @@ export function keepTokens({ token, refreshToken }: Tokens): Promise<void> {
   return secrets.set(TOKENS, JSON.stringify({ token, refreshToken }));
 }
 
-export async function forgetSession(): Promise<void> {
-  await AsyncStorage.removeItem(PROFILE);
-  await secrets.remove(TOKENS);
-}
+export const forgetProfile = (): Promise<void> => AsyncStorage.removeItem(PROFILE);
+
+export const forgetTokens = (): Promise<void> => secrets.remove(TOKENS);

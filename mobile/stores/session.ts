@@ -1,8 +1,15 @@
 import type { Session } from "@field/sync";
 import { create } from "zustand";
 import { useQuestion } from "@/components/modals/confirm";
-import { openServices, type Services } from "@/contexts/openServices";
-import { forgetSession, keepProfile, keepTokens, readSession } from "./cachedSession";
+import { finishSignOut, openServices, type Services } from "@/contexts/openServices";
+import {
+  forgetProfile,
+  forgetTokens,
+  keepProfile,
+  keepTokens,
+  readProfile,
+  readTokens,
+} from "./cachedSession";
 import { restoreEngagementFilter } from "./engagementFilter";
 import { adoptLanguage, restoreLanguage, useLanguage } from "./language";
 import { restoreServer } from "./server";
@@ -27,9 +34,11 @@ export async function restoreSession(): Promise<void> {
   become({ phase: "opening" });
   try {
     await Promise.all([restoreLanguage(), restoreServer(), restoreEngagementFilter()]);
-    const session = await readSession();
-    if (session) await open(session);
-    else become({ phase: "signedOut", byServer: false });
+    const profile = await readProfile();
+    const tokens = profile && (await readTokens());
+    if (tokens) return await open({ ...profile, ...tokens });
+    if (profile) await finishSignOut(profile).finally(forgetProfile);
+    become({ phase: "signedOut", byServer: false });
   } catch (error) {
     become({ phase: "failed", error });
   }
@@ -37,7 +46,7 @@ export async function restoreSession(): Promise<void> {
 
 export async function startSession(session: Session): Promise<void> {
   // In this order, a kill at any step cannot leave one user's profile beside another's tokens.
-  await forgetSession();
+  await forgetProfile();
   await keepTokens(session);
   await keepProfile(session);
   adoptLanguage(session.user.language);
@@ -53,7 +62,8 @@ export async function signOut({ byServer = false } = {}): Promise<void> {
   // An open question may name a child.
   useQuestion.getState().current?.answer(false);
   try {
-    await state.services.close({ wipe: true }).finally(forgetSession);
+    // The tokens go at once and the profile last: killed in between, the app starts signed out and wipes then.
+    await Promise.all([forgetTokens(), state.services.close({ wipe: true })]).finally(forgetProfile);
     become({ phase: "signedOut", byServer });
   } catch (error) {
     become({ phase: "failed", error });

@@ -1,6 +1,8 @@
+import { openEngine } from "@field/sync";
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, screen } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
+import { forgetTokens, readProfile } from "@/stores/cachedSession";
 import { signOut } from "@/stores/session";
 import {
   createRunningBatch,
@@ -14,6 +16,7 @@ import {
   tap,
   type,
 } from "@/test/app";
+import { ports } from "@/utils/ports";
 import { answering, clear, down } from "../../../sync/test/link";
 
 const inDevanagari = (digits) => digits.replace(/\d/g, (digit) => "०१२३४५६७८९"[digit]);
@@ -84,6 +87,20 @@ test("a disabled user is signed out at the next sync, and told", async () => {
   await syncNow();
   expect(await screen.findByText(/^You have been signed out/)).toBeOnTheScreen();
   expect(await getItemAsync("tokens")).toBeNull();
+});
+
+test("an app killed while signing out starts signed out, with the store wiped", async () => {
+  await openApp((await createRunningBatch(server.admin, 1)).tutor);
+  const profile = await readProfile();
+  expect(await engine().read("students")).toHaveLength(1);
+  await forgetTokens();
+  await restartApp();
+  expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
+  expect(await readProfile()).toBeNull();
+
+  const reopened = await openEngine(ports, { ...profile, token: "", refreshToken: "" });
+  expect(await reopened.read("students")).toEqual([]);
+  await reopened.close();
 });
 
 test("unsent work goes only to the server that it was made for", async () => {

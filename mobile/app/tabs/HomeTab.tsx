@@ -34,6 +34,15 @@ export function HomeTab(): ReactElement {
     return program && !another ? format.label(program) : t(`common.programs.${code}`);
   };
   const name = user.name.split(" ")[0];
+  // A tutor comes to mark a roll; those above them come for the figures.
+  const engagement = codes.includes("skills") && (
+    <Tile
+      icon="stats-chart"
+      title={t("home.engagement")}
+      detail={t("home.engagementDetail")}
+      onPress={() => navigation.navigate("Engagement")}
+    />
+  );
   return (
     <Screen
       title={t("common.tabs.Home")}
@@ -45,16 +54,10 @@ export function HomeTab(): ReactElement {
       <SyncBadge onPress={() => navigation.navigate("Changes")} />
       <StuckNotice />
       <NothingYet role={user.role} assigned={codes.length > 0} />
+      {user.role !== "tutor" && engagement}
       <TodayList />
       {codes.length > 0 && <SectionTitle title={t("home.programs")} />}
-      {codes.includes("skills") && (
-        <Tile
-          icon="stats-chart"
-          title={t("home.engagement")}
-          detail={t("home.engagementDetail")}
-          onPress={() => navigation.navigate("Engagement")}
-        />
-      )}
+      {user.role === "tutor" && engagement}
       {codes.map((code) => (
         <Tile
           key={code}

@@ -37,7 +37,7 @@ export function Row(props: RowProps): ReactElement {
         ) : null}
         {children}
       </View>
-      {right}
+      {right ? <View>{right}</View> : null}
       {onPress && <Icon name="chevron-forward" size={18} tone="muted" />}
     </>
   );

@@ -11,7 +11,7 @@ export const settings = {
     finished: "Everything is up to date",
     downloading: "Downloading: {{rows}} records so far",
     retryAt: "Next try at {{time}}.",
-    retryOnline: "It will be sent when the connection is back.",
+    retryOnline: "Changes will be sent when the connection is back.",
     retryManual: "Tap Sync now to try again.",
     refused: "Not allowed: change discarded",
     conflicts: "A newer change replaced yours. See Settings.",
