@@ -1,6 +1,6 @@
 import { ApiError, InvalidChange, StorageError } from "@field/sync";
 import type { ParseKeys } from "i18next";
-import { errors } from "./en";
+import { errors } from "./en/errors";
 import { i18n } from "./i18n";
 
 type ErrorCode = keyof typeof errors;

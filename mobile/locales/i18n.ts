@@ -1,7 +1,7 @@
 import i18n from "i18next";
 import { initReactI18next } from "react-i18next";
-import * as en from "./en";
-import * as hi from "./hi";
+import { en } from "./en";
+import { hi } from "./hi";
 
 declare module "i18next" {
   interface CustomTypeOptions {
@@ -11,7 +11,7 @@ declare module "i18next" {
 
 // Hermes has no Intl.PluralRules. i18next then counts 1 as "one" and the rest as "other", which suits both languages.
 void i18n.use(initReactI18next).init({
-  resources: { en: { translation: { ...en } }, hi: { translation: { ...hi } satisfies typeof en } },
+  resources: { en: { translation: en }, hi: { translation: hi } },
   lng: "en",
   fallbackLng: "en",
   initAsync: false,

@@ -1,9 +1,9 @@
 import { ApiError, InvalidChange, StorageError } from "@field/sync";
 import { act, renderHook } from "@testing-library/react-native";
-import * as en from "./en";
+import { en } from "./en";
 import { errorText, reasonText } from "./errors";
 import { useFormat } from "./format";
-import * as hi from "./hi";
+import { hi } from "./hi";
 import { i18n } from "./i18n";
 
 const flatten = (strings, prefix = ""): [string, string][] =>

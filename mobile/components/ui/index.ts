@@ -1,9 +1,8 @@
 export { BarChart } from "./BarChart";
 export { Button } from "./Button";
 export { Card, SectionTitle } from "./Card";
-export { Checkbox } from "./Checkbox";
 export { CheckRow } from "./CheckRow";
-export { Chip, Chips, type Option } from "./Chips";
+export { Chips, type Option } from "./Chips";
 export { DateInput } from "./DateInput";
 export { Field } from "./form/Field";
 export {

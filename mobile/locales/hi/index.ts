@@ -1,11 +1,26 @@
-export { admin } from "./admin";
-export { auth } from "./auth";
-export { common } from "./common";
-export { dashboard } from "./dashboard";
-export { engagement } from "./engagement";
-export { errors } from "./errors";
-export { home } from "./home";
-export { literacy } from "./literacy";
-export { roll } from "./roll";
-export { settings } from "./settings";
-export { skills } from "./skills";
+import type { en } from "../en";
+import { admin } from "./admin";
+import { auth } from "./auth";
+import { common } from "./common";
+import { dashboard } from "./dashboard";
+import { engagement } from "./engagement";
+import { errors } from "./errors";
+import { home } from "./home";
+import { literacy } from "./literacy";
+import { roll } from "./roll";
+import { settings } from "./settings";
+import { skills } from "./skills";
+
+export const hi: typeof en = {
+  admin,
+  auth,
+  common,
+  dashboard,
+  engagement,
+  errors,
+  home,
+  literacy,
+  roll,
+  settings,
+  skills,
+};
