@@ -12,24 +12,26 @@ export function AttendanceCard(props: { title: string; attendance: RecentAttenda
   const format = useFormat();
   const counted = counts.present + counts.absent;
   return (
-    <Card compact className="flex-row items-center gap-4">
-      <Ring percent={attendancePct(counts)} label={props.title} />
-      <View className="flex-1">
-        <Text weight="semibold">{props.title}</Text>
-        <Text variant="label" tone="accent">
-          {counted > 0
-            ? t("literacy.report.presentOf", { present: counts.present, count: counted })
-            : t("literacy.report.noMarks")}
-        </Text>
-        {counts.excused > 0 && (
-          <Text variant="caption" tone="muted">
-            {t("literacy.report.excused", { count: counts.excused })}
+    <Card compact className="gap-2">
+      <View className="flex-row items-center gap-4">
+        <Ring percent={attendancePct(counts)} label={props.title} />
+        <View className="flex-1">
+          <Text weight="semibold">{props.title}</Text>
+          <Text variant="label" tone="accent">
+            {counted > 0
+              ? t("literacy.report.presentOf", { present: counts.present, count: counted })
+              : t("literacy.report.noMarks")}
           </Text>
-        )}
-        <Text variant="caption" tone="muted">
-          {t("literacy.report.last30", { range: format.range(range) })}
-        </Text>
+          {counts.excused > 0 && (
+            <Text variant="caption" tone="muted">
+              {t("literacy.report.excused", { count: counts.excused })}
+            </Text>
+          )}
+        </View>
       </View>
+      <Text variant="caption" tone="muted">
+        {t("literacy.report.last30", { range: format.range(range) })}
+      </Text>
     </Card>
   );
 }

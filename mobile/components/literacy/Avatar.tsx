@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { Image, View } from "react-native";
 import { Icon } from "@/components/ui";
 
-const SIDE = 88;
+const SIDE = 72;
 
 /** A student's photo, or a figure in its place. */
 export function Avatar({ uri }: { uri: string | null | undefined }): ReactElement {

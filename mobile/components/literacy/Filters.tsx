@@ -58,10 +58,13 @@ export function FilterBar({
   const showSchools = filters.schools.length > 0;
   const showGroups = byGroup && filters.groups.length > 0;
   if (!showSchools && !showGroups) return null;
+  // A chosen name needs the whole width.
+  const stacked = Boolean(filters.schoolId ?? filters.groupId);
+  const cell = stacked ? "" : "flex-1";
   return (
-    <View className="flex-row gap-2">
+    <View className={stacked ? "gap-2" : "flex-row gap-2"}>
       {showSchools && (
-        <View className="flex-1">
+        <View className={cell}>
           <Select
             label={t("common.school")}
             options={[{ value: ALL, label: t("literacy.allSchools") }, ...filters.schools]}
@@ -71,7 +74,7 @@ export function FilterBar({
         </View>
       )}
       {showGroups && (
-        <View className="flex-1">
+        <View className={cell}>
           <Select
             label={t("literacy.group.one")}
             options={[{ value: ALL, label: t("literacy.allGroups") }, ...filters.groups]}

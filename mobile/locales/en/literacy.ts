@@ -30,7 +30,7 @@ export const literacy = {
     gradeAndId: "Grade {{grade}} · ID {{id}}",
     gender: "Gender",
     dob: "Date of birth",
-    born: "{{date}} (age {{count}})",
+    age: "Age",
     grade: "Grade",
     cohort: "Cohort",
     guardian: "Guardian's name",

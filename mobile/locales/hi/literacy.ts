@@ -32,7 +32,7 @@ export const literacy: typeof english = {
     gradeAndId: "कक्षा {{grade}} · ID {{id}}",
     gender: "लिंग",
     dob: "जन्म तारीख",
-    born: "{{date}} (उम्र {{count}} साल)",
+    age: "उम्र",
     grade: "कक्षा",
     cohort: "सत्र का समूह",
     guardian: "माता-पिता / अभिभावक का नाम",

@@ -14,7 +14,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/params";
 import { DIRECTION_TONES } from "@/components/literacy/Progression";
-import { useLevelFitsSubject } from "@/components/literacy/useLevelFitsSubject";
+import { useWhenChanged } from "@/components/literacy/useWhenChanged";
 import {
   Button,
   ChoiceField,
@@ -76,7 +76,7 @@ function AssessmentForm(props: ScreenProps<"Assessment"> & Rows): ReactElement {
   const { control } = form;
   const [subject, levelId, day] = useWatch({ control, name: ["subject", "levelId", "assessedAt"] });
   const ladder = ladderOf(levels, subject);
-  useLevelFitsSubject(ladder, levelId, () => form.setValue("levelId", ""));
+  useWhenChanged(subject, () => form.setValue("levelId", ""));
   const previous = inSubject(steps, subject)
     .filter(({ assessment }) => assessment.id !== id && assessment.assessedAt <= day)
     .at(-1);

@@ -19,7 +19,7 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useNav, type ScreenProps } from "@/app/navigation/params";
 import { namedOption, schoolOptions } from "@/components/literacy/Filters";
-import { useLevelFitsSubject } from "@/components/literacy/useLevelFitsSubject";
+import { useWhenChanged } from "@/components/literacy/useWhenChanged";
 import { confirm } from "@/components/modals/confirm";
 import { LastSynced } from "@/components/sync/LastSynced";
 import {
@@ -81,12 +81,16 @@ function GroupForm(props: Rows & { title: string; schools: School[]; schoolId?: 
     },
   );
   const { control } = form;
-  const [schoolId, subject, levelId, tutorId, volunteerIds] = useWatch({
+  const [schoolId, subject, tutorId, volunteerIds] = useWatch({
     control,
-    name: ["schoolId", "subject", "levelId", "tutorId", "volunteerIds"],
+    name: ["schoolId", "subject", "tutorId", "volunteerIds"],
   });
   const ladder = ladderOf(levels, subject, group ? [group.levelId] : []);
-  useLevelFitsSubject(ladder, levelId, () => form.setValue("levelId", ""));
+  useWhenChanged(subject, () => form.setValue("levelId", ""));
+  useWhenChanged(schoolId, () => {
+    form.setValue("tutorId", null);
+    form.setValue("volunteerIds", []);
+  });
 
   const before = group ? staffOfGroup(group) : [];
   const now = staffOfGroup({ tutorId: tutorId ?? null, volunteerIds: volunteerIds ?? [] });

@@ -104,3 +104,13 @@ test("changing the subject clears the level, so an assessment never holds the ot
     ]),
   );
 });
+
+test("choosing another school drops the first school's tutor", async () => {
+  const other = await server.admin.save("schools", { name: "GPS Dewa", district: "Barabanki", state: "UP" });
+  const scopes = [{ schoolId: district.school.id }, { schoolId: other.id }];
+  await openApp(await server.admin.invite("coordinator", scopes), "GroupForm", scopes[0]);
+  await choose("Tutor", "Test teacher");
+  await screen.findByRole("button", { name: "Tutor: Test teacher" });
+  await choose("School", "GPS Dewa");
+  await screen.findByRole("button", { name: "Tutor: None" });
+});

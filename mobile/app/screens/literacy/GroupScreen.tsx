@@ -145,13 +145,11 @@ function Summary({ group, level, members }: GroupDetail): ReactElement {
           ]}
         />
       </Card>
-      {mayWrite(user.role, "attendance") && (
-        <Button
-          icon="checkmark-done"
-          label={t("roll.open")}
-          onPress={() => navigation.navigate("Attendance", { groupId })}
-        />
-      )}
+      <Button
+        icon="checkmark-done"
+        label={t(mayWrite(user.role, "attendance") ? "roll.open" : "roll.title")}
+        onPress={() => navigation.navigate("Attendance", { groupId })}
+      />
       {seesGroupReport(user, group) && (
         <Button
           variant="secondary"

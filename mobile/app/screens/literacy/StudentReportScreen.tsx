@@ -116,10 +116,8 @@ function Profile(props: { student: Student; school?: string; cohort?: string }):
   const facts = [
     [t("literacy.student.gender"), t(`common.genders.${gender}`)],
     [t("literacy.student.grade"), String(grade)],
-    [
-      t("literacy.student.dob"),
-      dob && t("literacy.student.born", { date: format.fullDate(dob), count: ageOn(dob, today) }),
-    ],
+    [t("literacy.student.dob"), dob && format.fullDate(dob)],
+    [t("literacy.student.age"), dob && String(ageOn(dob, today))],
     [t("literacy.student.guardian"), guardianName],
     [t("common.school"), school],
     [t("literacy.student.cohort"), cohort],

@@ -7,13 +7,14 @@ interface Props {
   hint?: string;
   /** Already translated. */
   error?: string;
+  onView?: (view: View | null) => void;
   children: ReactNode;
 }
 
 /** An input with its label above, and its hint or error below. */
-export function Field({ label, hint, error, children }: Props): ReactElement {
+export function Field({ label, hint, error, onView, children }: Props): ReactElement {
   return (
-    <View className="gap-1">
+    <View ref={onView} collapsable={false} className="gap-1">
       {label ? (
         <Text variant="label" weight="semibold">
           {label}

@@ -1,4 +1,4 @@
-import type { ReactElement } from "react";
+import { use, type ComponentProps, type ReactElement } from "react";
 import {
   useController,
   type Control,
@@ -14,6 +14,7 @@ import { Chip, Chips, type Option } from "../Chips";
 import { DateInput } from "../DateInput";
 import type { DateInputProps } from "../dateInputProps";
 import { Input, type InputProps } from "../Input";
+import { RevealContext } from "../Screen";
 import { Select } from "../Select";
 import { Field } from "./Field";
 
@@ -32,14 +33,17 @@ function useField<Values extends FieldValues>({
   hint,
 }: Bound<Values>): {
   field: ControllerRenderProps<Values>;
-  frame: { label: string; hint?: string; error?: string };
+  frame: Omit<ComponentProps<typeof Field>, "children">;
   invalid: boolean;
 } {
   // Errors are translated as they are drawn, so they follow a change of language.
   useTranslation();
   const { field, fieldState } = useController({ control, name });
   const error = fieldState.error && reasonText(fieldState.error.message);
-  return { field, frame: { label, hint, error }, invalid: fieldState.invalid };
+  const reveal = use(RevealContext);
+  // A refused save focuses its first wrong field. One that takes no focus is scrolled into view.
+  const onView = (view: View | null): void => field.ref(view && { focus: () => reveal(view) });
+  return { field, frame: { label, hint, error, onView }, invalid: fieldState.invalid };
 }
 
 export function TextField<Values extends FieldValues>(props: Bound<Values> & InputProps): ReactElement {
@@ -50,7 +54,7 @@ export function TextField<Values extends FieldValues>(props: Bound<Values> & Inp
     invalid,
   } = useField({ control, name, label, hint });
   return (
-    <Field {...frame}>
+    <Field {...frame} onView={undefined}>
       <Input
         ref={ref}
         aria-label={label}
@@ -135,7 +139,7 @@ export function MultiChoiceField<Values extends FieldValues>(props: Bound<Values
 export function CheckboxField<Values extends FieldValues>(props: Bound<Values>): ReactElement {
   const { field, frame } = useField(props);
   return (
-    <Field hint={frame.hint} error={frame.error}>
+    <Field {...frame} label={undefined}>
       <Checkbox label={props.label} checked={field.value === true} onChange={field.onChange} />
     </Field>
   );
