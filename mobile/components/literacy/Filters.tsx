@@ -1,7 +1,7 @@
 import { isHeadOffice, sortedByName, type School } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Select, type Option } from "@/components/ui";
 import { useUser } from "@/contexts/services";
 import { useOwnSchools } from "@/queries/groups";
@@ -10,6 +10,7 @@ import type { StudentFilter } from "@/queries/studentSearch";
 import { useLiteracyFilter } from "@/stores/literacyFilter";
 
 const ALL = "";
+const ROOM_FOR_TWO = 350;
 
 export const namedOption = ({ id, name }: { id: string; name: string }): Option<string> => ({
   value: id,
@@ -55,11 +56,12 @@ export function FilterBar({
   byGroup?: boolean;
 }): ReactElement | null {
   const { t } = useTranslation();
+  const { width, fontScale } = useWindowDimensions();
   const showSchools = filters.schools.length > 0;
   const showGroups = byGroup && filters.groups.length > 0;
   if (!showSchools && !showGroups) return null;
   // A chosen name needs the whole width.
-  const stacked = Boolean(filters.schoolId ?? filters.groupId);
+  const stacked = Boolean(filters.schoolId ?? filters.groupId) || width / fontScale < ROOM_FOR_TWO;
   const cell = stacked ? "" : "flex-1";
   return (
     <View className={stacked ? "gap-2" : "flex-row gap-2"}>
