@@ -3,6 +3,7 @@ import { openEngine } from "@field/sync";
 import { readFileSync } from "node:fs";
 import { describe, expect, test } from "vitest";
 import { manualTimers, memoryStorage, sqliteFiles, testPorts } from "../test/device";
+import { diceOf } from "../test/dice";
 import { linkTo } from "../test/link";
 import { matcher, whereSql } from "./filter";
 import { Store } from "./store";
@@ -95,4 +96,28 @@ describe("reading", () => {
       expect(new Set(found)).toEqual(new Set(marks.filter(matcher(filter))));
     }
   });
+});
+
+test("rewriting the personal tables removes the copies that SQLite leaves of a blanked row", async () => {
+  const lingering = [];
+  for (let seed = 0; seed < 30; seed += 1) {
+    const [dice, disk] = [diceOf(seed), sqliteFiles()];
+    const store = await Store.open(await disk.openDatabase("store.db"));
+    const holdsName = () => disk.files.get("store.db").serialize().includes("Secret");
+    const rows: any[] = Array.from({ length: 300 }, (_, index) => ({
+      id: dice.uuid(),
+      name: index % 2 ? "Child" : "Secret",
+      guardianName: "x".repeat(dice.below(200)),
+    }));
+    for (let edits = 0; edits < 6; edits += 1) await store.put("students", edits ? dice.some(rows) : rows);
+    await store.put(
+      "students",
+      rows.filter(({ name }) => name === "Secret").map(({ id }): any => ({ id })),
+    );
+    lingering.push(holdsName());
+    await store.rewritePersonalTables();
+    expect(holdsName()).toBe(false);
+    expect(await store.read("students", {})).toHaveLength(300);
+  }
+  expect(lingering).toContain(true);
 });

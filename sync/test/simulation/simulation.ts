@@ -4,7 +4,8 @@ import { eq } from "drizzle-orm";
 import { decideRequest } from "../../../server/src/admin/deletion";
 import { changeUser } from "../../../server/src/admin/users";
 import { deletionRequests } from "../../../server/src/db/schema";
-import type { Backend } from "../../../server/test/client";
+import { push } from "../../../server/src/sync/push/push";
+import { itemOf, type Backend } from "../../../server/test/client";
 import { diceOf, type Dice } from "../dice";
 import type { Call } from "../link";
 import { Handset } from "./handset";
@@ -20,7 +21,7 @@ const EVENTS = {
   photo: 5,
   restart: 2,
   switchUser: 3,
-  loseAsyncStorage: 1,
+  loseAsyncStorage: 2,
   wrongClock: 3,
   timePasses: 5,
   scopeChanges: 2,
@@ -38,7 +39,8 @@ const LINK = {
   repeated: 3,
   late: 2,
   portal: 1,
-  dropsAnItem: 2,
+  skipsAnItem: 2,
+  dropsAResult: 2,
 };
 
 export class Simulation {
@@ -55,6 +57,7 @@ export class Simulation {
   private readonly latePushes: (() => Promise<unknown>)[] = [];
   private readonly limits;
   private readonly weights: typeof EVENTS;
+  private readonly behindPortal = new Set<Handset>();
   private depth = 0;
   /** The engine would take a check that fails inside a request for a network error. */
   private broken: unknown;
@@ -150,7 +153,7 @@ export class Simulation {
         await handset.check();
       }
     }
-    for (const push of this.latePushes) await push();
+    for (const arrive of this.latePushes) await arrive();
     for (const handset of this.handsets) {
       await handset.sync();
       await handset.expectSettled();
@@ -195,8 +198,19 @@ export class Simulation {
     await handset.check();
   }
 
+  /** The admin may file a request too, and favours students whom a phone's discarded list names. */
   private async approveDeletion() {
-    const { context } = this.organisation.server;
+    const { context, admin } = this.organisation.server;
+    const listed = this.handsets.flatMap(({ phone }) =>
+      phone.discarded.filter(({ table }) => table === "students"),
+    );
+    if (listed.length > 0) {
+      const { row } = this.dice.pick<any>(listed);
+      const payload = { id: this.dice.uuid(), studentId: row.id, reason: "The family asked" };
+      await push(context, admin.user, [itemOf("deletionRequests", payload)]);
+      this.model.unmodelled.add(`deletionRequests/${payload.id}`);
+      this.tick();
+    }
     const [request] = await context.db
       .select()
       .from(deletionRequests)
@@ -224,7 +238,10 @@ export class Simulation {
       this.depth += 1;
       await checked(() => this.happen(handset)).finally(() => (this.depth -= 1));
     };
-    const fate = this.calm ? "fine" : this.dice.weighted(LINK);
+    // A Wi-Fi portal tends to catch the next request too.
+    const caught = this.behindPortal.delete(handset) && this.dice.chance(0.6);
+    const fate = this.calm ? "fine" : caught ? "portal" : this.dice.weighted(LINK);
+    if (fate === "portal") this.behindPortal.add(handset);
     const isPush = call.path === "/sync/push";
     this.log(`  ${call.method} ${call.path}${call.query.has("page") ? " (next page)" : ""}: ${fate}`);
     this.count(fate);
@@ -232,13 +249,14 @@ export class Simulation {
     await meanwhile();
     if (fate === "late" && isPush) this.latePushes.push(arrive);
     if (fate === "lostRequest" || fate === "late") throw new Error("Network Error");
-    if (fate === "portal") return { status: this.dice.pick([200, 401, 502]), body: "<html>" };
+    if (fate === "portal") return { status: this.dice.pick([200, 401, 401, 502]), body: "<html>" };
     if (fate === "repeated") await arrive();
+    if (fate === "skipsAnItem" && isPush) call.body.items.splice(this.dice.below(call.body.items.length), 1);
     const reply = await arrive();
     await meanwhile();
     if (fate === "timeOut") timers.advance(120_000);
     if (fate === "lostReply" || fate === "timeOut") throw new Error("Network Error");
-    if (fate === "dropsAnItem" && reply.body.results)
+    if (fate === "dropsAResult" && reply.body.results)
       reply.body.results.splice(this.dice.below(reply.body.results.length), 1);
     return reply;
   }
