@@ -68,7 +68,7 @@ export class Handset {
 
   /** Android deletes AsyncStorage when it fails to open, and the session with it. */
   async loseAsyncStorage() {
-    // Losing both copies at once is beyond any promise: another user's items, or those of a failed write, may have only one.
+    // After a failed write an item may have only one copy, and no promise covers losing that too.
     if (this.userIds.length > 1 || this.faultedSinceStart) return;
     this.phone.storage.values.clear();
     this.simulation.model.listLost(this.phone);
