@@ -46,7 +46,7 @@ export async function openMail({ url, from }: MailSettings): Promise<Context["se
   await transport.verify().catch((fault: MailFault) => {
     if (WRONG_SETTING.includes(fault.code ?? ""))
       throw new Error(`SMTP_URL does not work: the mail server refused the login or TLS (${kindOf(fault)}).`);
-    console.warn(`SMTP_URL does not answer (${fault.message}). Nobody can sign in until it does.`);
+    console.warn(`SMTP_URL cannot be used now (${fault.message}). Nobody can sign in until it can.`);
   });
 
   return async ({ email, code, language }) => {

@@ -79,7 +79,7 @@ test("when mail is down the user is told, and can try again", async () => {
 
 test("it starts while the mail server is away, and says so", async () => {
   const { backend, command } = await startProduction({ SMTP_URL: `smtp://127.0.0.1:${await freePort()}` });
-  expect(command.output).toContain("SMTP_URL does not answer");
+  expect(command.output).toContain("SMTP_URL cannot be used now");
   expect((await backend.request("GET", "/health")).status).toBe(200);
 });
 
