@@ -133,3 +133,20 @@ test("a mark made at 00:15 India time is not refused as future, and keeps its da
   await expect(phone.text(`${weekdayDate(day())} · Already marked`)).toBeVisible();
   await expect(phone.field("Date")).toHaveValue(day());
 });
+
+test("a long list under another screen draws no more rows, and keeps its place", async ({
+  server,
+  phone,
+}) => {
+  const { tutor } = await createRunningBatch(server.admin, 150);
+  await phone.signIn(tutor);
+  await phone.tap(/Digital basics/);
+  await phone.control("Child 1", "radiogroup").hover();
+  await phone.page.mouse.wheel(0, 2000);
+  await expect(phone.text("Child 33")).toBeInViewport();
+  await phone.tap("Log a session");
+  await phone.field("Duration in minutes").hover();
+  expect(await phone.page.getByText(/^Child \d+$/).count()).toBeLessThan(60);
+  await phone.tap("Back");
+  await expect(phone.text("Child 33")).toBeInViewport();
+});

@@ -1,4 +1,5 @@
 import "./global.css";
+import "./web.css";
 import { registerRootComponent } from "expo";
 import { App } from "./app/App";
 

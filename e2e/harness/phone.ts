@@ -63,7 +63,7 @@ export class Phone {
   }
 
   /** By the printed code, as far as Home after its first sync. */
-  async signIn(who: Staff | string) {
+  async signIn(who: Staff | string, timeout = 60_000) {
     const email = typeof who === "string" ? who : who.user.email;
     if (!this.page.url().startsWith(this.server.url)) await this.open();
     await this.page.getByRole("textbox", { name: /^(Email|ईमेल)$/ }).fill(email);
@@ -72,7 +72,7 @@ export class Phone {
       .getByRole("textbox", { name: /^(One-time code|OTP)$/ })
       .fill(await this.server.codeFor(email));
     await this.tap(/^(Sign in|लॉग इन करें)$/);
-    await expect(this.badge).toContainText(/Last synced|पिछला सिंक/, { timeout: 60_000 });
+    await expect(this.badge).toContainText(/Last synced|पिछला सिंक/, { timeout });
   }
 
   async signOut() {
