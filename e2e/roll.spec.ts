@@ -93,7 +93,7 @@ test("a phone whose clock reads 2017 asks for the date, and leaves the last sync
   await phone.field("Today's date").fill(nextDay);
   await phone.tap("This is today's date");
   await phone.tap(/Digital basics/);
-  await expect(phone.text(`${weekdayDate(nextDay)} · Not marked`)).toBeVisible();
+  await expect(phone.text(`${weekdayDate(nextDay)} Not marked · Rampur`)).toBeVisible();
   await phone.tap("All present");
   await saveRoll(phone);
 
@@ -130,7 +130,7 @@ test("a mark made at 00:15 India time is not refused as future, and keeps its da
   await phone.tab("Skills");
   await phone.tap(/Rampur/);
   await phone.tap("Mark attendance");
-  await expect(phone.text(`${weekdayDate(day())} · Already marked`)).toBeVisible();
+  await expect(phone.text(`${weekdayDate(day())} Already marked · Rampur`)).toBeVisible();
   await expect(phone.field("Date")).toHaveValue(day());
 });
 

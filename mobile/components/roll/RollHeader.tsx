@@ -2,12 +2,12 @@ import { addDays, isClassDay } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { Button, DateInput, Notice, Text } from "@/components/ui";
+import { Button, DateInput, Notice } from "@/components/ui";
 import { useUser } from "@/contexts/services";
 import type { NamedPlace } from "@/queries/places";
 import type { Roll } from "./useRoll";
 
-/** Above the names: the school or center, the date, anything unusual about it, and the shortcuts. */
+/** Above the names: the date, anything unusual about it, and the shortcuts. */
 export function RollHeader({ roll, named }: { roll: Roll; named: NamedPlace }): ReactElement {
   const { t } = useTranslation();
   const { date, today, locked, tally, lines, roster } = roll;
@@ -15,9 +15,6 @@ export function RollHeader({ roll, named }: { roll: Roll; named: NamedPlace }): 
   const partlyMarked = tally.unmarked > 0 && tally.absent + tally.excused > 0;
   return (
     <>
-      <Text variant="label" tone="accent" className="-my-1">
-        {named.site}
-      </Text>
       <View className="flex-row items-center gap-2">
         <Button
           iconOnly

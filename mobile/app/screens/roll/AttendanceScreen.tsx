@@ -52,8 +52,10 @@ function DayRoll({ named, firstDate }: { named: NamedPlace; firstDate?: Day }): 
       subtitle={
         <>
           <Span tone="ink">{format.weekdayDate(date)}</Span>
-          {state && " · "}
+          {"\n"}
           {state && <Span tone={STATE_TONES[state]}>{t(`roll.states.${state}`)}</Span>}
+          {state && " · "}
+          {named.site}
         </>
       }
       headerRight={
