@@ -153,6 +153,29 @@ test("a second tab says why it cannot open, and opens once the first has closed"
   await expect(second.getByTestId("sync-badge")).toContainText("Last synced");
 });
 
+test("reloading keeps unsent work, and finishes a sign-out that it cut short", async ({
+  phone,
+  page,
+  server,
+}) => {
+  const { tutor } = await createRunningBatch(server.admin, 30);
+  await phone.signIn(tutor);
+  await phone.cutApi();
+  await markAllPresent(phone);
+  await expect(phone.control("Saved")).toBeVisible();
+  for (let reloads = 0; reloads < 5; reloads += 1) {
+    await page.reload();
+    await expect(phone.badge).toContainText("30 pending");
+  }
+
+  await phone.openSettings();
+  await phone.tap("Sign out");
+  await phone.tap("Sign out anyway");
+  await page.reload();
+  await expect(phone.field("Email")).toBeVisible();
+  expect(await storedText(page)).not.toContain("Child 1");
+});
+
 test.describe("in the demo", () => {
   test.use({ demo: true });
 

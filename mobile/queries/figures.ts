@@ -1,7 +1,6 @@
 import { toInstant, type Instant } from "@field/core";
 import type { QueryParams } from "@field/sync";
 import { hashKey, useQuery, type QueryFunction, type QueryKey } from "@tanstack/react-query";
-import { useCallback } from "react";
 import type { Loadable } from "@/components/ui";
 import type { Services } from "@/contexts/openServices";
 import { useServices } from "@/contexts/services";
@@ -54,13 +53,4 @@ export function useServerFigures<Data>(
     enabled,
   });
   return { data: data?.data, updatedAt: data?.updatedAt, error, isFetching, refetch: () => refetch() };
-}
-
-/** Fills the cache for a screen that has not been opened yet. It never fails. */
-export function usePrefetchFigures(): (path: string, params: QueryParams) => Promise<void> {
-  const services = useServices();
-  return useCallback(
-    (path, params) => services.queryClient.prefetchQuery(figuresQuery(services, path, params, true)),
-    [services],
-  );
 }

@@ -4,21 +4,30 @@ import { AppError } from "@/locales/errors";
 
 export { deleteDatabaseAsync as deleteDatabase } from "expo-sqlite";
 
-/** Long enough for a page that is being reloaded to let go. */
-const WAIT_MS = 2000;
+const LIBRARY_FOLDER = "expo-sqlite";
+const LOOKS = 50;
+const PAUSE_MS = 100;
 let claimed = false;
 
-/** The browser lets one tab at a time hold the files, and the library does not recover from a refusal. */
-function claimFiles(): Promise<void> {
-  return new Promise((resolve, reject) => {
-    navigator.locks
-      .request("database", { signal: AbortSignal.timeout(WAIT_MS) }, () => {
-        claimed = true;
-        resolve();
-        return new Promise(() => undefined);
-      })
-      .catch(() => reject(new AppError("second_tab")));
-  });
+/** A browser never removes a folder that has files in it, and refuses in other words while one of them is open. */
+async function filesAreOpenElsewhere(): Promise<boolean> {
+  const root = await navigator.storage.getDirectory();
+  return root.removeEntry(LIBRARY_FOLDER, { recursive: false }).then(
+    () => false,
+    (refusal: DOMException) => refusal.name === "NoModificationAllowedError",
+  );
+}
+
+/**
+ * One page at a time may hold the files, and the library does not recover from a refusal.
+ * After a reload, the last page's worker can keep them for a few seconds.
+ */
+async function claimFiles(): Promise<void> {
+  for (let look = 1; await filesAreOpenElsewhere(); look += 1) {
+    if (look === LOOKS) throw new AppError("second_tab");
+    await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
+  }
+  claimed = true;
 }
 
 export async function openDatabase(fileName: string): Promise<SqlDatabase> {
