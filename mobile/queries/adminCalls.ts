@@ -1,4 +1,4 @@
-import type { Api } from "@field/sync";
+import { ApiError, type Api } from "@field/sync";
 import { toast } from "@/components/modals/toast";
 import { useEngine } from "@/contexts/services";
 
@@ -10,10 +10,12 @@ export function useAdminCall(): (call: (api: Api) => Promise<unknown>, done: str
     if (engine.status.pending > 0) await engine.sync();
     try {
       await call(engine.api);
-    } finally {
-      // After a refusal too: another admin may have acted first.
-      await engine.sync();
+    } catch (error) {
+      // Another admin may have acted first. With no connection, a sync would only delay the message.
+      if (error instanceof ApiError && error.failure === "refused") await engine.sync();
+      throw error;
     }
+    await engine.sync();
     toast(done);
   };
 }
