@@ -1,3 +1,4 @@
+import { foldName } from "@field/core";
 import { useMemo, useRef, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -44,6 +45,7 @@ export function Select<Value extends string | number>(props: Props<Value>): Reac
           placeholder=""
           autoScroll={false}
           search={options.length >= SEARCH_FROM}
+          searchQuery={(typed, option) => foldName(option).includes(foldName(typed))}
           searchPlaceholder={t("common.search")}
           searchPlaceholderTextColor={colors.muted}
           inputSearchStyle={{ color: colors.ink, borderColor: colors.outline, borderRadius: 12, height: 48 }}

@@ -1,4 +1,4 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { choose, engine, goTo, openApp, pickDate, server, setOnline, syncNow, tap, type } from "@/test/app";
 
 const onServer = async (table, fields) => {
@@ -109,4 +109,17 @@ test("a program is added, and archiving switches it off", async () => {
   await tap("Archive");
   await tap("Archive it");
   await onServer("programs", { name_en: "Healthcare", active: false });
+});
+
+test("among 500 schools, a picker finds one however its name is spelt", async () => {
+  const names = [...Array.from({ length: 499 }, (_, number) => `School ${number}`), "ज़ैदपुर चाँदपुर"];
+  await server.admin.saveAll(
+    "schools",
+    names.map((name) => ({ name, district: "Barabanki", state: "UP" })),
+  );
+  await openApp(server.admin, "AdminMetadataForm", { table: "centers" });
+  await tap(/^Held at a school/);
+  fireEvent.changeText(await screen.findByPlaceholderText("Search"), " जैदपुर  चांद");
+  await tap(/चाँदपुर/, "radio");
+  await screen.findByRole("button", { name: /^Held at a school.*चाँदपुर, Barabanki$/ });
 });
