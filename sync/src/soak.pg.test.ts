@@ -1,6 +1,7 @@
 import { keyOf } from "@field/core";
 import { openEngine, systemTimers, type SyncEngine } from "@field/sync";
 import { create } from "axios";
+import { sql } from "drizzle-orm";
 import { fork } from "node:child_process";
 import { once } from "node:events";
 import { setTimeout as sleep } from "node:timers/promises";
@@ -8,6 +9,7 @@ import { fileURLToPath } from "node:url";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { openPostgres } from "../../server/src/db/database";
 import { attendance, receipts } from "../../server/src/db/schema";
+import { writeTransaction } from "../../server/src/db/transactions";
 import type { Staff } from "../../server/test/client";
 import { createDistrict } from "../../server/test/district";
 import { freePort, startPostgres } from "../../server/test/postgres";
@@ -88,7 +90,7 @@ test(
     let saved = 0;
     const work = phones.map(async ({ engine, batchId, studentIds }) => {
       while (working) {
-        const date = district.day(-dice.below(5));
+        const date = district.day(-1 - dice.below(5));
         await engine.save(
           dice.some(studentIds).map((studentId) => ({
             table: "attendance",
@@ -110,7 +112,15 @@ test(
     await moreAnswers();
     await startApi(cluster.url, ports[0]);
     await moreAnswers();
-    cluster.restart();
+    // Holding the change clock makes sure that pushes are in mid-transaction at the crash.
+    const crash = writeTransaction(db, Date.now(), async (tx) => {
+      await vi.waitUntil(
+        async () => (await tx.execute(sql`select from pg_locks where not granted`)).rows.length > 0,
+        PATIENCE,
+      );
+      cluster.restart();
+    });
+    await expect(crash).rejects.toThrow();
     await moreAnswers();
     working = false;
     await Promise.all(work);
