@@ -45,7 +45,7 @@ export function inReach(
   return reach.everything ? ALL : isAmong(id, reach[list]);
 }
 
-export function isReachedPlace(reach: Reach, placeId: SQLWrapper): SQL {
+function isReachedPlace(reach: Reach, placeId: SQLWrapper): SQL {
   return reach.everything ? ALL : isAmong(placeId, [...reach.groupIds, ...reach.batchIds]);
 }
 

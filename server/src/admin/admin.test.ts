@@ -124,8 +124,8 @@ test("deleting an account blanks it and keeps its marks", async () => {
 test("a decision can be repeated but not reversed", async () => {
   const { tutor, students } = await createRunningBatch(server.admin, 1);
   const { id } = await tutor.save("deletionRequests", { studentId: students[0].id, reason: "A mistake" });
-  for (const _ of ["first", "repeat"])
-    await server.admin.call("POST", `/admin/deletion-requests/${id}/reject`);
+  const reject = () => server.admin.call("POST", `/admin/deletion-requests/${id}/reject`);
+  expect(await reject()).toEqual(await reject());
   expect(await refusal("POST", `/admin/deletion-requests/${id}/approve`)).toEqual([409, "already_decided"]);
   expect(await tutor.synced("students")).toMatchObject([{ name: students[0].name }]);
 });

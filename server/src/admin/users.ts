@@ -13,7 +13,7 @@ type Place = Invitation["scopes"][number];
 const placeKeys = (places: Place[]): string =>
   [...new Set(places.map(({ schoolId, centerId }) => `${schoolId}/${centerId}`))].sort().join();
 
-export async function requireUser(db: Db, id: string): Promise<User> {
+async function requireUser(db: Db, id: string): Promise<User> {
   const user = await findUser(db, eq(users.id, id));
   if (!user) throw new ApiError(404, "unknown_user");
   return user;

@@ -129,7 +129,7 @@ test("codes and tokens are stored hashed", async () => {
 test("a refresh token lasts 90 days from its last use", async () => {
   const staff = await signIn(server, await invited());
   const refresh = () => post("/auth/refresh", { refreshToken: staff.session.refreshToken });
-  for (const _ of ["first", "second"]) {
+  for (let uses = 0; uses < 2; uses += 1) {
     now += 89 * DAY_MS;
     expect((await staff.request("GET", "/sync/pull")).status).toBe(401);
     staff.session = (await refresh()).body;
