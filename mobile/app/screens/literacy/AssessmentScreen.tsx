@@ -13,6 +13,7 @@ import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/params";
+import { LevelField } from "@/components/literacy/LevelField";
 import { DIRECTION_TONES } from "@/components/literacy/Progression";
 import { useWhenChanged } from "@/components/literacy/useWhenChanged";
 import {
@@ -58,7 +59,6 @@ function AssessmentForm(props: ScreenProps<"Assessment"> & Rows): ReactElement {
   const { route, navigation, student, levels, steps } = props;
   const { type } = route.params;
   const { t } = useTranslation();
-  const format = useFormat();
   const engine = useEngine();
   const today = useToday();
   const save = useSave();
@@ -102,13 +102,7 @@ function AssessmentForm(props: ScreenProps<"Assessment"> & Rows): ReactElement {
         label={t("literacy.subject")}
         options={SUBJECTS.map((value) => ({ value, label: t(`common.subjects.${value}`) }))}
       />
-      <ChoiceField
-        control={control}
-        name="levelId"
-        label={t("literacy.level")}
-        hint={ladder.length === 0 ? t("literacy.noLevels") : undefined}
-        options={ladder.map((level) => ({ value: level.id, label: format.label(level) }))}
-      />
+      <LevelField control={control} name="levelId" ladder={ladder} />
       {(type === "level" || previous) && (
         <Comparison
           previous={previous}

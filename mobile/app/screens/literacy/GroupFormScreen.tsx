@@ -19,12 +19,12 @@ import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useNav, type ScreenProps } from "@/app/navigation/params";
 import { namedOption, schoolOptions } from "@/components/literacy/Filters";
+import { LevelField } from "@/components/literacy/LevelField";
 import { useWhenChanged } from "@/components/literacy/useWhenChanged";
 import { confirm } from "@/components/modals/confirm";
 import { LastSynced } from "@/components/sync/LastSynced";
 import {
   CheckboxField,
-  ChoiceField,
   FormScreen,
   MultiChoiceField,
   SelectField,
@@ -33,7 +33,6 @@ import {
   WithRecord,
 } from "@/components/ui";
 import { useEngine } from "@/contexts/services";
-import { useFormat } from "@/locales/format";
 import { useOwnSchools } from "@/queries/groups";
 import { useRows } from "@/queries/rows";
 import { useSave } from "@/queries/save";
@@ -67,7 +66,6 @@ export function GroupFormScreen({ route: { params = {} } }: ScreenProps<"GroupFo
 function GroupForm(props: Rows & { title: string; schools: School[]; schoolId?: string }): ReactElement {
   const { title, group, levels, staff, schools } = props;
   const { t } = useTranslation();
-  const format = useFormat();
   const saveGroup = useSaveGroup(group);
   const form = useZodForm(
     groupSchema,
@@ -126,13 +124,7 @@ function GroupForm(props: Rows & { title: string; schools: School[]; schoolId?: 
         options={SUBJECTS.map((value) => ({ value, label: t(`common.subjects.${value}`) }))}
         disabled={group !== null}
       />
-      <ChoiceField
-        control={control}
-        name="levelId"
-        label={t("literacy.level")}
-        hint={ladder.length === 0 ? t("literacy.noLevels") : undefined}
-        options={ladder.map((level) => ({ value: level.id, label: format.label(level) }))}
-      />
+      <LevelField control={control} name="levelId" ladder={ladder} />
       <SelectField
         control={control}
         name="tutorId"
