@@ -5,9 +5,9 @@ import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
 import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Overlays } from "@/components/modals/Overlays";
-import { LoadingState } from "@/components/ui";
-import { errorText } from "@/locales/errors";
-import { restoreSession, useSession } from "@/stores/session";
+import { Button, LoadingState } from "@/components/ui";
+import { errorCode, errorText } from "@/locales/errors";
+import { abandonSession, restoreSession, useSession } from "@/stores/session";
 import { SignInScreen } from "./auth/SignInScreen";
 import { ErrorBoundary, Trouble } from "./ErrorBoundary";
 import { SignedIn } from "./navigation/SignedIn";
@@ -37,7 +37,11 @@ function CurrentPhase(): ReactElement {
       return <LoadingState />;
     case "failed":
       return (
-        <Trouble title={t("home.couldNotOpen")} message={errorText(session.error)} onRetry={restoreSession} />
+        <Trouble title={t("home.couldNotOpen")} message={errorText(session.error)} onRetry={restoreSession}>
+          {errorCode(session.error) !== "second_tab" && (
+            <Button variant="secondary" label={t("settings.signOut")} onPress={abandonSession} />
+          )}
+        </Trouble>
       );
     case "signedOut":
       return <SignInScreen signedOutByServer={session.byServer} />;

@@ -4,8 +4,13 @@ import { EmptyState, Screen } from "@/components/ui";
 import { i18n } from "@/locales/i18n";
 
 /** Stands in for the whole app when it cannot go on. */
-export function Trouble(props: { title: string; message: string; onRetry: () => unknown }): ReactElement {
-  const { title, message, onRetry } = props;
+export function Trouble(props: {
+  title: string;
+  message: string;
+  onRetry: () => unknown;
+  children?: ReactNode;
+}): ReactElement {
+  const { title, message, onRetry, children } = props;
   const { t } = useTranslation();
   return (
     <Screen title={t("common.appName")}>
@@ -16,6 +21,7 @@ export function Trouble(props: { title: string; message: string; onRetry: () => 
         message={message}
         action={{ label: t("common.retry"), onPress: onRetry }}
       />
+      {children}
     </Screen>
   );
 }

@@ -2,6 +2,7 @@ import type { Session } from "@field/sync";
 import { create } from "zustand";
 import { useQuestion } from "@/components/modals/confirm";
 import { finishSignOut, openServices, type Services } from "@/contexts/openServices";
+import { bestEffort } from "@/utils/storage";
 import {
   forgetProfile,
   forgetTokens,
@@ -37,12 +38,15 @@ export async function restoreSession(): Promise<void> {
     const profile = await readProfile();
     const tokens = profile && (await readTokens());
     if (tokens) return await open({ ...profile, ...tokens });
-    if (profile) await finishSignOut(profile).finally(forgetProfile);
+    if (profile) await bestEffort(finishSignOut(profile)).then(forgetProfile);
     become({ phase: "signedOut", byServer: false });
   } catch (error) {
     become({ phase: "failed", error });
   }
 }
+
+/** The way out when a user's store will not open, so that the phone can still serve someone else. */
+export const abandonSession = (): Promise<void> => forgetTokens().then(restoreSession);
 
 export async function startSession(session: Session): Promise<void> {
   // In this order, a kill at any step cannot leave one user's profile beside another's tokens.

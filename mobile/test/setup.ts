@@ -17,6 +17,8 @@ jest.mock(
   "react-native-safe-area-context",
   () => jest.requireActual("react-native-safe-area-context/jest/mock").default,
 );
+// Metro leaves it out of the app.
+jest.mock("react-native-reanimated", () => ({}));
 jest.mock("@expo/vector-icons/Ionicons", () => "Icon");
 jest.mock("expo-crypto", () => ({ randomUUID: jest.requireActual("node:crypto").randomUUID }));
 jest.mock("expo-constants", () => ({

@@ -82,10 +82,11 @@ test("a cached session opens Home with no connection", async () => {
 
 test("a disabled user is signed out at the next sync, and told", async () => {
   const tutor = await server.admin.invite("tutor");
-  await openApp(tutor);
+  await openApp(tutor, "Settings");
   await server.admin.call("PATCH", `/admin/users/${tutor.id}`, { status: "disabled" });
-  await syncNow();
+  await tap("Sync now");
   expect(await screen.findByText(/^You have been signed out/)).toBeOnTheScreen();
+  expect(screen.queryByText("Everything is up to date")).toBeNull();
   expect(await getItemAsync("tokens")).toBeNull();
 });
 
@@ -101,6 +102,16 @@ test("an app killed while signing out starts signed out, with the store wiped", 
   const reopened = await openEngine(ports, { ...profile, token: "", refreshToken: "" });
   expect(await reopened.read("students")).toEqual([]);
   await reopened.close();
+});
+
+test("a store that will not open does not trap the phone", async () => {
+  await openApp(await server.admin.invite("tutor"));
+  const broken = jest.spyOn(ports, "openDatabase").mockRejectedValue(new Error("unable to open"));
+  await restartApp();
+  expect(await screen.findByText("Could not open your data")).toBeOnTheScreen();
+  await tap("Sign out");
+  expect(await screen.findByLabelText("Email")).toBeOnTheScreen();
+  broken.mockRestore();
 });
 
 test("unsent work goes only to the server that it was made for", async () => {

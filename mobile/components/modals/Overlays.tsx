@@ -1,9 +1,10 @@
 import { useEffect, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { AccessibilityInfo, Modal, ScrollView, View } from "react-native";
+import { AccessibilityInfo, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button, Icon, Text } from "@/components/ui";
 import { useQuestion } from "./confirm";
+import { Layer } from "./Layer";
 import { useToast } from "./toast";
 
 const TOAST_MS = { good: 3000, low: 7000 };
@@ -54,14 +55,7 @@ function QuestionDialog(): ReactElement | null {
   if (!current) return null;
   const { title, message, confirmLabel, cancelLabel, destructive, answer } = current;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => answer(false)}
-    >
+    <Layer aria-label={title} onRequestClose={() => answer(false)}>
       <View className="flex-1 items-center justify-center bg-scrim px-5 py-12">
         <View className="w-full max-w-md shrink gap-3 rounded-xl border border-line bg-card p-6">
           <Text variant="heading" role="heading">
@@ -84,6 +78,6 @@ function QuestionDialog(): ReactElement | null {
           />
         </View>
       </View>
-    </Modal>
+    </Layer>
   );
 }

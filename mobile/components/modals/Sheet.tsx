@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from "react-native";
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
+import { Layer } from "./Layer";
 
 interface Props {
   visible: boolean;
@@ -20,14 +21,7 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
   const insets = useSafeAreaInsets();
   if (!visible) return null;
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      animationType="fade"
-      aria-label={title}
-      onRequestClose={() => onClose?.()}
-    >
+    <Layer aria-label={title} onRequestClose={() => onClose?.()}>
       <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
         <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: insets.top + 24 }}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
@@ -56,6 +50,6 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
           </View>
         </View>
       </KeyboardAvoidingView>
-    </Modal>
+    </Layer>
   );
 }

@@ -14,7 +14,8 @@ export function SyncNow(): ReactElement {
 
   async function sync(): Promise<void> {
     await engine.sync();
-    if (!engine.status.failure && engine.status.pending === 0) toast(t("settings.sync.finished"));
+    // A sync that ended the session never gets back to idle.
+    if (engine.status.phase === "idle" && engine.status.pending === 0) toast(t("settings.sync.finished"));
   }
 
   function nextTry(): string {
