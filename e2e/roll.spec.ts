@@ -1,11 +1,13 @@
 import { addDays, countMarks, DAY_MS } from "@field/core";
-import dayjs from "dayjs";
 import { createDistrict, createRunningBatch, expect, test } from "./harness";
 import { saveRoll, toggle } from "./harness/roll";
 
-const weekdayDate = (day) => dayjs(day).format("dddd, D MMM");
+function weekdayDate(day) {
+  const part = (options) => new Date(day).toLocaleDateString("en-US", { timeZone: "UTC", ...options });
+  return `${part({ weekday: "long" })}, ${part({ day: "numeric" })} ${part({ month: "short" })}`;
+}
 
-test("acceptance check 5: One record per day", async ({ server, phone }) => {
+test("One record per day", async ({ server, phone }) => {
   const { teacher, addGroup, addStudents, addToGroup } = await createDistrict(server.admin);
   await addToGroup(await addGroup(), await addStudents(5));
   const onServer = async () => countMarks(await teacher.synced("attendance"));
