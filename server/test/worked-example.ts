@@ -107,6 +107,7 @@ export async function writeWorkedExample(district) {
     date: "2026-09-30",
     status: "present",
   });
-  await admin.edit("centers", center("Bahraich"), { archived: true });
+  for (const row of district.centers)
+    await admin.edit("centers", row, { district: "Awadh", archived: row.name === "Bahraich" });
   await district.deleteStudent(students[7]);
 }

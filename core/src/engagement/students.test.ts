@@ -9,11 +9,14 @@ const STATUS = { P: "present", A: "absent", E: "excused" };
 function linesOf(roll: Record<string, any>[], { range = null, endDate = "2026-12-15" } = {}) {
   const rows = {
     students: roll.map(({ name = "Asha", status = "active" }) => ({ id: name, name, status })),
-    enrolments: roll.map(({ name = "Asha", completion = "in_progress", enrolledOn = "2026-08-01" }) => ({
-      studentId: name,
-      completion,
-      enrolledOn,
-    })),
+    enrolments: roll.map(
+      ({ name = "Asha", completion = "in_progress", enrolledOn = "2026-08-01", endedOn }) => ({
+        studentId: name,
+        completion,
+        enrolledOn,
+        endedOn,
+      }),
+    ),
     marks: roll.flatMap(({ name = "Asha", letters }) =>
       [...letters].map((letter, at) => ({
         studentId: name,
@@ -65,4 +68,10 @@ test("lowest attendance comes first, then no figure, then those who dropped", ()
     { name: "Seldom", letters: "AP" },
   ]);
   expect(lines.map(({ student }) => student.name)).toEqual(["Seldom", "Regular", "New", "Dropped"]);
+});
+
+test("a status is shown as it stood on the period's last day", () => {
+  const student = { letters: "P", completion: "completed", endedOn: "2026-10-01" };
+  const statusOn = (to) => linesOf([student], { range: { from: "2026-07-01", to } })[0].completion;
+  expect(["2026-09-30", "2026-10-01"].map(statusOn)).toEqual(["in_progress", "completed"]);
 });

@@ -2,7 +2,7 @@
 import { isWithin, type Day, type DayRange } from "../dates";
 import { attendancePct, countMarks, type MarkCounts } from "../formulas";
 import type { Enrolment, Mark, Student } from "../rows";
-import { hasEnded } from "../schemas";
+import { hasEnded, type Completion } from "../schemas";
 import { compareText, sortedByName } from "../text";
 import { byPercent } from "./sorting";
 import { THRESHOLDS } from "./thresholds";
@@ -16,6 +16,8 @@ export interface BatchRows {
 export interface StudentEngagement extends MarkCounts {
   student: Student;
   enrolment: Enrolment;
+  /** As on the period's last day. */
+  completion: Completion;
   attendancePct: number | null;
   /** Absences since they last came, whatever the period. An excused day neither counts nor ends the run. */
   absencesInARow: number;
@@ -47,10 +49,12 @@ export function studentsOfBatch(
     const isExpected =
       batch.endDate >= today && !hasEnded(enrolment.completion) && student.status !== "deleted";
     const counts = countMarks(inRange);
+    const endedLater = range && enrolment.endedOn && enrolment.endedOn > range.to;
     const slipping = isExpected && absencesInARow >= THRESHOLDS.absencesInARow;
     return {
       student,
       enrolment,
+      completion: endedLater ? ("in_progress" as const) : enrolment.completion,
       ...counts,
       attendancePct: attendancePct(counts),
       absencesInARow,
@@ -58,7 +62,7 @@ export function studentsOfBatch(
       slipping,
     };
   });
-  const hasDropped = ({ enrolment }: StudentEngagement): number => Number(enrolment.completion === "dropped");
+  const hasDropped = ({ completion }: StudentEngagement): number => Number(completion === "dropped");
   return sortedByName(lines, ({ student }) => student.name).sort(
     (a, b) => hasDropped(a) - hasDropped(b) || byPercent(a.attendancePct, b.attendancePct),
   );

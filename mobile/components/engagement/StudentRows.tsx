@@ -42,7 +42,7 @@ export function StudentRow({ line }: { line: StudentEngagement }): ReactElement 
         {line.slipping && (
           <Tag tone="low" label={t("engagement.batch.inARow", { count: line.absencesInARow })} />
         )}
-        <Tag label={t(`common.completions.${line.enrolment.completion}`)} />
+        <Tag label={t(`common.completions.${line.completion}`)} />
       </View>
     </Row>
   );

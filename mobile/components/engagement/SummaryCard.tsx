@@ -1,6 +1,7 @@
 import {
   changeInPoints,
   isUpToDate,
+  THRESHOLDS,
   totalOf,
   type CenterEngagement,
   type Day,
@@ -10,11 +11,12 @@ import {
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import { Icon, Ring, Text, Touch } from "@/components/ui";
+import { Icon, Notice, Ring, Text, Touch } from "@/components/ui";
 import { useFormat } from "@/locales/format";
 import { useWhen } from "@/queries/clock";
+import { CentersSheet } from "./CentersSheet";
 import { Change } from "./Change";
-import { MissingSheet } from "./MissingSheet";
+
 import { Pager } from "./Pager";
 import { Trend } from "./Trend";
 import { toneOfAttendance, useWords } from "./words";
@@ -120,6 +122,7 @@ function Freshness({
 }): ReactElement {
   const { t } = useTranslation();
   const when = useWhen();
+  const words = useWords();
   const [open, setOpen] = useState(false);
   const behind = centers.filter((center) => !isUpToDate(center));
   const tone = behind.length > 0 ? "watch" : "good";
@@ -136,7 +139,17 @@ function Freshness({
           {t("common.lastUpdated", { when: when.ago(updatedAt) })}
         </Text>
       </Touch>
-      {open && <MissingSheet behind={behind} onClose={() => setOpen(false)} />}
+      {open && (
+        <CentersSheet
+          title={t("engagement.missing.title")}
+          centers={behind}
+          remarksOf={words.gaps}
+          onClose={() => setOpen(false)}
+        >
+          <Text tone="muted">{t("engagement.missing.checked", { days: THRESHOLDS.freshnessDays })}</Text>
+          {behind.length === 0 && <Notice tone="good" message={t("engagement.missing.none")} />}
+        </CentersSheet>
+      )}
     </>
   );
 }

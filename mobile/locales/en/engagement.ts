@@ -59,7 +59,6 @@ export const engagement = {
     title: "Is any data missing?",
     checked: "Every class day of the last {{days}} days, up to yesterday, is checked for marks.",
     none: "Nothing is missing: every one of those days has marks.",
-    more: "{{count}} more are in the list of centers.",
   },
   flags: {
     no_tutor: "No active tutor",
@@ -78,8 +77,8 @@ export const engagement = {
   calls: {
     title_one: "{{count}} center needs a call",
     title_other: "{{count}} centers need a call",
-    none: "No center needs a call this week",
-    more: "{{count}} more, first in the list below",
+    none: "No center needs a call",
+    more: "Show {{count}} more",
   },
   settling: {
     running: "This period has not ended, so its figures will still move.",
@@ -115,6 +114,7 @@ export const engagement = {
     noneHelp: "Figures appear once an admin has added a center and you have access to it.",
     noneOfClass: "No center runs this class in this period",
     noMatchHelp: "Try part of a center's name or its district.",
+    more: "{{count}} more are in the list of centers.",
     gone: "This center is not among yours",
   },
   center: {

@@ -148,3 +148,13 @@ test("with no center in reach it says what is needed", async () => {
   await screen.findByText("No centers yet");
   expect(screen.queryByText("Share report")).toBeNull();
 });
+
+test("centers that do not fit in the call list are a tap away", async () => {
+  const district = await createDistrict(server.admin, ["A", "B", "C", "D", "Last"]);
+  for (const { id } of district.centers) await district.addBatch({ centerId: id, tutorIds: [] });
+  await openApp(district.coordinator, "Engagement");
+  expect((await part("engagement-calls")).queryByText("Last")).toBeNull();
+  await tap("Show 1 more");
+  await tap(/^Last No active tutor$/);
+  expect((await part("engagement-remarks")).getByText("No active tutor")).toBeTruthy();
+});
