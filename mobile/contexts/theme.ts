@@ -9,3 +9,9 @@ export const useColors = (): Palette => palettes[useColorScheme() === "dark" ? "
 
 /** Whether there is room for a summary beside its list. */
 export const useIsWide = (): boolean => useWindowDimensions().width >= 900;
+
+/** Whether a small phone, or large text, leaves too little room for a full-size ring beside words. */
+export function useIsNarrow(): boolean {
+  const { width, fontScale } = useWindowDimensions();
+  return width / fontScale < 350;
+}

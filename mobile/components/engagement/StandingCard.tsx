@@ -4,12 +4,13 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useNav } from "@/app/navigation/params";
 import { Card, Ring, StatusDot, Tag, Text } from "@/components/ui";
+import { useIsNarrow } from "@/contexts/theme";
 import { useFormat } from "@/locales/format";
 import { Change } from "./Change";
 import { toneOfAttendance, useWords } from "./words";
 
-/** A longer name would wrap beside the ring, so it is set smaller. */
-const LONG_NAME = 13;
+/** Past the first length a name is set smaller; past the second it takes the card's whole width, and is never cut. */
+const NAME_LENGTHS = { large: 13, besideRing: 28 };
 
 interface Props {
   standing: Standing;
@@ -29,18 +30,23 @@ function StandingCard({ standing, name, subline, state, archived, children, ...c
   const words = useWords();
   const [worst] = words.remarks(standing);
   const { enrolled, avgAttendancePct, completionPct } = standing;
+  const fitsBesideRing = name.length <= NAME_LENGTHS.besideRing;
+  const title = (
+    <Text variant={name.length > NAME_LENGTHS.large ? "heading" : "name"} weight="bold">
+      {name}
+    </Text>
+  );
   return (
     <Card compact className="gap-2" {...card}>
       <StatusDot
         label={worst?.text ?? t(`engagement.states.${state}`)}
         tone={worst?.tone ?? (state === "upToDate" ? "good" : "muted")}
       />
+      {!fitsBesideRing && title}
       <View className="flex-row items-center gap-3">
         <View className="flex-1">
-          <Text variant={name.length > LONG_NAME ? "heading" : "name"} weight="bold" numberOfLines={3}>
-            {name}
-          </Text>
-          <Text variant="label" tone="accent" numberOfLines={2}>
+          {fitsBesideRing && title}
+          <Text variant="label" tone="accent">
             {subline}
           </Text>
           <Text variant="caption" tone="muted">
@@ -49,6 +55,7 @@ function StandingCard({ standing, name, subline, state, archived, children, ...c
           <Change counts={standing} />
         </View>
         <Ring
+          size={useIsNarrow() ? "small" : "medium"}
           percent={avgAttendancePct}
           tone={toneOfAttendance(avgAttendancePct)}
           label={t("engagement.attendance")}

@@ -38,11 +38,12 @@ export function StudentRow({ line }: { line: StudentEngagement }): ReactElement 
         </Text>
       }
     >
-      <View className="flex-row flex-wrap gap-1.5 pt-1">
-        {line.slipping && (
+      <View className="pt-1">
+        {line.slipping ? (
           <Tag tone="low" label={t("engagement.batch.inARow", { count: line.absencesInARow })} />
+        ) : (
+          <Tag label={t(`common.completions.${line.completion}`)} />
         )}
-        <Tag label={t(`common.completions.${line.completion}`)} />
       </View>
     </Row>
   );

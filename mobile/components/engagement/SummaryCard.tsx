@@ -10,8 +10,9 @@ import {
 } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions, View } from "react-native";
+import { View } from "react-native";
 import { Icon, Notice, Ring, Text, Touch } from "@/components/ui";
+import { useIsNarrow } from "@/contexts/theme";
 import { useFormat } from "@/locales/format";
 import { useWhen } from "@/queries/clock";
 import { CentersSheet } from "./CentersSheet";
@@ -53,14 +54,14 @@ function Totals({ centers, range }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useWords();
-  const { width, fontScale } = useWindowDimensions();
+  const narrow = useIsNarrow();
   const total = totalOf(centers);
   const comparison = t(range ? "engagement.change.range" : "engagement.change.allTime");
   return (
     <View className="gap-3 px-4 pb-2 pt-4">
       <View className="flex-row items-center gap-4">
         <Ring
-          size={width / fontScale < 350 ? "medium" : "large"}
+          size={narrow ? "medium" : "large"}
           percent={total.avgAttendancePct}
           tone={toneOfAttendance(total.avgAttendancePct)}
           label={t("engagement.attendance")}
@@ -100,7 +101,9 @@ function Totals({ centers, range }: Props): ReactElement {
 function Stat({ value, label, detail }: Record<"value" | "label" | "detail", string>): ReactElement {
   return (
     <View accessible className="flex-row items-center gap-2">
-      <Text variant="name">{value}</Text>
+      <Text variant={useIsNarrow() ? "heading" : "name"} weight="bold">
+        {value}
+      </Text>
       <View>
         <Text variant="caption" weight="semibold">
           {label}

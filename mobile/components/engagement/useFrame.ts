@@ -12,10 +12,12 @@ export function useFrame(
   const { t } = useTranslation();
   const words = useWords();
   const { role } = useUser();
-  // Even inside a center, a tutor's figures are of their own batches.
-  const reach = place === undefined || role === "tutor" ? words.reach(role) : place;
+  // Even inside a center, a tutor's figures are of their own batches. The place goes last, where a long line is cut.
+  const reach = (place === undefined || role === "tutor") && words.reach(role);
   return {
-    subtitle: [words.period(choice.range), reach, choice.skillClass?.title].filter(Boolean).join(" · "),
+    subtitle: [words.period(choice.range), reach, choice.skillClass?.title, place]
+      .filter(Boolean)
+      .join(" · "),
     action: { icon: "refresh", label: t("common.refresh"), onPress: refetch, busy: isFetching },
     onRefresh: refetch,
   };

@@ -1,5 +1,6 @@
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from "react";
 import { ScrollView, View, type LayoutChangeEvent, type LayoutRectangle } from "react-native";
+import { useIsWide } from "@/contexts/theme";
 import { Icon } from "./Icon";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
@@ -51,15 +52,18 @@ export interface ChoiceProps<Value> {
 export function Chips<Value extends string | number>(
   props: ChoiceProps<Value> & { scroll?: boolean; before?: ReactNode },
 ): ReactElement {
-  const { label, options, value, onChange, scroll, before } = props;
+  const { label, options, value, onChange, before } = props;
+  // A mouse cannot swipe.
+  const scroll = !useIsWide() && props.scroll;
   const { scroller, measure } = useInView(value);
   const group = (
     <View
       role="radiogroup"
       aria-label={label}
-      onLayout={measure(GROUP)}
-      className={`flex-row gap-x-2 ${scroll ? "" : "flex-wrap"}`}
+
+      className={`flex-row gap-x-2 ${scroll ? "px-5" : "flex-wrap"}`}
     >
+      {before}
       {options.map((option) => (
         <View key={option.value} onLayout={measure(option.value)} className="max-w-full">
           <Chip
@@ -80,16 +84,12 @@ export function Chips<Value extends string | number>(
       onLayout={measure(FRAME)}
       className="-mx-5 grow-0"
     >
-      <View className="flex-row gap-x-2 px-5">
-        {before}
-        {group}
-      </View>
+      {group}
     </ScrollView>
   );
 }
 
 const FRAME = Symbol();
-const GROUP = Symbol();
 
 /** Centres the chosen chip in its line, so that a remembered choice is never off the screen. */
 function useInView(chosen: unknown): {
@@ -99,9 +99,9 @@ function useInView(chosen: unknown): {
   const scroller = useRef<ScrollView>(null);
   const boxes = useRef(new Map<unknown, LayoutRectangle>());
   const reveal = useCallback(() => {
-    const [frame, group, chip] = [FRAME, GROUP, chosen].map((part) => boxes.current.get(part));
-    if (!frame || !group || !chip) return;
-    const x = Math.max(0, group.x + chip.x + (chip.width - frame.width) / 2);
+    const [frame, chip] = [FRAME, chosen].map((part) => boxes.current.get(part));
+    if (!frame || !chip) return;
+    const x = Math.max(0, chip.x + (chip.width - frame.width) / 2);
     scroller.current?.scrollTo({ x, animated: false });
   }, [chosen]);
   useEffect(reveal, [reveal]);
