@@ -13,7 +13,7 @@ const PREFIX = "figures ";
 const INDEX = `${PREFIX}index`;
 
 /** In characters. The Outbox shares this storage and must never be crowded out; Android cannot read a value over 2 MB. */
-export const CACHE_LIMITS = { total: 2_000_000, entry: 900_000, entries: 300 };
+export const CACHE_LIMITS = { total: 2_000_000, entry: 1_600_000, entries: 300 };
 
 type Index = [key: string, size: number][];
 

@@ -33,7 +33,7 @@ export function CallList({ centers }: { centers: CenterEngagement[] }): ReactEle
       {flagged.length > MOST_LISTED && (
         <Touch onPress={() => setShowsAll(true)} className="justify-center border-t border-line">
           <Text variant="label" tone="accent" weight="semibold">
-            {t("engagement.calls.more", { count: flagged.length - MOST_LISTED })}
+            {t("engagement.calls.more")}
           </Text>
         </Touch>
       )}

@@ -71,7 +71,7 @@ export function SettlingNotice(props: {
   return (
     <Notice icon="time" message={t("engagement.settling.open")}>
       {causes.map((cause, at) => (
-        <Text key={at} variant="label" weight="semibold">
+        <Text key={at} variant="label" weight="medium">
           {cause}
         </Text>
       ))}

@@ -12,6 +12,8 @@ interface Props<Item> extends FrameProps {
   /** Where the items come from: until it has data, its loading, offline or error state is shown. */
   query?: Loadable<unknown>;
   empty?: ReactNode;
+  /** What both the summary and the list follow: first on a phone, and above the list when wide. */
+  filters?: ReactNode;
   /** Above the list on a phone, and beside it (1 : 2) when wide. */
   summary?: ReactNode;
   /** Scrolls with the list, above the first item: search, filters. */
@@ -27,7 +29,7 @@ const STAY_PUT = { disabled: true };
 
 /** A screen whose body is a virtualised list. Rows are recycled, so they must hold no state of their own. */
 export function ListScreen<Item>(props: Props<Item>): ReactElement {
-  const { items, keyOf, renderItem, query, empty, summary, header, after, dense, ...frame } = props;
+  const { items, keyOf, renderItem, query, empty, filters, summary, header, after, dense, ...frame } = props;
   const refreshControl = useRefreshControl(frame.onRefresh);
   const beside = useIsWide() && Boolean(summary);
   const above = beside ? null : summary;
@@ -49,7 +51,8 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
               <View className={dense ? "px-5 pb-1.5" : "px-5 pb-3"}>{renderItem(item, index)}</View>
             )}
             ListHeaderComponent={
-              <View className={`gap-3 px-5 pt-2 ${above || header ? "pb-3" : ""}`}>
+              <View className={`gap-3 px-5 pt-2 ${filters || above || header ? "pb-3" : ""}`}>
+                {filters}
                 {above}
                 {header}
               </View>

@@ -78,7 +78,7 @@ export const engagement = {
     title_one: "{{count}} center needs a call",
     title_other: "{{count}} centers need a call",
     none: "No center needs a call",
-    more: "Show {{count}} more",
+    more: "Show more",
   },
   settling: {
     running: "This period has not ended, so its figures will still move.",

@@ -80,7 +80,7 @@ export const engagement: typeof english = {
     title_one: "{{count}} सेंटर से बात करें",
     title_other: "{{count}} सेंटर से बात करें",
     none: "किसी सेंटर से बात करने की ज़रूरत नहीं",
-    more: "{{count}} और देखें",
+    more: "और देखें",
   },
   settling: {
     running: "यह अवधि अभी खत्म नहीं हुई, इसलिए आँकड़े बदलते रहेंगे।",

@@ -35,9 +35,9 @@ export function BatchScreen({ route, navigation }: ScreenProps<"EngagementBatch"
       title={batch?.title ?? t("engagement.batch.title")}
       {...useFrame(query, figures.data?.name ?? "")}
       query={batch ? rows : figures.data ? figures.withBatches : figures}
+      filters={<Filters />}
       summary={
         <>
-          <Filters />
           <Caveats query={query} />
           {center && batch && (
             <>

@@ -58,9 +58,9 @@ export function CenterScreen({ route }: ScreenProps<"EngagementCenter">): ReactE
       title={name}
       {...useFrame(query, district)}
       query={showsTrend || !center ? query : query.withBatches}
+      filters={<Filters choice={choice} />}
       summary={
         <>
-          <Filters choice={choice} />
           <Caveats query={query} />
           {center?.archived && <Tag label={t("common.archived")} />}
           {center && <RemarksCard standing={center} />}

@@ -64,9 +64,9 @@ export function ProgramScreen(): ReactElement {
       title={t("engagement.title")}
       {...useFrame(query)}
       query={query}
+      filters={<Filters choice={choice} />}
       summary={
         <>
-          <Filters choice={choice} />
           <Caveats query={query} />
           {overview}
           {asOf && updatedAt && (

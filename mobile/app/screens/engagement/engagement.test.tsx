@@ -154,7 +154,7 @@ test("centers that do not fit in the call list are a tap away", async () => {
   for (const { id } of district.centers) await district.addBatch({ centerId: id, tutorIds: [] });
   await openApp(district.coordinator, "Engagement");
   expect((await part("engagement-calls")).queryByText("Last")).toBeNull();
-  await tap("Show 1 more");
+  await tap("Show more");
   await tap(/^Last No active tutor$/);
   expect((await part("engagement-remarks")).getByText("No active tutor")).toBeTruthy();
 });
