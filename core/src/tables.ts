@@ -61,7 +61,7 @@ export const TABLES = {
     writers: TEACHING,
     references: { schoolId: "schools", cohortId: "cohorts" },
     author: "createdBy",
-    indexed: ["schoolId"],
+    indexed: ["schoolId", "status"],
   },
   groupMembers: {
     schema: schemas.groupMemberSchema,

@@ -20,16 +20,13 @@ export function shortId(id: string): string {
   return id.slice(0, 8);
 }
 
-type Named = { id: string; name: string };
-
-/** Tests a student against queries that are already folded; the name is folded once. */
-export function searchTest({ id, name }: Named): (wanted: string) => boolean {
-  const folded = foldName(name);
-  return (wanted) => folded.includes(wanted) || shortId(id).startsWith(wanted);
+/** Both the name and what is `wanted` are already folded. */
+export function matchesFolded(id: string, name: string, wanted: string): boolean {
+  return name.includes(wanted) || shortId(id).startsWith(wanted);
 }
 
-export function matchesSearch(student: Named, query: string): boolean {
-  return searchTest(student)(foldName(query));
+export function matchesSearch({ id, name }: { id: string; name: string }, query: string): boolean {
+  return matchesFolded(id, foldName(name), foldName(query));
 }
 
 export function compareText(a: string, b: string): number {
@@ -37,9 +34,18 @@ export function compareText(a: string, b: string): number {
 }
 
 /** In dictionary order within each script. Intl's collator would be a native call per comparison on Android. */
-export function sortedByName<Item>(items: readonly Item[], nameOf: (item: Item) => string): Item[] {
+export function foldAndSort<Item>(
+  items: readonly Item[],
+  nameOf: (item: Item) => string,
+): { item: Item; folded: string }[] {
   return items
-    .map((item) => ({ item, key: foldName(nameOf(item)).replace(/\d+/g, (run) => run.padStart(8, "0")) }))
-    .sort((a, b) => compareText(a.key, b.key))
-    .map(({ item }) => item);
+    .map((item) => {
+      const folded = foldName(nameOf(item));
+      return { item, folded, key: folded.replace(/\d+/g, (run) => run.padStart(8, "0")) };
+    })
+    .sort((a, b) => compareText(a.key, b.key));
+}
+
+export function sortedByName<Item>(items: readonly Item[], nameOf: (item: Item) => string): Item[] {
+  return foldAndSort(items, nameOf).map(({ item }) => item);
 }

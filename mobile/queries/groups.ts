@@ -53,7 +53,10 @@ export function useGroupSummaries(schoolId: string | undefined, enabled: boolean
       const groups = await source.read("groups", { schoolId });
       const levels = await source.read("levels");
       const memberships = await source.read("groupMembers", { groupId: idsOf(groups) });
-      const sizes = groupSizes(memberships, await source.read("students"));
+      const sizes = groupSizes(
+        memberships,
+        await source.read("students", { status: ["dropped", "deleted"] }),
+      );
       const summaries = groups.map((group) => ({
         group,
         level: levels.find(({ id }) => id === group.levelId),

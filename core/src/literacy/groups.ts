@@ -16,15 +16,15 @@ export function currentMembers(memberships: readonly GroupMember[], students: re
   );
 }
 
-/** How many current members each group has, by its id. */
+/** How many current members each group has, by its id. `students` need hold only those who are not active. */
 export function groupSizes(
   memberships: readonly GroupMember[],
   students: readonly Student[],
 ): Map<string, number> {
-  const active = new Set(students.filter(({ status }) => status === "active").map(({ id }) => id));
+  const gone = new Set(students.filter(({ status }) => status !== "active").map(({ id }) => id));
   const sizes = new Map<string, number>();
   for (const { groupId, studentId, leftAt } of memberships) {
-    if (!leftAt && active.has(studentId)) sizes.set(groupId, (sizes.get(groupId) ?? 0) + 1);
+    if (!leftAt && !gone.has(studentId)) sizes.set(groupId, (sizes.get(groupId) ?? 0) + 1);
   }
   return sizes;
 }

@@ -1,15 +1,14 @@
 import type { Student } from "../rows";
-import { foldName, searchTest, sortedByName } from "../text";
+import { foldAndSort, foldName, matchesFolded } from "../text";
 
 /** Folds and sorts the names once, so that each keystroke is only a scan. Deleted students come last. */
 export function studentFinder(students: readonly Student[]): (query: string) => Student[] {
-  const entries = sortedByName(students, ({ name }) => name || "\uffff").map((student) => ({
-    student,
-    matches: searchTest(student),
-  }));
+  const entries = foldAndSort(students, ({ name }) => name || "\uffff");
   return (query) => {
     const wanted = foldName(query);
-    return entries.filter(({ matches }) => matches(wanted)).map(({ student }) => student);
+    return entries
+      .filter(({ item, folded }) => matchesFolded(item.id, folded, wanted))
+      .map(({ item }) => item);
   };
 }
 
