@@ -33,7 +33,7 @@ export interface EngagementChoice {
 }
 
 /** The remembered filter, as it applies today. A program or class that this phone does not know is ignored. */
-export function useEngagementChoice(): EngagementChoice {
+function useEngagementChoice(): EngagementChoice {
   const { period, programId, classId } = useEngagementFilter();
   const today = useToday();
   const allPrograms = useTable("programs").data;
