@@ -43,7 +43,7 @@ test("can I believe this figure, and whose data is missing", async ({ phone }) =
   await phone.tap(/^10 of 12 centers up to date Last updated just now/);
   const rows = phone.page.getByRole("dialog").getByRole("button", { name: /unknown|not marked/ });
   await expect(rows).toContainText([
-    new RegExp(`${notSynced.center}.*${notSynced.tutor}'s phone last synced .*: \\d class days unknown`),
+    new RegExp(`${notSynced.center}.*${notSynced.tutor}'s phone last synced .*: \\d\\sclass days unknown`),
     new RegExp(`${notMarking.center}.*Attendance not marked`),
   ]);
   await phone.expectAccessible();

@@ -1,5 +1,5 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, screen, waitFor, within } from "@testing-library/react-native";
+import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { chooseLanguage } from "@/stores/language";
 import { useEngagementFilter } from "@/stores/engagementFilter";
 import {
@@ -155,6 +155,7 @@ test("centers that do not fit in the call list are a tap away", async () => {
   await openApp(district.coordinator, "Engagement");
   expect((await part("engagement-calls")).queryByText("Last")).toBeNull();
   await tap("Show more");
-  await tap(/^Last No active tutor$/);
+  const listed = await (await part("engagement-calls")).findByText("Last");
+  await act(async () => fireEvent.press(listed));
   expect((await part("engagement-remarks")).getByText("No active tutor")).toBeTruthy();
 });
