@@ -2,7 +2,7 @@ import { keyOf, TABLE_NAMES, type TableName, type User } from "@field/core";
 import { getTableColumns, sql, type SQL } from "drizzle-orm";
 import type { Db } from "../../db/database";
 import { asList, isAmong, readTogether, selectList } from "../../db/json";
-import { attendance, enrolments, groupMembers, receipts } from "../../db/schema";
+import { attendance, batches, enrolments, groupMembers, groups, receipts } from "../../db/schema";
 import { hasKeyAmong, hasNaturalKey, SQL_TABLES, wireList } from "../../db/synced";
 import { isFault, referencesOf, type Change, type ParsedItem } from "./parse";
 import { WorkingSet, type HeldSets } from "./working-set";
@@ -33,6 +33,12 @@ function wantedRows(changes: Change[]): [TableName, SQL][] {
     const keys = changes.filter((change) => change.table === table).map(({ key }) => key);
     if (keys.length > 0) wanted.push([table, hasKeyAmong(table, keys)]);
   }
+  // A group and a batch may not share an id.
+  const placeIds = changes.flatMap(({ table, key }) =>
+    table === "groups" || table === "batches" ? key : [],
+  );
+  if (placeIds.length > 0)
+    wanted.push(["groups", isAmong(groups.id, placeIds)], ["batches", isAmong(batches.id, placeIds)]);
   const studentIds = ids.get("students");
   if (!studentIds) return wanted;
   // Where a student belongs decides who sees them.

@@ -27,6 +27,8 @@ export interface Change<Table extends WritableTable = WritableTable> {
   key: string;
   deletes: boolean;
   id: string | null;
+  /** False when the id was made up here. */
+  hasOwnId: boolean;
   updatedAt: Instant | null;
   fields: Fields<Table>;
 }
@@ -80,6 +82,7 @@ function changeOf(table: WritableTable, { op, payload }: RawItem): Change | Faul
     table,
     key,
     id,
+    hasOwnId: identity.data.id !== null,
     deletes: op === "delete",
     updatedAt: identity.data.updatedAt,
     fields: written.data,

@@ -164,3 +164,46 @@ test("an enrolment can be deleted only without marks, and a stale edit does not 
   });
   expect(await coordinator.synced("enrolments")).toHaveLength(3);
 });
+
+test("a membership without an id is known by its group, student and joining day", async () => {
+  const { coordinator, addGroup, addStudents, day } = await createDistrict(server.admin);
+  const [group, [student]] = [await addGroup(), await addStudents(1)];
+  const membership = { groupId: group.id, studentId: student.id, joinedAt: day(-30) };
+  const spans = async (...payloads) => {
+    await coordinator.push(payloads.map((payload) => itemOf("groupMembers", payload)));
+    return (await coordinator.synced("groupMembers"))
+      .map(({ joinedAt, leftAt }) => [joinedAt, leftAt])
+      .sort();
+  };
+  expect(await spans(membership, membership)).toEqual([[day(-30), null]]);
+  expect(await spans({ ...membership, leftAt: day(-10) })).toEqual([[day(-30), day(-10)]]);
+  expect(await spans({ ...membership, joinedAt: day(-5) })).toEqual([
+    [day(-30), day(-10)],
+    [day(-5), null],
+  ]);
+  expect(await coordinator.attempt("groupMembers", { ...membership, updatedAt: ago(1) })).toMatchObject({
+    result: "conflict",
+    row: { leftAt: day(-10) },
+  });
+});
+
+test("a group and a batch cannot share an id, since marks are found by either", async () => {
+  const theirs = await createRunningBatch(server.admin, 1);
+  await theirs.tutor.save("attendance", theirs.markOf(theirs.students[0]));
+  const theirGroup = await theirs.addGroup();
+  const { coordinator, addGroup, addBatch } = await createDistrict(server.admin);
+  const [group, batch, fresh] = [await addGroup(), await addBatch(), randomUUID()];
+  const results = await coordinator.push([
+    itemOf("groups", { ...group, id: theirs.batch.id }),
+    itemOf("batches", { ...batch, id: theirGroup.id }),
+    itemOf("groups", { ...group, id: fresh }),
+    itemOf("batches", { ...batch, id: fresh }),
+  ]);
+  expect(await coordinator.synced("attendance")).toEqual([]);
+  expect(results.map(({ reason, field }) => reason && `${field} ${reason}`)).toEqual([
+    "id invalid",
+    "id invalid",
+    undefined,
+    "id invalid",
+  ]);
+});

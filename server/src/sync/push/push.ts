@@ -4,6 +4,7 @@ import { writeTransaction } from "../../db/transactions";
 import { answer, type Outcome } from "./answers";
 import { judge, type Verdict } from "./judge";
 import { planLoad, type Receipt } from "./load";
+import { withKnownMembership } from "./memberships";
 import { isFault, parseItem, type RawItem } from "./parse";
 import { storePush } from "./store";
 
@@ -23,7 +24,8 @@ export async function push(context: Context, user: User, rawItems: RawItem[]): P
     const known = new Map(earlier.map((receipt) => [receipt.itemId, receipt]));
     const issued: Receipt[] = [];
 
-    const judged = items.map(({ id, table, key, payload, change }): Outcome => {
+    const judged = items.map((item): Outcome => {
+      const { id, table, key, payload, change } = withKnownMembership(set, item);
       const deletes = !isFault(change) && change.deletes;
       const repeated = known.get(id);
       if (repeated) return { receipt: repeated, payload, deletes };

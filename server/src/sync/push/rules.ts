@@ -52,6 +52,11 @@ function placeFault(
   return unless((row.groupId ? reach.groupIds : reach.batchIds).includes(placeIdOf(row)), "out_of_reach");
 }
 
+/** Marks and logs are found by their place's id alone, so a group with a batch's id would open that batch's. */
+function sharedIdFault(set: WorkingSet, other: "groups" | "batches", { id }: { id: string }): Fault | null {
+  return unless(!set.get(other, id), "invalid", "id");
+}
+
 function levelFault(set: WorkingSet, row: { levelId: string; subject: Subject }): Fault | null {
   return unless(set.require("levels", row.levelId).subject === row.subject, "wrong_subject", "levelId");
 }
@@ -71,11 +76,14 @@ function storeMembership(row: GroupMember, set: WorkingSet): void {
 export const RULES: { [Table in WritableTable]?: Rule<Table> } = {
   groups: {
     fault: (row, { set }) =>
-      unless(set.reach.schoolIds.includes(row.schoolId), "out_of_reach") ?? levelFault(set, row),
+      unless(set.reach.schoolIds.includes(row.schoolId), "out_of_reach") ??
+      sharedIdFault(set, "batches", row) ??
+      levelFault(set, row),
   },
 
   batches: {
-    fault: (row, { set }) => unless(set.reach.centerIds.includes(row.centerId), "out_of_reach"),
+    fault: (row, { set }) =>
+      unless(set.reach.centerIds.includes(row.centerId), "out_of_reach") ?? sharedIdFault(set, "groups", row),
   },
 
   students: {
