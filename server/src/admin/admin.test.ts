@@ -129,3 +129,17 @@ test("a decision can be repeated but not reversed", async () => {
   expect(await refusal("POST", `/admin/deletion-requests/${id}/approve`)).toEqual([409, "already_decided"]);
   expect(await tutor.synced("students")).toMatchObject([{ name: students[0].name }]);
 });
+
+// Many HTTP clients name a type for every POST.
+test.each(["application/json", "application/x-www-form-urlencoded"])(
+  "a decision needs no body, even when labelled %s",
+  async (type) => {
+    const { tutor, students } = await createRunningBatch(server.admin, 1);
+    const { id } = await tutor.save("deletionRequests", { studentId: students[0].id, reason: "Asked" });
+    const path = `/admin/deletion-requests/${id}/approve`;
+    expect(await server.admin.call("POST", path, "", { "content-type": type })).toEqual({
+      id,
+      status: "done",
+    });
+  },
+);

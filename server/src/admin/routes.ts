@@ -28,6 +28,14 @@ export function adminRoutes(api: Api, context: Context): void {
     (request) => changeUser(context, request.params.id, request.body),
   );
 
+  api.register(async (decisions: Api) => decisionRoutes(decisions, context));
+}
+
+function decisionRoutes(api: Api, context: Context): void {
+  // A decision has no body, though many clients name a type for every POST.
+  api.removeAllContentTypeParsers();
+  api.addContentTypeParser("*", { parseAs: "buffer" }, (_request, _body, done) => done(null));
+
   for (const [action, status] of [
     ["approve", "done"],
     ["reject", "rejected"],
