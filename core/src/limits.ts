@@ -3,6 +3,8 @@ export const LIMITS = {
   /** After inflating. */
   pushBytes: 2 * 1024 * 1024,
   pageRows: 4000,
+  /** Students in the answer to one search on the server. */
+  searchResults: 200,
   photoBytes: 300 * 1024,
   photoSide: 800,
   nameLength: 80,

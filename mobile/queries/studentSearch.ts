@@ -1,4 +1,4 @@
-import { foldName, isHeadOffice, studentFinder, type Student } from "@field/core";
+import { foldName, isHeadOffice, LIMITS, studentFinder, type Student } from "@field/core";
 import type { RowSource, SliceRequest } from "@field/sync";
 import { useEffect, useMemo, useState } from "react";
 import { useUser } from "@/contexts/services";
@@ -16,6 +16,8 @@ export interface StudentFilter {
 interface StudentSearch extends RowsQuery<Student[]> {
   /** Head office must choose a filter, or type more, before there is anything to show. */
   needsNarrowing: boolean;
+  /** The server sent as many as one search brings, so there may be more. */
+  capped: boolean;
 }
 
 async function readStudents(source: RowSource, { schoolId, groupId }: StudentFilter): Promise<Student[]> {
@@ -50,5 +52,6 @@ export function useStudentSearch(text: string, filter: StudentFilter = {}): Stud
     { slice: sliceFor(filter, q), enabled: !needsNarrowing && !(onServer && stillTyping) },
   );
   const data = useMemo(() => query.data?.find(text), [query.data, text]);
-  return { ...query, data, needsNarrowing };
+  const capped = onServer && (data?.length ?? 0) >= LIMITS.searchResults;
+  return { ...query, data, needsNarrowing, capped };
 }

@@ -82,6 +82,12 @@ export async function buildApp(
       reply.header("cache-control", "no-store");
     });
     api.addHook("preParsing", api.rateLimit());
+    api.addHook("preValidation", async (request) => {
+      // A blank parameter, as in `?since=`, counts as left out.
+      request.query = Object.fromEntries(
+        Object.entries(request.query as object).filter(([, value]) => value),
+      );
+    });
     api.addHook("onResponse", async ({ log, method, routeOptions, user }, { statusCode, elapsedTime }) => {
       log.info({
         method,

@@ -1,3 +1,4 @@
+import { LIMITS } from "@field/core";
 import { screen, waitFor } from "@testing-library/react-native";
 import { choose, createDistrict, openApp, server, setOnline, tap, type } from "@/test/app";
 
@@ -36,6 +37,15 @@ test("head office searches on the server, and offline is never told that there a
   await setOnline(false);
   await type(SEARCH, "mohan");
   await screen.findByText("Not loaded on this phone");
+});
+
+test("head office is told when a search has more matches than it brings", async () => {
+  await district.addStudents(LIMITS.searchResults + 1);
+  await openApp(await server.admin.invite("director"), "Students");
+  await type(SEARCH, "child");
+  await screen.findByText(/^Only the closest 200 are shown/);
+  await type(SEARCH, "child 201");
+  await screen.findByText("1 student");
 });
 
 test("center staff reach the list from More, where a deleted student shows as deleted", async () => {

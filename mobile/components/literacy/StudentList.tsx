@@ -41,7 +41,9 @@ export function StudentList({ title, switcher }: { title: string; switcher?: Rea
           <FilterBar filters={filters} byGroup />
           {count > 0 && (
             <Text variant="label" tone="muted" aria-live="polite">
-              {t("literacy.students.count", { count, shown: format.count(count) })}
+              {search.capped
+                ? t("literacy.students.capped", { shown: format.count(count) })
+                : t("literacy.students.count", { count, shown: format.count(count) })}
             </Text>
           )}
         </>

@@ -35,7 +35,12 @@ function Search({ onPick }: { onPick: (id: string) => void }): ReactElement {
           ))}
         </RowGroup>
         {found.length === 0 && note(t("common.noMatches"))}
-        {found.length > SHOWN && note(t("settings.deletion.more", { count: found.length - SHOWN }))}
+        {found.length > SHOWN &&
+          note(
+            search.capped
+              ? t("settings.deletion.manyMore")
+              : t("settings.deletion.more", { count: found.length - SHOWN }),
+          )}
       </>
     );
   }

@@ -22,6 +22,7 @@ export const literacy = {
       reader: "They show here once a tutor registers them.",
     },
     noMatchHelp: "Check the spelling, or change the school and group.",
+    capped: "Only the closest {{shown}} are shown. For more, choose a school or type more of the name.",
     narrow: "Find a student",
     narrowHelp: "Choose a school, or type at least {{count}} letters of a name or ID.",
   },

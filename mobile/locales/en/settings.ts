@@ -67,6 +67,7 @@ export const settings = {
     search: "Search by name or ID",
     typeMore: "Type at least {{letters}} letters.",
     more: "And {{count}} more. Type more of the name.",
+    manyMore: "And many more. Type more of the name, or the ID.",
     chooseStudent: "Choose a student.",
     change: "Change",
     reason: "Reason",

@@ -69,6 +69,7 @@ export const settings: typeof english = {
     search: "नाम या ID से खोजें",
     typeMore: "कम से कम {{letters}} अक्षर लिखें।",
     more: "{{count}} और नाम मिलते हैं। पूरा नाम लिखें।",
+    manyMore: "और भी बहुत से नाम मिलते हैं। पूरा नाम या ID लिखें।",
     chooseStudent: "बच्चा चुनें।",
     change: "बदलें",
     reason: "वजह",

@@ -1,4 +1,4 @@
-import { foldName, toInstant, type PullReply, type Reach, type SliceQuery } from "@field/core";
+import { foldName, LIMITS, toInstant, type PullReply, type Reach, type SliceQuery } from "@field/core";
 import { and, eq, gte, lte, sql, type SQL } from "drizzle-orm";
 import { loadViewer } from "../access/viewer";
 import { visibleTo } from "../access/visibility";
@@ -42,7 +42,18 @@ function heldAt(places: SQL, { from, to, studentId }: SliceQuery): Selection {
   return { attendance: where(attendance), sessionLogs: where(sessionLogs) };
 }
 
-function selectionOf(query: SliceQuery): Selection {
+/** The ids of the closest matches: an ID, then names that start with the text, then the rest. */
+function matching(reach: Reach, q: string): SQL {
+  const wanted = foldName(q);
+  const at = sql`strpos(search_name, ${wanted})`;
+  const byId = /^[0-9a-f]{1,8}$/.test(wanted)
+    ? sql`id between ${wanted.padEnd(32, "0")} and ${wanted.padEnd(32, "f")}`
+    : sql`false`;
+  return sql`select id from ${students} where (${at} > 0 or ${byId}) and ${visibleTo(reach, "students")}
+    order by ${at}, search_name, id limit ${LIMITS.searchResults}`;
+}
+
+function selectionOf(reach: Reach, query: SliceQuery): Selection {
   const { schoolId, groupId, batchId, studentId, q = "" } = query;
   if (schoolId) {
     const groupIds = sql`array(select id from ${groups} where school_id = ${schoolId})`;
@@ -71,11 +82,7 @@ function selectionOf(query: SliceQuery): Selection {
       union select batch_id from ${enrolments} where student_id = ${studentId})`;
     return { ...withTheirPlaces(sql`${studentId}`), ...heldAt(places, query) };
   }
-  const wanted = foldName(q);
-  const byId = /^[0-9a-f]{1,8}$/.test(wanted)
-    ? sql`id between ${wanted.padEnd(32, "0")} and ${wanted.padEnd(32, "f")}`
-    : sql`false`;
-  return withTheirPlaces(sql`select id from ${students} where strpos(search_name, ${wanted}) > 0 or ${byId}`);
+  return withTheirPlaces(matching(reach, q));
 }
 
 async function isInReach(
@@ -94,12 +101,12 @@ async function isInReach(
 export function slice(context: Context, userId: string, query: SliceQuery): Promise<PullReply> {
   const resumed = query.page ? positionOf(query.page) : null;
   const tables = query.tables?.split(",");
-  const selection = Object.fromEntries(
-    Object.entries(selectionOf(query)).filter(([table]) => tables?.includes(table) ?? true),
-  );
   return snapshot(context.db, async (tx) => {
     const viewer = await loadViewer(tx, userId);
     if (!(await isInReach(tx, viewer.reach, query))) throw new ApiError(403, "out_of_reach");
+    const selection = Object.fromEntries(
+      Object.entries(selectionOf(viewer.reach, query)).filter(([table]) => tables?.includes(table) ?? true),
+    );
     const start = resumed ?? firstPosition(viewer.clock, false);
     const page = await readPage(tx, viewer.reach, selection, start, query.compact ?? false);
     return {
