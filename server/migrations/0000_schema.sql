@@ -21,6 +21,26 @@ CREATE TABLE "receipts" (
 	CONSTRAINT "receipts_user_id_item_id_pk" PRIMARY KEY("user_id","item_id")
 );
 --> statement-breakpoint
+CREATE TABLE "batch_counts" (
+	"batch_id" uuid PRIMARY KEY NOT NULL,
+	"marks" json DEFAULT '[]'::json NOT NULL,
+	"first_marked_on" date,
+	"last_marked_on" date,
+	"present" integer DEFAULT 0 NOT NULL,
+	"absent" integer DEFAULT 0 NOT NULL,
+	"excused" integer DEFAULT 0 NOT NULL,
+	"roll" json DEFAULT '[]'::json NOT NULL
+);
+--> statement-breakpoint
+CREATE TABLE "mark_days" (
+	"place_id" uuid NOT NULL,
+	"date" date NOT NULL,
+	"present" integer NOT NULL,
+	"absent" integer NOT NULL,
+	"excused" integer NOT NULL,
+	CONSTRAINT "mark_days_place_id_date_pk" PRIMARY KEY("place_id","date")
+);
+--> statement-breakpoint
 CREATE TABLE "assessments" (
 	"id" uuid PRIMARY KEY DEFAULT gen_random_uuid() NOT NULL,
 	"updated_at" timestamp (3) with time zone NOT NULL,
@@ -302,6 +322,7 @@ ALTER TABLE "scopes" ADD CONSTRAINT "scopes_center_id_centers_id_fk" FOREIGN KEY
 ALTER TABLE "sessions" ADD CONSTRAINT "sessions_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "sign_in_codes" ADD CONSTRAINT "sign_in_codes_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE "staff_syncs" ADD CONSTRAINT "staff_syncs_user_id_users_id_fk" FOREIGN KEY ("user_id") REFERENCES "public"."users"("id") ON DELETE no action ON UPDATE no action;--> statement-breakpoint
+CREATE INDEX "mark_days_date_index" ON "mark_days" USING btree ("date");--> statement-breakpoint
 CREATE INDEX "assessments_student_id_index" ON "assessments" USING btree ("student_id");--> statement-breakpoint
 CREATE INDEX "assessments_stamp_index" ON "assessments" USING btree ("stamp");--> statement-breakpoint
 CREATE INDEX "attendance_place_id_stamp_index" ON "attendance" USING btree ("place_id","stamp");--> statement-breakpoint
@@ -316,6 +337,7 @@ CREATE INDEX "session_logs_place_id_date_index" ON "session_logs" USING btree ("
 CREATE INDEX "students_school_id_index" ON "students" USING btree ("school_id");--> statement-breakpoint
 CREATE INDEX "students_created_by_index" ON "students" USING btree ("created_by");--> statement-breakpoint
 CREATE INDEX "students_stamp_index" ON "students" USING btree ("stamp");--> statement-breakpoint
+CREATE INDEX "students_erased_index" ON "students" USING btree ("stamp") WHERE status = 'deleted';--> statement-breakpoint
 CREATE INDEX "centers_stamp_index" ON "centers" USING btree ("stamp");--> statement-breakpoint
 CREATE INDEX "schools_stamp_index" ON "schools" USING btree ("stamp");--> statement-breakpoint
 CREATE INDEX "scopes_user_id_index" ON "scopes" USING btree ("user_id");--> statement-breakpoint

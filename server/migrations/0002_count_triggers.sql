@@ -1,16 +1,3 @@
-DROP TABLE "enrolment_days" CASCADE;--> statement-breakpoint
-DROP TABLE "mark_weeks" CASCADE;--> statement-breakpoint
-CREATE TABLE "batch_counts" (
-	"batch_id" uuid PRIMARY KEY NOT NULL,
-	"marks" json DEFAULT '[]'::json NOT NULL,
-	"first_marked_on" date,
-	"last_marked_on" date,
-	"present" integer DEFAULT 0 NOT NULL,
-	"absent" integer DEFAULT 0 NOT NULL,
-	"excused" integer DEFAULT 0 NOT NULL,
-	"roll" json DEFAULT '[]'::json NOT NULL
-);
---> statement-breakpoint
 -- A batch's row is rebuilt whole from its days. The change clock keeps two writers from doing this at once.
 CREATE FUNCTION count_batch_marks(batch_ids uuid[]) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
@@ -34,10 +21,12 @@ DECLARE
   event record;
 BEGIN
   FOR event IN SELECT * FROM (VALUES
-    ('insert', added), ('update', added || ' UNION ALL ' || removed), ('delete', removed)
-  ) AS events (name, steps) LOOP
+    ('insert', 'NEW TABLE AS new_rows', added),
+    ('update', 'OLD TABLE AS old_rows NEW TABLE AS new_rows', added || ' UNION ALL ' || removed),
+    ('delete', 'OLD TABLE AS old_rows', removed)
+  ) AS events (name, transitions, steps) LOOP
     EXECUTE format($function$
-      CREATE OR REPLACE FUNCTION count_marks_on_%s() RETURNS trigger LANGUAGE plpgsql AS $count$
+      CREATE FUNCTION count_marks_on_%1$s() RETURNS trigger LANGUAGE plpgsql AS $count$
       DECLARE
         batch_ids uuid[];
       BEGIN
@@ -46,7 +35,7 @@ BEGIN
             sum(step * (status = 'present')::int) AS present,
             sum(step * (status = 'absent')::int) AS absent,
             sum(step * (status = 'excused')::int) AS excused
-          FROM (%s) steps GROUP BY place_id, batch_id, date
+          FROM (%3$s) steps GROUP BY place_id, batch_id, date
         ), days AS (
           INSERT INTO mark_days AS held (place_id, date, present, absent, excused)
           SELECT place_id, date, present, absent, excused FROM change
@@ -56,13 +45,15 @@ BEGIN
         SELECT array_agg(DISTINCT batch_id) INTO batch_ids FROM change WHERE batch_id IS NOT NULL;
         PERFORM count_batch_marks(batch_ids);
         RETURN NULL;
-      END $count$
-    $function$, event.name, event.steps);
+      END $count$;
+      CREATE TRIGGER count_on_%1$s AFTER %1$s ON attendance REFERENCING %2$s
+        FOR EACH STATEMENT EXECUTE FUNCTION count_marks_on_%1$s();
+    $function$, event.name, event.transitions, event.steps);
   END LOOP;
 END $make$;
 --> statement-breakpoint
 -- Counted afresh, since one statement may change both an enrolment and its student's gender.
-CREATE OR REPLACE FUNCTION count_enrolments(batch_ids uuid[]) RETURNS void LANGUAGE plpgsql AS $$
+CREATE FUNCTION count_enrolments(batch_ids uuid[]) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
   IF batch_ids IS NULL THEN RETURN; END IF;
   INSERT INTO batch_counts (batch_id, roll)
@@ -81,4 +72,27 @@ BEGIN
   ON CONFLICT (batch_id) DO UPDATE SET roll = excluded.roll;
 END $$;
 --> statement-breakpoint
-SELECT count_batch_marks(array_agg(id)), count_enrolments(array_agg(id)) FROM batches;
+CREATE FUNCTION count_touched_batches() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM count_enrolments(array_agg(DISTINCT batch_id)) FROM touched;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER count_on_insert AFTER INSERT ON enrolments REFERENCING NEW TABLE AS touched
+  FOR EACH STATEMENT EXECUTE FUNCTION count_touched_batches();
+--> statement-breakpoint
+-- An enrolment never moves to another batch.
+CREATE TRIGGER count_on_update AFTER UPDATE ON enrolments REFERENCING NEW TABLE AS touched
+  FOR EACH STATEMENT EXECUTE FUNCTION count_touched_batches();
+--> statement-breakpoint
+CREATE TRIGGER count_on_delete AFTER DELETE ON enrolments REFERENCING OLD TABLE AS touched
+  FOR EACH STATEMENT EXECUTE FUNCTION count_touched_batches();
+--> statement-breakpoint
+CREATE FUNCTION count_batches_of_student() RETURNS trigger LANGUAGE plpgsql AS $$
+BEGIN
+  PERFORM count_enrolments(array_agg(batch_id)) FROM enrolments WHERE student_id = NEW.id;
+  RETURN NULL;
+END $$;
+--> statement-breakpoint
+CREATE TRIGGER count_on_gender AFTER UPDATE ON students
+  FOR EACH ROW WHEN (OLD.gender <> NEW.gender) EXECUTE FUNCTION count_batches_of_student();

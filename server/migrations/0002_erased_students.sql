@@ -1,1 +1,0 @@
-CREATE INDEX "students_erased_index" ON "students" USING btree ("stamp") WHERE status = 'deleted';
