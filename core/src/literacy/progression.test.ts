@@ -1,7 +1,7 @@
 import fc from "fast-check";
 import { describe, expect, test } from "vitest";
 import { assessed, day, levels } from "../../test/literacy";
-import { ladderOf, stepsOf, termOn } from "./progression";
+import { ladderOf, stepBefore, stepsOf, termOn } from "./progression";
 
 const directions = (assessments) => stepsOf(assessments, levels).map(({ direction }) => direction);
 
@@ -19,6 +19,15 @@ describe("steps", () => {
       assessed("asha", 2, day(-1)),
     ];
     expect(directions(history)).toEqual([null, null, "down"]);
+  });
+
+  test("a baseline that is corrected later stays before the same day's test", () => {
+    const test = assessed("asha", 3, day(0));
+    const baseline = assessed("asha", 1, day(0), { type: "baseline", updatedAt: `${day(0)}T12:00:00.000Z` });
+    const steps = stepsOf([test, baseline], levels);
+    expect(steps.map(({ direction }) => direction)).toEqual([null, "up"]);
+    expect(stepBefore(baseline, steps)).toBeUndefined();
+    expect(stepBefore(test, steps).assessment).toBe(baseline);
   });
 
   test("other students and the other subject are never the previous one", () => {

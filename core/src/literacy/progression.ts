@@ -19,8 +19,14 @@ export function directionOf(previous: Pick<Level, "order">, next: Pick<Level, "o
   return next.order > previous.order ? "up" : "down";
 }
 
+type Occasion = Pick<Assessment, "assessedAt" | "type">;
+
+/** A baseline comes first on its day, so that correcting it does not put it after that day's test. */
+const byOccasion = (a: Occasion, b: Occasion): number =>
+  compareText(a.assessedAt, b.assessedAt) || Number(a.type === "level") - Number(b.type === "level");
+
 const oldestFirst = (a: Assessment, b: Assessment): number =>
-  compareText(a.assessedAt, b.assessedAt) || compareText(a.updatedAt, b.updatedAt) || compareText(a.id, b.id);
+  byOccasion(a, b) || compareText(a.updatedAt, b.updatedAt) || compareText(a.id, b.id);
 
 /** Oldest first. Takes any number of students and both subjects. */
 export function stepsOf(assessments: readonly Assessment[], levels: readonly Level[]): Step[] {
@@ -40,6 +46,16 @@ export function stepsOf(assessments: readonly Assessment[], levels: readonly Lev
 
 export function inSubject(steps: readonly Step[], subject: Subject): Step[] {
   return steps.filter(({ assessment }) => assessment.subject === subject);
+}
+
+/** Of one student's steps, the one that an assessment would follow if it were saved now. */
+export function stepBefore(
+  draft: Occasion & Pick<Assessment, "id" | "subject">,
+  steps: readonly Step[],
+): Step | undefined {
+  return inSubject(steps, draft.subject)
+    .filter(({ assessment }) => assessment.id !== draft.id && byOccasion(assessment, draft) <= 0)
+    .at(-1);
 }
 
 /** Each student's latest level, from the steps of one subject. */

@@ -37,7 +37,7 @@ export type StackParams = {
   Students: undefined;
   StudentForm: { studentId?: string; batchId?: string; schoolId?: string; draft?: StudentDraft } | undefined;
   StudentReport: { studentId: string };
-  Assessment: { studentId: string; type: "baseline" | "level"; subject?: Subject };
+  Assessment: { studentId: string; type: "baseline" | "level"; subject?: Subject; assessmentId?: string };
   Group: { groupId: string };
   GroupForm: { groupId?: string; schoolId?: string } | undefined;
   GroupAdd: { groupId: string; suggested: boolean };

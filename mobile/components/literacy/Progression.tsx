@@ -1,4 +1,4 @@
-import type { Direction, Step, Timeline } from "@field/core";
+import type { Assessment, Direction, Step, Timeline } from "@field/core";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -85,14 +85,20 @@ function TimelineStep({ step, last }: { step: Step; last: boolean }): ReactEleme
   );
 }
 
-export function AssessmentList({ steps }: { steps: readonly Step[] }): ReactElement {
+export function AssessmentList(props: {
+  steps: readonly Step[];
+  /** Left out, the list is read-only. */
+  onEdit?: (assessment: Assessment) => void;
+}): ReactElement {
+  const { steps, onEdit } = props;
   const { t } = useTranslation();
   const format = useFormat();
   const staff = useTable("users").data;
   return (
     <RowGroup title={t("literacy.report.assessments")}>
-      {steps.map(
-        ({ assessment: { id, subject, type, score, notes, assessedAt, assessorId }, level, direction }) => (
+      {steps.map(({ assessment, level, direction }) => {
+        const { id, subject, type, score, notes, assessedAt, assessorId } = assessment;
+        return (
           <Row
             key={id}
             title={`${t(`common.subjects.${subject}`)}: ${format.label(level)}`}
@@ -103,6 +109,7 @@ export function AssessmentList({ steps }: { steps: readonly Step[] }): ReactElem
             ]
               .filter(Boolean)
               .join(" · ")}
+            onPress={onEdit && (() => onEdit(assessment))}
           >
             {score !== null && (
               <Text variant="label" tone="accent">
@@ -112,8 +119,8 @@ export function AssessmentList({ steps }: { steps: readonly Step[] }): ReactElem
             {notes ? <Text variant="label">{notes}</Text> : null}
             {direction && <DirectionTag direction={direction} />}
           </Row>
-        ),
-      )}
+        );
+      })}
     </RowGroup>
   );
 }

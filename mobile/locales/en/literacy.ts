@@ -70,6 +70,7 @@ export const literacy = {
   },
   assessment: {
     record: { baseline: "Record baseline", level: "Record level assessment" },
+    edit: { baseline: "Edit baseline", level: "Edit level assessment" },
     score: "Score (optional)",
     scoreHint: "0 to 100",
     notes: "Notes (optional)",

@@ -71,6 +71,7 @@ export const literacy: typeof english = {
   },
   assessment: {
     record: { baseline: "बेसलाइन दर्ज करें", level: "लेवल टेस्ट दर्ज करें" },
+    edit: { baseline: "बेसलाइन सुधारें", level: "लेवल टेस्ट सुधारें" },
     score: "नंबर (ज़रूरी नहीं)",
     scoreHint: "0 से 100",
     notes: "नोट (ज़रूरी नहीं)",

@@ -143,7 +143,8 @@ export function movementByStep(
     sql`student_id in (select student_id from ${assessments} where ${isCountedTest(selection)})`;
   return asList(sql`with moves as (
       select student_id, type, level_id, assessed_at, level."order" - lag(level."order")
-        over (partition by student_id, taken.subject order by assessed_at, taken.updated_at, taken.id) as rise
+        over (partition by student_id, taken.subject
+          order by assessed_at, type = 'level', taken.updated_at, taken.id) as rise
       from ${assessments} taken join ${levels} level on level.id = level_id
       where ${all(ofSeenStudent(selection), assessedInPeriod)})
     select start,

@@ -1,10 +1,11 @@
 import {
   assessmentSchema,
   directionOf,
-  inSubject,
   ladderOf,
+  stepBefore,
   stepsOf,
   SUBJECTS,
+  type Assessment,
   type Level,
   type Step,
   type Student,
@@ -37,58 +38,64 @@ interface Rows {
   student: Student;
   levels: Level[];
   steps: Step[];
+  /** The one being corrected. */
+  held?: Assessment;
 }
 
 export function AssessmentScreen(props: ScreenProps<"Assessment">): ReactElement {
-  const { studentId, type } = props.route.params;
+  const { studentId, type, assessmentId } = props.route.params;
   const { t } = useTranslation();
-  const query = useRows<Rows | null>(["assessmentForm", studentId], async (source) => {
+  const query = useRows<Rows | null>(["assessmentForm", studentId, assessmentId], async (source) => {
     const [student] = await source.read("students", { id: studentId });
     if (!student || student.status === "deleted") return null;
+    const assessments = await source.read("assessments", { studentId });
+    const held = assessments.find(({ id }) => id === assessmentId);
+    if (assessmentId && !held) return null;
     const levels = await source.read("levels");
-    return { student, levels, steps: stepsOf(await source.read("assessments", { studentId }), levels) };
+    return { student, levels, steps: stepsOf(assessments, levels), held };
   });
+  const title = t(assessmentId ? `literacy.assessment.edit.${type}` : `literacy.types.${type}`);
   return (
-    <WithRecord title={t(`literacy.types.${type}`)} query={query}>
-      {(rows) => <AssessmentForm {...props} {...rows} />}
+    <WithRecord title={title} query={query}>
+      {(rows) => <AssessmentForm {...props} {...rows} title={title} />}
     </WithRecord>
   );
 }
 
-function AssessmentForm(props: ScreenProps<"Assessment"> & Rows): ReactElement {
-  const { route, navigation, student, levels, steps } = props;
+function AssessmentForm(props: ScreenProps<"Assessment"> & Rows & { title: string }): ReactElement {
+  const { route, navigation, title, student, levels, steps, held } = props;
   const { type } = route.params;
   const { t } = useTranslation();
   const engine = useEngine();
   const today = useToday();
   const save = useSave();
-  const [id] = useState(() => engine.newId());
+  const [id] = useState(() => held?.id ?? engine.newId());
   const assessedAt = assessmentSchema.shape.assessedAt.refine((day) => day <= today, "date_in_future");
-  const form = useZodForm(assessmentSchema.extend({ assessedAt }), {
-    studentId: student.id,
-    type,
-    subject: route.params.subject ?? "literacy",
-    levelId: "",
-    score: null,
-    notes: "",
-    assessedAt: today,
-  });
+  const form = useZodForm(
+    assessmentSchema.extend({ assessedAt }),
+    held ?? {
+      studentId: student.id,
+      type,
+      subject: route.params.subject ?? "literacy",
+      levelId: "",
+      score: null,
+      notes: "",
+      assessedAt: today,
+    },
+  );
   const { control } = form;
   const [subject, levelId, day] = useWatch({ control, name: ["subject", "levelId", "assessedAt"] });
-  const ladder = ladderOf(levels, subject);
+  const ladder = ladderOf(levels, subject, held ? [held.levelId] : []);
   useWhenChanged(subject, () => form.setValue("levelId", ""));
-  const previous = inSubject(steps, subject)
-    .filter(({ assessment }) => assessment.id !== id && assessment.assessedAt <= day)
-    .at(-1);
+  const previous = stepBefore({ id, subject, type, assessedAt: day }, steps);
 
   return (
     <FormScreen
-      title={t(`literacy.types.${type}`)}
+      title={title}
       subtitle={student.name}
       headerRight={
-        type === "baseline" && (
-          <Button variant="quiet" label={t("common.skip")} onPress={() => navigation.goBack()} />
-        )
+        type === "baseline" &&
+        !held && <Button variant="quiet" label={t("common.skip")} onPress={() => navigation.goBack()} />
       }
       form={form}
       onSave={async (fields) => {

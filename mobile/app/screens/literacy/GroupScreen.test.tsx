@@ -1,4 +1,5 @@
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
+import { chooseLanguage } from "@/stores/language";
 import { choose, createDistrict, goTo, openApp, server, syncNow, tap, type } from "@/test/app";
 
 let district;
@@ -86,7 +87,51 @@ test("a director reads a report through a slice, with its regression flagged", a
   await screen.findByText("1 regressed");
   await tap(/^Asha/);
   await screen.findByText("Word → Letter");
-  expect(screen.queryByRole("button", { name: /Edit|Record/ })).toBeNull();
+  expect(screen.queryByRole("button", { name: /Edit|Record|^Literacy: / })).toBeNull();
+});
+
+test("a mistyped level is corrected from the report, and stops counting as progression", async () => {
+  const [student] = await district.addStudents(1);
+  await assess(student, 2, { type: "baseline", assessedAt: district.day(-9) });
+  const mistyped = await assess(student, 4, { assessedAt: district.day(-2), score: 40, notes: "Shy" });
+  await openApp(district.teacher, "StudentReport", { studentId: student.id });
+  await screen.findByText("Letter → Paragraph");
+  await tap(/^Literacy: Paragraph/);
+  await screen.findByRole("heading", { name: "Edit level assessment" });
+  await tap("Letter", "radio");
+  await screen.findByText(/Still at Letter/);
+  await tap("Save");
+  await screen.findByText("Same level");
+  expect(screen.queryByText("Letter → Paragraph")).toBeNull();
+
+  await syncNow();
+  const saved = await district.coordinator.synced("assessments");
+  expect(saved).toHaveLength(2);
+  expect(saved).toContainEqual({
+    ...mistyped,
+    levelId: district.level(2).id,
+    assessorId: district.coordinator.user.id,
+    updatedAt: expect.any(String),
+  });
+});
+
+test("a baseline at an archived level opens for correction, in Hindi too", async () => {
+  const [student] = await district.addStudents(1);
+  const { programId } = district.level(1);
+  const old = await server.admin.save("levels", {
+    programId,
+    subject: "literacy",
+    order: 9,
+    label_en: "Essay",
+  });
+  await assess(student, 1, { type: "baseline", levelId: old.id });
+  await server.admin.save("levels", { ...old, archived: true, updatedAt: undefined });
+  await openApp(district.teacher, "StudentReport", { studentId: student.id });
+  await tap(/^Literacy: Essay/);
+  expect(await screen.findByRole("radio", { name: "Essay" })).toBeChecked();
+  expect(screen.queryByRole("button", { name: "Skip" })).toBeNull();
+  await act(async () => chooseLanguage("hi"));
+  await screen.findByRole("heading", { name: "बेसलाइन सुधारें" });
 });
 
 test("changing the subject clears the level, so an assessment never holds the other subject's", async () => {

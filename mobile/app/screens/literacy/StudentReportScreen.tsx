@@ -1,4 +1,4 @@
-import { ageOn, mayWrite, shortId, type Student } from "@field/core";
+import { ageOn, mayWrite, shortId, type Assessment, type Student } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -44,6 +44,9 @@ function Report({ record, onRefresh }: { record: StudentRecord; onRefresh: () =>
   const studentId = student.id;
   const deleted = student.status === "deleted";
   const edit = (): void => navigation.navigate("StudentForm", { studentId });
+  const mayAssess = !deleted && mayWrite(role, "assessments");
+  const correct = ({ id, type }: Assessment): void =>
+    navigation.navigate("Assessment", { studentId, type, assessmentId: id });
   return (
     <Screen
       title={t("literacy.report.title")}
@@ -65,7 +68,7 @@ function Report({ record, onRefresh }: { record: StudentRecord; onRefresh: () =>
             const type = steps.length === 0 ? "baseline" : "level";
             return (
               <LevelTimeline key={subject} timeline={timeline}>
-                {!deleted && mayWrite(role, "assessments") && (
+                {mayAssess && (
                   <Button
                     variant="secondary"
                     label={t(`literacy.assessment.record.${type}`)}
@@ -75,7 +78,7 @@ function Report({ record, onRefresh }: { record: StudentRecord; onRefresh: () =>
               </LevelTimeline>
             );
           })}
-          <AssessmentList steps={assessments} />
+          <AssessmentList steps={assessments} onEdit={mayAssess ? correct : undefined} />
         </>
       )}
       {!deleted && (
