@@ -2,5 +2,8 @@ import "./global.css";
 import "./web.css";
 import { registerRootComponent } from "expo";
 import { App } from "./app/App";
+import { restoreSession } from "./stores/session";
 
+// Not in App: Android mounts that again whenever it recreates the activity, and one store must have one engine.
+void restoreSession();
 registerRootComponent(App);

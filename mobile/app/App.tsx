@@ -1,5 +1,5 @@
 import { StatusBar } from "expo-status-bar";
-import { useEffect, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { GestureHandlerRootView } from "react-native-gesture-handler";
@@ -13,7 +13,6 @@ import { ErrorBoundary, Trouble } from "./ErrorBoundary";
 import { SignedIn } from "./navigation/SignedIn";
 
 export function App(): ReactElement {
-  useEffect(() => void restoreSession(), []);
   return (
     <GestureHandlerRootView>
       <SafeAreaProvider>

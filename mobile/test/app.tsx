@@ -8,7 +8,7 @@ import { navigationRef } from "@/app/navigation/params";
 import { useToast } from "@/components/modals/toast";
 import { keepProfile, keepTokens } from "@/stores/cachedSession";
 import { useLanguage } from "@/stores/language";
-import { signOut, useSession } from "@/stores/session";
+import { restoreSession, signOut, useSession } from "@/stores/session";
 import { ports } from "@/utils/ports";
 import { defaultAddress } from "@/utils/serverAddress";
 import { signIn, type Staff } from "../../server/test/client";
@@ -40,6 +40,11 @@ afterEach(async () => {
 /** The signed-in user's engine. */
 export const engine = () => (useSession.getState() as any).services.engine;
 
+function launch() {
+  void restoreSession();
+  render(<App />);
+}
+
 /** Opens the app as `staff`, waits for the first sync, and goes to a screen. With no `staff` it shows sign-in. */
 export async function openApp(staff?: Staff, route?: string, params?: object) {
   if (staff) {
@@ -48,7 +53,7 @@ export async function openApp(staff?: Staff, route?: string, params?: object) {
     await keepTokens(session);
     await keepProfile({ ...session, serverUrl: defaultAddress });
   }
-  render(<App />);
+  launch();
   await waitFor(() => expect(useSession.getState().phase).toBe(staff ? "signedIn" : "signedOut"));
   if (staff) await waitFor(() => expect(engine().status.phase).not.toBe("syncing"));
   if (route) await goTo(route, params);
@@ -59,8 +64,14 @@ export async function restartApp() {
   screen.unmount();
   const { services } = useSession.getState() as any;
   await services.close();
-  render(<App />);
+  launch();
   await waitFor(() => expect(useSession.getState().phase).not.toBe("opening"));
+}
+
+/** As when Android destroys the activity and keeps the process: after Back, or a change of text size. */
+export function recreateActivity() {
+  screen.unmount();
+  render(<App />);
 }
 
 export const goTo = (route: string, params?: object) =>

@@ -9,6 +9,7 @@ import {
   engine,
   link,
   openApp,
+  recreateActivity,
   restartApp,
   server,
   setOnline,
@@ -78,6 +79,14 @@ test("a cached session opens Home with no connection", async () => {
   await home();
   expect(await screen.findByText("Digital basics")).toBeOnTheScreen();
   expect(await screen.findByText(/^Offline/)).toBeOnTheScreen();
+});
+
+test("a recreated activity goes on with the open engine, and starts no second one on its Outbox", async () => {
+  await openApp(await server.admin.invite("tutor"));
+  const first = engine();
+  recreateActivity();
+  await home();
+  expect(engine() === first).toBe(true);
 });
 
 test("a disabled user is signed out at the next sync, and told", async () => {
