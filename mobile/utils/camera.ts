@@ -16,7 +16,13 @@ export type Shot = Uint8Array | "denied" | null;
 
 export async function takePhoto(): Promise<Shot> {
   if (!(await requestCameraPermissionsAsync()).granted) return "denied";
-  return jpegOf(await launchCameraAsync({ mediaTypes: "images" }));
+  try {
+    return await jpegOf(await launchCameraAsync({ mediaTypes: "images" }));
+  } catch (error) {
+    // Up to Android 9 the picker also asks for storage, and throws when that is denied.
+    if ((error as { code?: string }).code === "ERR_USER_REJECTED_PERMISSIONS") return "denied";
+    throw error;
+  }
 }
 
 /** The photo that was being taken when Android killed the app, if the system kept it. */

@@ -85,6 +85,13 @@ test("with the camera denied, the form says so and registers without a photo", a
   expect(await saveAndSync()).toMatchObject([{ name: "Asha Verma", grade: 5, photoPath: null }]);
 });
 
+test("storage denied on an old Android is told as a denied camera is", async () => {
+  jest.mocked(launchCameraAsync).mockRejectedValue({ code: "ERR_USER_REJECTED_PERMISSIONS" });
+  await openApp(district.teacher, "StudentForm");
+  await tap("Take photo");
+  await screen.findByText("Photo skipped; you can add it later");
+});
+
 test("the form and its photo come back after Android kills the app behind the camera", async () => {
   await openApp(district.teacher, "StudentForm");
   await fill();
