@@ -3,8 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Sheet } from "@/components/modals/Sheet";
 import { LastSynced } from "@/components/sync/LastSynced";
-import { Button, Notice, Text } from "@/components/ui";
-import { errorText } from "@/locales/errors";
+import { Button, Text } from "@/components/ui";
 import { useAdminCall } from "@/queries/adminCalls";
 
 /** Disables an account, after showing when its phone last synced, or enables it again. */
@@ -12,8 +11,6 @@ export function AccountSwitch({ user }: { user: StaffMember }): ReactElement {
   const { t } = useTranslation();
   const adminCall = useAdminCall();
   const [asking, setAsking] = useState(false);
-  // Shown in the sheet, which would cover a toast.
-  const [failure, setFailure] = useState<unknown>(null);
   const { id, name } = user;
   const path = `/admin/users/${id}`;
 
@@ -28,16 +25,12 @@ export function AccountSwitch({ user }: { user: StaffMember }): ReactElement {
     );
   }
 
-  function close(): void {
-    setAsking(false);
-    setFailure(null);
-  }
-
+  const close = (): void => setAsking(false);
   const disable = (): Promise<void> =>
     adminCall(
       (api) => api.patch(path, { status: "disabled" } satisfies UserChange),
       t("admin.users.disabled"),
-    ).then(close, setFailure);
+    ).then(close);
 
   return (
     <>
@@ -55,12 +48,7 @@ export function AccountSwitch({ user }: { user: StaffMember }): ReactElement {
         visible={asking}
         title={t("admin.users.disableTitle")}
         onClose={close}
-        footer={
-          <>
-            {failure !== null && <Notice tone="low" message={errorText(failure)} />}
-            <Button variant="danger" label={t("admin.users.disableNow")} onPress={disable} />
-          </>
-        }
+        footer={<Button variant="danger" label={t("admin.users.disableNow")} onPress={disable} />}
       >
         <LastSynced user={user} />
         <Text tone="muted">{t("admin.users.disableMessage")}</Text>

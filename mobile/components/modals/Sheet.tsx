@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { Button } from "@/components/ui/Button";
 import { Text } from "@/components/ui/Text";
 import { Layer } from "./Layer";
+import { SheetToasts } from "./Toasts";
 
 interface Props {
   visible: boolean;
@@ -50,6 +51,7 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
           </View>
         </View>
       </KeyboardAvoidingView>
+      <SheetToasts />
     </Layer>
   );
 }

@@ -1,4 +1,4 @@
-import { shortId, type DeletionRequest } from "@field/core";
+import { compareText, shortId, type DeletionRequest } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Row, RowGroup, Tag } from "@/components/ui";
@@ -20,7 +20,7 @@ export function OwnRequests(): ReactElement {
     const students = await source.read("students", {
       id: requests.flatMap((request) => request.studentId ?? []),
     });
-    return { requests: requests.sort((a, b) => b.createdAt.localeCompare(a.createdAt)), students };
+    return { requests: requests.sort((a, b) => compareText(b.createdAt, a.createdAt)), students };
   });
   function whose({ studentId }: DeletionRequest): string {
     if (!studentId) return t("settings.deletion.myAccount");

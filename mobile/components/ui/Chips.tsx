@@ -80,6 +80,7 @@ export function Chips<Value extends string | number>(
     <ScrollView
       ref={scroller}
       horizontal
+      keyboardShouldPersistTaps="handled"
       showsHorizontalScrollIndicator={false}
       onLayout={measure(FRAME)}
       className="-mx-5 grow-0"

@@ -1,16 +1,18 @@
 import { foldName } from "@field/core";
-import { useMemo, useRef, type ReactElement } from "react";
+import { useMemo, useRef, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
+import { useWindowDimensions, View } from "react-native";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
+import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/contexts/theme";
 import type { ChoiceProps, Option } from "./Chips";
 import { Icon } from "./Icon";
-import { inputBox } from "./Input";
+import { inputBox, SearchBox } from "./Input";
 import { Text } from "./Text";
 import { Touch } from "./Touch";
 
 const SEARCH_FROM = 9;
+const MARGIN = 20;
 
 interface Props<Value> extends ChoiceProps<Value> {
   placeholder?: string;
@@ -18,14 +20,22 @@ interface Props<Value> extends ChoiceProps<Value> {
   disabled?: boolean;
 }
 
-/** A dropdown. The library opens and searches the list; the button and rows are ours, since its own have no roles. */
+/** A dropdown. The library opens the list; the button, search and rows are ours, since its own have no roles. */
 export function Select<Value extends string | number>(props: Props<Value>): ReactElement {
   const { label, options, value, onChange, placeholder, invalid, disabled } = props;
   const { t } = useTranslation();
   const colors = useColors();
   const list = useRef<IDropdownRef>(null);
-  // The library writes into the items it is given.
-  const data = useMemo(() => options.map((option) => ({ ...option })), [options]);
+  const [typed, setTyped] = useState("");
+  const data = useMemo(() => {
+    const wanted = foldName(typed);
+    const found = wanted ? options.filter((option) => foldName(option.label).includes(wanted)) : options;
+    // The library writes into the items it is given.
+    return found.map((option) => ({ ...option }));
+  }, [options, typed]);
+  const isLong = options.length >= SEARCH_FROM;
+  const insets = useSafeAreaInsets();
+  const room = useWindowDimensions().height - insets.top - insets.bottom - 2 * MARGIN;
   const chosen = options.find((option) => option.value === value);
   const shown = chosen?.label ?? placeholder ?? t("common.choose");
   const choose = (option: Option<Value>): void => {
@@ -44,11 +54,13 @@ export function Select<Value extends string | number>(props: Props<Value>): Reac
           onChange={choose}
           placeholder=""
           autoScroll={false}
-          search={options.length >= SEARCH_FROM}
-          searchQuery={(typed, option) => foldName(option).includes(foldName(typed))}
-          searchPlaceholder={t("common.search")}
-          searchPlaceholderTextColor={colors.muted}
-          inputSearchStyle={{ color: colors.ink, borderColor: colors.outline, borderRadius: 12, height: 48 }}
+          search={isLong}
+          renderInputSearch={() => (
+            <View className="p-2">
+              <SearchBox label={t("common.search")} value={typed} onChange={setTyped} />
+            </View>
+          )}
+          onBlur={() => setTyped("")}
           backgroundColor={colors.scrim}
           activeColor={colors.card}
           containerStyle={{
@@ -57,8 +69,11 @@ export function Select<Value extends string | number>(props: Props<Value>): Reac
             borderColor: colors.line,
             borderRadius: 12,
             overflow: "hidden",
+            // The library centres it in the whole window: under the keyboard, or down into the navigation bar.
+            ...(isLong && { marginBottom: "auto", maxHeight: room }),
           }}
           flatListProps={{
+            accessibilityLabel: label,
             ListEmptyComponent: (
               <Text tone="muted" className="p-4">
                 {t("common.noMatches")}

@@ -1,7 +1,11 @@
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, within } from "@testing-library/react-native";
 import { colorScheme } from "nativewind";
+import { Modal } from "react-native";
 import { LineChart } from "react-native-gifted-charts/dist/LineChart";
+import { Path } from "react-native-svg";
+import { Overlays } from "@/components/modals/Overlays";
+import { Sheet } from "@/components/modals/Sheet";
 import { useToast } from "@/components/modals/toast";
 import { palettes } from "@/contexts/tokens";
 import { AppError } from "@/locales/errors";
@@ -41,6 +45,23 @@ test("a button acts once on a double tap, shows a failure, and then works again"
   expect(onPress).toHaveBeenCalledTimes(2);
 });
 
+test("a failure in a sheet is shown in the sheet, which covers the app's own toast", async () => {
+  const app = (visible) => (
+    <>
+      <Sheet visible={visible} title="Asha">
+        <Button label="Remove" onPress={() => Promise.reject(new AppError("storage"))} />
+      </Sheet>
+      <Overlays />
+    </>
+  );
+  render(app(true));
+  await act(async () => fireEvent.press(screen.getByRole("button", { name: "Remove" })));
+  expect(within(screen.UNSAFE_getByType(Modal)).getByText(/storage is full/)).toBeOnTheScreen();
+  expect(screen.getAllByText(/storage is full/)).toHaveLength(1);
+  screen.rerender(app(false));
+  expect(screen.getByText(/storage is full/)).toBeOnTheScreen();
+});
+
 test("rings and charts speak their figures", () => {
   render(
     <>
@@ -74,6 +95,25 @@ test("a trend breaks at a missing value, and not at a zero", () => {
   ]);
 });
 
+// A browser skips a path that it cannot parse. Android's parser throws, which ends the app.
+test("every pattern of gaps in a trend gives paths that Android can parse", () => {
+  const patterns = (length) =>
+    length === 0
+      ? [[]]
+      : patterns(length - 1).flatMap((rest) => [null, 20 * length].map((value) => [value, ...rest]));
+  const paths = [[0], [0, 0], ...[0, 1, 2, 3, 4].flatMap(patterns)].flatMap((values) => {
+    const points = values.map((value) => ({ label: "W", value }));
+    render(<TrendChart label="Now" points={points} second={{ label: "Before", values }} />);
+    act(() => screen.getByRole("img").props.onLayout({ nativeEvent: { layout: { width: 300 } } }));
+    return screen.UNSAFE_queryAllByType(Path).map(({ props }) => ({ values, d: props.d ?? "" }));
+  });
+  const number = String.raw`[\s,]*-?\d+(?:\.\d+)?(?:e-\d+)?(?![\d.])`;
+  const commands = new RegExp(String.raw`h${number}|[ML](?:(?:${number}){2})+|Q(?:${number}){4}|Z`, "g");
+  const isSound = (d) => /^\s*(M|$)/.test(d) && d.replace(commands, "").trim() === "";
+  expect(paths.some(({ d }) => d.includes("Q"))).toBe(true);
+  expect(paths.filter(({ d }) => !isSound(d))).toEqual([]);
+});
+
 test("a dropdown names its choice and reports a new one", async () => {
   const onChange = jest.fn();
   const options = Object.freeze([
@@ -86,6 +126,20 @@ test("a dropdown names its choice and reports a new one", async () => {
   fireEvent.press(screen.getByRole("radio", { name: "Sitapur" }));
   expect(onChange.mock.calls).toEqual([["b"]]);
   expect(screen.queryByRole("radio")).toBeNull();
+});
+
+test("a dropdown's search holds while the screen is drawn again, and is forgotten on closing", async () => {
+  const select = () => {
+    const options = [..."abcdefghi"].map((value) => ({ value, label: `School ${value}${value}` }));
+    return <Select label="School" options={options} value={null} onChange={jest.fn()} />;
+  };
+  render(select());
+  fireEvent.press(screen.getByRole("button"));
+  fireEvent.changeText(await screen.findByPlaceholderText("Search"), "BB");
+  screen.rerender(select());
+  fireEvent.press(screen.getByRole("radio"));
+  fireEvent.press(screen.getByRole("button"));
+  expect(await screen.findAllByRole("radio")).toHaveLength(9);
 });
 
 test("a date keeps its day through the picker, at either end of the day", () => {
