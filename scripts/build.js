@@ -13,10 +13,13 @@ import {
   statSync,
   writeFileSync,
 } from "node:fs";
+import { availableParallelism } from "node:os";
 import { join } from "node:path";
 import { expo, readJson, ROOT } from "./run.js";
 
 const NOT_INPUT = /^(\..*|node_modules|android|ios|dist|test|.*\.test\.tsx?)$/;
+// Of two cores, Metro would use one.
+const EVERY_CORE = ["--max-workers", String(Math.min(availableParallelism(), 4))];
 const COMMON_INPUTS = ["core", "package-lock.json", "scripts/build.js"];
 
 function replace(folder, fill) {
@@ -52,7 +55,9 @@ const PARTS = {
     outputs: ["dist/web/index.html"],
     make: () =>
       replace("dist/web", (draft) =>
-        expo(["export", "--platform", "web", "--output-dir", join(ROOT, draft)], { stdio: "pipe" }),
+        expo(["export", "--platform", "web", "--output-dir", join(ROOT, draft), ...EVERY_CORE], {
+          stdio: "pipe",
+        }),
       ),
   },
 };
