@@ -9,7 +9,8 @@ export type Columns = Record<string, PgColumn>;
 const quoted = (name: string): string => `"${name}"`;
 
 export function isAmong(column: SQLWrapper, ids: Iterable<string>): SQL {
-  return sql`${column} = any(${sql.param([...ids])}::uuid[])`;
+  const list = [...ids];
+  return list.length > 0 ? sql`${column} = any(${sql.param(list)}::uuid[])` : sql`false`;
 }
 
 /** A select list that names each column by its key, and gives times as Instants. */

@@ -56,8 +56,13 @@ export function hasKeyAmong(table: TableName, keys: Iterable<string>): SQL {
   return sql`${keyTuple(table)} in (select * from unnest(${sql.join(lists, sql`, `)}))`;
 }
 
+/**
+ * Only the first column is offered to the index. Given a row comparison beside a list of ids, PostgreSQL 15
+ * scans the rest of the index once for each id that lies before the key; `is true` keeps it a plain filter.
+ */
 export function hasKeyAfter(table: TableName, key: string): SQL {
-  return sql`${keyTuple(table)} > ${key.split("/")}`;
+  const parts = key.split("/");
+  return sql`${keyColumns(table)[0]} >= ${parts[0]} and (${keyTuple(table)} > ${parts}) is true`;
 }
 
 const SCOPES_OF_USER = asList(
