@@ -5,6 +5,7 @@ import { i18n } from "@/locales/i18n";
 import { FigureCache } from "@/queries/figureCache";
 import { keepQueriesFresh } from "@/queries/freshness";
 import { keepProfile, keepTokens, type Profile } from "@/stores/cachedSession";
+import { forgetEngagementFilter } from "@/stores/engagementFilter";
 import { sendLanguage, useLanguage } from "@/stores/language";
 import { useLiteracyFilter } from "@/stores/literacyFilter";
 import { wipeStudentDraft } from "@/stores/studentDraft";
@@ -28,7 +29,7 @@ export interface Services {
 const figuresOf = ({ serverUrl, user }: Profile): FigureCache => new FigureCache(`${serverUrl} ${user.id}`);
 
 const wipeAll = (engine: SyncEngine, figures: FigureCache): Promise<unknown> =>
-  Promise.all([engine.signOut(), figures.close(), wipeStudentDraft()]);
+  Promise.all([engine.signOut(), figures.close(), wipeStudentDraft(), forgetEngagementFilter()]);
 
 /** Wipes what a sign-out left behind when the app was killed during it. */
 export async function finishSignOut(profile: Profile): Promise<void> {

@@ -31,3 +31,8 @@ export async function restoreEngagementFilter(): Promise<void> {
   const stored = await readJson<Filter>(KEY);
   if (stored) useEngagementFilter.setState(stored);
 }
+
+/** The next user of a shared phone must not read figures through someone else's class filter. */
+export function forgetEngagementFilter(): void {
+  useEngagementFilter.setState(useEngagementFilter.getInitialState());
+}

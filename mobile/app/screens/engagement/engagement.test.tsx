@@ -1,7 +1,8 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { chooseLanguage } from "@/stores/language";
-import { useEngagementFilter } from "@/stores/engagementFilter";
+import { forgetEngagementFilter, useEngagementFilter } from "@/stores/engagementFilter";
+import { signOut } from "@/stores/session";
 import {
   createDistrict,
   createRunningBatch,
@@ -18,7 +19,7 @@ import {
 import { shareTextFile } from "@/utils/shareFile";
 
 jest.mock("@/utils/shareFile", () => ({ shareTextFile: jest.fn() }));
-beforeEach(() => useEngagementFilter.setState(useEngagementFilter.getInitialState()));
+beforeEach(forgetEngagementFilter);
 
 const part = async (testId) => within(await screen.findByTestId(testId));
 const openBatch = (staff, { batch }) =>
@@ -158,4 +159,12 @@ test("centers that do not fit in the call list are a tap away", async () => {
   const listed = await (await part("engagement-calls")).findByText("Last");
   await act(async () => fireEvent.press(listed));
   expect((await part("engagement-remarks")).getByText("No active tutor")).toBeTruthy();
+});
+
+test("the next user of a shared phone starts with no filter", async () => {
+  const { coordinator, skillClass } = await createRunningBatch(server.admin, 1);
+  await openApp(coordinator, "Engagement");
+  await act(async () => useEngagementFilter.setState({ period: "last_week", classId: skillClass.id }));
+  await act(() => signOut());
+  expect(useEngagementFilter.getState()).toMatchObject({ period: "all_time", classId: null });
 });
