@@ -28,8 +28,10 @@ export interface Services {
 
 const figuresOf = ({ serverUrl, user }: Profile): FigureCache => new FigureCache(`${serverUrl} ${user.id}`);
 
-const wipeAll = (engine: SyncEngine, figures: FigureCache): Promise<unknown> =>
-  Promise.all([engine.signOut(), figures.close(), wipeStudentDraft(), forgetEngagementFilter()]);
+function wipeAll(engine: SyncEngine, figures: FigureCache): Promise<unknown> {
+  forgetEngagementFilter();
+  return Promise.all([engine.signOut(), figures.close(), wipeStudentDraft()]);
+}
 
 /** Wipes what a sign-out left behind when the app was killed during it. */
 export async function finishSignOut(profile: Profile): Promise<void> {
