@@ -32,8 +32,9 @@ const ONE_PLACE = { error: "one_place_required", path: ["groupId"] };
 const hasOnePlace = (row: { groupId: string | null; batchId: string | null }): boolean =>
   !row.groupId !== !row.batchId;
 
-const inOrder = (start: string | null, end: string | null): boolean => !start || !end || start <= end;
-const endingAt = (field: string): { error: string; path: string[] } => ({
+export const inOrder = (start?: string | null, end?: string | null): boolean =>
+  !start || !end || start <= end;
+export const endingAt = (field: string): { error: string; path: string[] } => ({
   error: "ends_before_start",
   path: [field],
 });

@@ -1,4 +1,12 @@
-import { LIMITS, placeIdOf, type Mark, type PushItem, type PushReply, type PushResult } from "@field/core";
+import {
+  compareText,
+  LIMITS,
+  placeIdOf,
+  type Mark,
+  type PushItem,
+  type PushReply,
+  type PushResult,
+} from "@field/core";
 import type { Connection } from "./connection";
 import type { Refusal } from "./discards";
 import type { Edit } from "./edits";
@@ -89,7 +97,7 @@ function byPlace(items: RowItem[]): RowItem[] {
         return { item, run, place: placeIdOf(item.payload as Mark) };
       return { item, run: ++run, place: "" };
     })
-    .sort((a, b) => a.run - b.run || Number(a.place > b.place) - Number(a.place < b.place))
+    .sort((a, b) => a.run - b.run || compareText(a.place, b.place))
     .map(({ item }) => item);
 }
 

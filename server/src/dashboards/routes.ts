@@ -1,4 +1,4 @@
-import { fields, PROGRAM_CODES } from "@field/core";
+import { endingAt, fields, inOrder, PROGRAM_CODES } from "@field/core";
 import { z } from "zod";
 import type { Context } from "../context";
 import type { Api } from "../http/api";
@@ -14,7 +14,7 @@ const querystring = z
     from: fields.orElse(fields.day, null),
     to: fields.orElse(fields.day, null),
   })
-  .refine(({ from, to }) => !from || !to || from <= to, { error: "ends_before_start", path: ["to"] });
+  .refine(({ from, to }) => inOrder(from, to), endingAt("to"));
 
 export function dashboardRoutes(api: Api, context: Context): void {
   api.get(

@@ -1,4 +1,4 @@
-import { fields, THRESHOLDS } from "@field/core";
+import { endingAt, fields, inOrder, THRESHOLDS } from "@field/core";
 import { z } from "zod";
 import type { Context } from "../context";
 import type { Api } from "../http/api";
@@ -24,7 +24,7 @@ const querystring = z
   })
   .refine(({ from, to }) => from || !to, { error: "required", path: ["from"] })
   .refine(({ from, to }) => to || !from, { error: "required", path: ["to"] })
-  .refine(({ from, to }) => !from || !to || from <= to, { error: "ends_before_start", path: ["to"] });
+  .refine(({ from, to }) => inOrder(from, to), endingAt("to"));
 
 export function engagementRoutes(api: Api, context: Context): void {
   api.get(

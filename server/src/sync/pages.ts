@@ -1,6 +1,7 @@
 // Cuts a selection of rows into pages, table by table and in key order. That order is stable while others
 // write, and follows the indexes.
 import {
+  compareText,
   keyOf,
   LIMITS,
   placeIdOf,
@@ -66,7 +67,7 @@ type Page = Pick<PullReply, "changes" | "nextPage">;
 /** A student's marks go side by side: gzip looks back only 32 KB, less than one large roll. */
 function pageOf(changes: Partial<RowSets>, nextPage: string | null): Page {
   const runOf = (mark: Mark): string => placeIdOf(mark) + mark.studentId;
-  changes.attendance?.sort((a, b) => Number(runOf(a) > runOf(b)) - Number(runOf(a) < runOf(b)));
+  changes.attendance?.sort((a, b) => compareText(runOf(a), runOf(b)));
   return { changes, nextPage };
 }
 

@@ -1,4 +1,13 @@
-import { fields, isHeadOffice, LIMITS, packMarks, TABLE_NAMES, type PullReply } from "@field/core";
+import {
+  endingAt,
+  fields,
+  inOrder,
+  isHeadOffice,
+  LIMITS,
+  packMarks,
+  TABLE_NAMES,
+  type PullReply,
+} from "@field/core";
 import { z } from "zod";
 import type { Context } from "../context";
 import { ApiError, type Api } from "../http/api";
@@ -53,7 +62,7 @@ const sliceQuery = z
     (query) => SUBJECTS.filter((name) => query[name]).length === 1,
     `Give exactly one of ${SUBJECTS.join(", ")}`,
   )
-  .refine(({ from, to }) => !from || !to || from <= to, { error: "ends_before_start", path: ["to"] });
+  .refine(({ from, to }) => inOrder(from, to), endingAt("to"));
 
 function asAsked({ packed }: { packed?: boolean }, page: PullReply): PullReply {
   const { attendance, ...changes } = page.changes;
