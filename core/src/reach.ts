@@ -25,12 +25,22 @@ export function isHeadOffice(role: Role): boolean {
   return role === "director" || role === "admin";
 }
 
+/** Whether a center Scope counts for this role. */
+export function worksAtCenters(role: Role): boolean {
+  return role === "tutor" || role === "coordinator";
+}
+
 export function scopedIds(user: Pick<Holder, "scopes">, kind: "schoolId" | "centerId"): string[] {
   return user.scopes.flatMap((scope) => scope[kind] ?? []);
 }
 
 export function staffOfGroup(group: Pick<Group, "tutorId" | "volunteerIds">): string[] {
   return group.tutorId ? [group.tutorId, ...group.volunteerIds] : group.volunteerIds;
+}
+
+/** For a batch at a center that the user reaches. */
+export function seesBatch(user: Pick<Holder, "id" | "role">, batch: Pick<Batch, "tutorIds">): boolean {
+  return user.role !== "tutor" || batch.tutorIds.includes(user.id);
 }
 
 /** `groups` and `batches` must include all those in the user's Scopes; others are ignored. */
@@ -42,7 +52,7 @@ export function reachOf(
   const everything = isHeadOffice(user.role);
   const volunteer = user.role === "volunteer";
   const schools = new Set(everything ? [] : scopedIds(user, "schoolId"));
-  const centers = new Set(everything || volunteer ? [] : scopedIds(user, "centerId"));
+  const centers = new Set(worksAtCenters(user.role) ? scopedIds(user, "centerId") : []);
   return {
     userId: user.id,
     everything,
@@ -52,9 +62,7 @@ export function reachOf(
       .filter((group) => schools.has(group.schoolId) && (!volunteer || staffOfGroup(group).includes(user.id)))
       .map((group) => group.id),
     batchIds: [...batches]
-      .filter(
-        (batch) => centers.has(batch.centerId) && (user.role !== "tutor" || batch.tutorIds.includes(user.id)),
-      )
+      .filter((batch) => centers.has(batch.centerId) && seesBatch(user, batch))
       .map((batch) => batch.id),
     registersAnywhere: centers.size > 0,
     seesAssessments: !volunteer,

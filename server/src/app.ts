@@ -58,6 +58,8 @@ export async function buildApp(
     encodings: ["gzip"],
     requestEncodings: ["gzip", "identity"],
     threshold: 300,
+    // Up to here, setting up a stream costs about as much as the compressing.
+    syncThreshold: 128 * 1024,
   });
   await app.register(swagger, {
     transform: jsonSchemaTransform,

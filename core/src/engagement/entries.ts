@@ -55,12 +55,17 @@ export function centerEntries(
   today: Day,
 ): (center: CenterFacts, batches: BatchFacts[]) => Required<CenterEngagement> {
   const judge = freshnessOn(today);
-  return (center, facts) => {
+  return ({ centerId, name, district, archived, weeks }, facts) => {
     const all = facts.map((batch) => batchEntry(batch, today, judge)).sort(newestFirst);
     const batches = all.filter((batch) => isWorthListing(batch, range));
     const figures = totalOf(all);
     return {
-      ...center,
+      // Named one by one: in Node 20, opening with a spread makes the whole count nearly twice as slow.
+      centerId,
+      name,
+      district,
+      archived,
+      weeks,
       ...figures,
       flags: centerFlags(figures, all),
       openStatuses: all.reduce((sum, batch) => sum + batch.openStatuses, 0),

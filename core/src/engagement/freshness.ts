@@ -43,8 +43,8 @@ export function freshnessOn(today: Day): (batch: Marking) => Gaps & { days: DayS
       strip.filter((_, at) => at >= firstChecked && days[at] === state);
     const unknown = checked("waiting");
     const waiting = batch.tutors
-      .map((tutor) => ({ ...tutor, days: unknown.filter((day) => mayHoldMarks(tutor, day)) }))
-      .filter((phone) => phone.days.length > 0);
+      .filter((tutor) => unknown.some((day) => mayHoldMarks(tutor, day)))
+      .map((tutor) => ({ ...tutor, days: unknown.filter((day) => mayHoldMarks(tutor, day)) }));
     return { days, waiting, unmarked: checked("not_marked") };
   };
 }

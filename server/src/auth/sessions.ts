@@ -1,9 +1,11 @@
 import { DAY_MS, toInstant, type Instant, type SessionReply, type User } from "@field/core";
 import { and, eq, gt, lt, sql } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
-import { findUser, loadViewer } from "../access/viewer";
+import { loadViewer } from "../access/viewer";
 import type { Context } from "../context";
+import { prepareRead } from "../db/json";
 import { sessions, users } from "../db/schema";
+import { rowsWhere } from "../db/synced";
 import { writeTransaction } from "../db/transactions";
 import { ApiError } from "../http/api";
 import { hashOf, newToken } from "./secrets";
@@ -81,19 +83,21 @@ export async function endSession({ db }: Context, refreshToken: string): Promise
   await db.delete(sessions).where(eq(sessions.refreshHash, hashOf(refreshToken)));
 }
 
+const isLive = and(
+  eq(sessions.tokenHash, sql.placeholder("hash")),
+  gt(sessions.tokenExpiresAt, sql.placeholder("now")),
+);
+const readHolder = prepareRead("token_holder", {
+  users: rowsWhere("users", sql`${users.id} = (select ${sessions.userId} from ${sessions} where ${isLive})`),
+});
+
 /** An onRequest hook: sets `request.user`, or answers 401. */
 export function requireSignIn(context: Context): (request: FastifyRequest) => Promise<void> {
   return async (request) => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
     if (!token) throw new ApiError(401, "unauthorized");
-    const live = and(
-      eq(sessions.tokenHash, hashOf(token)),
-      gt(sessions.tokenExpiresAt, toInstant(context.now())),
-    );
-    const user = await findUser(
-      context.db,
-      sql`${users.id} = (select ${sessions.userId} from ${sessions} where ${live})`,
-    );
+    const [user] = (await readHolder(context.db, { hash: hashOf(token), now: toInstant(context.now()) }))
+      .users;
     if (user?.status !== "active") throw new ApiError(401, "unauthorized");
     request.user = user;
   };

@@ -25,6 +25,7 @@ export function dashboardRoutes(api: Api, context: Context): void {
         querystring,
       },
     },
-    async ({ user, query }, reply) => sendIfChanged(reply, await dashboard(context, user.id, query)),
+    async ({ user, query }, reply) =>
+      sendIfChanged(reply, JSON.stringify(await dashboard(context, user.id, query))),
   );
 }

@@ -1,6 +1,6 @@
 // Rows cross the driver as JSON, many sets to a statement: one round trip, and the same types on both databases.
 import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import type { PgColumn, PgTable } from "drizzle-orm/pg-core";
+import { PgDialect, type PgColumn, type PgTable } from "drizzle-orm/pg-core";
 import type { Db } from "./database";
 import { INSTANT_TYPE } from "./schema/columns";
 
@@ -29,16 +29,33 @@ export function asList<Row>(query: SQL): SQL<Row[]> {
   return sql`(select coalesce(json_agg(found), '[]') from (${query}) found)`;
 }
 
-/** Evaluates each named expression, all in one statement. */
-export async function readTogether<Values extends object>(
-  db: Db,
-  expressions: { [Name in keyof Values]: SQL<Values[Name]> },
-): Promise<Values> {
+type Expressions<Values> = { [Name in keyof Values]: SQL<Values[Name]> };
+
+function selectAll<Values extends object>(expressions: Expressions<Values>): SQL {
   const named = Object.entries<SQL>(expressions).map(
     ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
   );
-  const { rows } = await db.execute(sql`select ${sql.join(named, sql`, `)}`);
-  return rows[0] as Values;
+  return sql`select ${sql.join(named, sql`, `)}`;
+}
+
+/** Evaluates each named expression, all in one statement. */
+export async function readTogether<Values extends object>(
+  db: Db,
+  expressions: Expressions<Values>,
+): Promise<Values> {
+  return (await db.execute(selectAll(expressions))).rows[0] as Values;
+}
+
+/** The same, with placeholders: built once, and planned once for each connection. One plan must suit all values. */
+export function prepareRead<Values extends object>(
+  name: string,
+  expressions: Expressions<Values>,
+): (db: Db, placeholders: Record<string, unknown>) => Promise<Values> {
+  const query = new PgDialect().sqlToQuery(selectAll(expressions));
+  return async (db, placeholders) => {
+    const found = await db._.session.prepareQuery(query, undefined, name, false).execute(placeholders);
+    return (found as { rows: [Values] }).rows[0];
+  };
 }
 
 export async function readList<Row>(db: Db, list: SQL<Row[]>): Promise<Row[]> {

@@ -151,7 +151,20 @@ test("the API equals a naive count after random marks, corrections, enrolment ch
     fc.array(range, { minLength: 3, maxLength: 3 }),
     async (pushes, ranges) => {
       const { coordinator, programId, people, itemFor, deleteStudent } = await createWorld();
+      async function expectNaiveCounts(period) {
+        const query = { programId, ...period };
+        const centers = await coordinator.get("/engagement", query);
+        for (const center of centers) {
+          expect(center).toMatchObject(await naiveCounts(center.centerId, period));
+          expect(center).toMatchObject(totalOf(center.batches));
+        }
+        expect(await server.admin.get("/engagement", { ...query, batches: true })).toEqual(
+          expect.arrayContaining(centers),
+        );
+      }
       for (const { changes, thenDelete } of pushes) {
+        // Read between writes too, so that the server holds figures that then go stale.
+        await expectNaiveCounts(null);
         const results = await coordinator.push(changes.map(itemFor));
         changes.forEach((made, at) => results[at].result === "ok" && accepted.add(made.kind));
         if (thenDelete !== null && people[thenDelete].status !== "deleted") {
@@ -159,18 +172,7 @@ test("the API equals a naive count after random marks, corrections, enrolment ch
           people[thenDelete].status = "deleted";
         }
       }
-      for (const period of [null, ...ranges]) {
-        const query = { programId, ...period };
-        const centers = await coordinator.get("/engagement", query);
-        for (const center of centers) {
-          expect(center).toMatchObject(await naiveCounts(center.centerId, period));
-          expect(center).toMatchObject(totalOf(center.batches));
-        }
-        // Head office's query takes another path through the counts.
-        expect(await server.admin.get("/engagement", { ...query, batches: true })).toEqual(
-          expect.arrayContaining(centers),
-        );
-      }
+      for (const period of [null, ...ranges]) await expectNaiveCounts(period);
     },
   );
   await fc.assert(property, { seed: 3, numRuns: 20, endOnFailure: true });

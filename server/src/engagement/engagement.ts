@@ -1,78 +1,46 @@
-import {
-  centerEntries,
-  dayAt,
-  reachOf,
-  THRESHOLDS,
-  type BatchFacts,
-  type CenterEngagement,
-  type TutorSync,
-} from "@field/core";
-import { loadViewer } from "../access/viewer";
+import { reachOf, THRESHOLDS, type DayRange, type User } from "@field/core";
 import { todayOf, type Context } from "../context";
-import type { Db } from "../db/database";
-import { snapshot } from "../db/transactions";
 import { ApiError } from "../http/api";
-import { readCounts, type BatchRow, type Choice, type Counts, type StaffRow } from "./counts";
-import { Tally } from "./tally";
+import type { Counts } from "./counts";
+import { entriesWriter } from "./entries";
+import { countsReader, type ReadCounts } from "./reader";
 
-async function countsInReach(tx: Db, userId: string, choice: Choice, tally: Tally): Promise<Counts> {
-  const { reach } = await loadViewer(tx, userId);
+interface Choice {
+  programId: string;
+  classId: string | null;
+  centerId: string | null;
+  range: DayRange | null;
+  batches?: boolean;
+}
+
+/** The user's centers. Which of their batches the user sees is left to `seesBatch`, which saves a query. */
+async function countsInReach(readCounts: ReadCounts, user: User, choice: Choice): Promise<Counts> {
+  const reach = reachOf(user, [], []);
   if (!reach.seesEngagement) throw new ApiError(403, "role_not_allowed");
-  const counts = await readCounts(tx, reach, choice, tally.windows);
+  const { programId, classId, centerId } = choice;
+  const reached = reach.everything ? null : reach.centerIds;
+  const chosen = centerId ? [centerId].filter((id) => !reached || reached.includes(id)) : reached;
+  const counts = await readCounts(programId, chosen);
   if (!counts.hasProgram) throw new ApiError(404, "unknown_program");
-  if (choice.classId && !counts.classes.some(({ id }) => id === choice.classId))
-    throw new ApiError(404, "unknown_class");
-  if (choice.centerId && counts.centers.length === 0)
+  if (classId && !counts.classes.some(({ id }) => id === classId)) throw new ApiError(404, "unknown_class");
+  if (centerId && counts.centers.length === 0)
     throw reach.everything ? new ApiError(404, "unknown_center") : new ApiError(403, "out_of_reach");
   return counts;
 }
 
-/** A named tutor who is disabled, has never signed in or no longer reaches the center cannot mark the batch. */
-function activeTutors(staff: StaffRow[], utcOffsetMinutes: number): (batch: BatchRow) => TutorSync[] {
-  const active = new Map(
-    staff
-      .filter(({ status }) => status === "active")
-      .map((member) => {
-        const { id: userId, name, lastCleanSyncAt: syncedAt } = member;
-        const syncedOn = syncedAt && dayAt(Date.parse(syncedAt), utcOffsetMinutes);
-        return [userId, { tutor: { userId, name, syncedOn }, centerIds: reachOf(member, [], []).centerIds }];
-      }),
-  );
-  return ({ tutorIds, centerId }) =>
-    tutorIds.flatMap((id) => {
-      const found = active.get(id);
-      return found?.centerIds.includes(centerId) ? found.tutor : [];
+/** Gives the function that answers with a list of `CenterEngagement`, as JSON. */
+export function engagementOf(context: Context): (user: User, choice: Choice) => Promise<string> {
+  const readCounts = countsReader(context.db);
+  const writeEntries = entriesWriter();
+  return async (user, choice) => {
+    const { classes, centers } = await countsInReach(readCounts, user, choice);
+    return writeEntries(centers, {
+      viewer: { id: user.id, role: user.role },
+      range: choice.range,
+      today: todayOf(context),
+      utcOffsetMinutes: context.utcOffsetMinutes(),
+      classes: classes.filter(({ id }) => !choice.classId || id === choice.classId),
+      listsBatches: choice.batches ?? centers.length <= THRESHOLDS.centersWithBatches,
     });
-}
-
-export async function engagement(
-  context: Context,
-  userId: string,
-  choice: Choice,
-  withBatches: boolean | undefined,
-): Promise<CenterEngagement[]> {
-  const today = todayOf(context);
-  const tally = new Tally(choice.range, today);
-  const counts = await snapshot(context.db, (tx) => countsInReach(tx, userId, choice, tally));
-
-  const titles = new Map(counts.classes.map(({ id, title }) => [id, title]));
-  const tutorsOf = activeTutors(counts.staff, context.utcOffsetMinutes());
-  const rowsOf = new Map(counts.centers.map(({ centerId }) => [centerId, [] as BatchRow[]]));
-  for (const row of counts.batches) rowsOf.get(row.centerId)?.push(row);
-
-  const listsBatches = withBatches ?? counts.centers.length <= THRESHOLDS.centersWithBatches;
-  const entryOf = centerEntries(choice.range, today);
-  const noWeeks = (): number[] => Array<number>(THRESHOLDS.trendWeeks).fill(0);
-  return counts.centers.map((center) => {
-    const weeks = { present: noWeeks(), absent: noWeeks() };
-    const facts: BatchFacts[] = [];
-    for (const row of rowsOf.get(center.centerId) ?? []) {
-      // A batch of another program's class has no title here.
-      const title = titles.get(row.classId);
-      if (title) facts.push(tally.factsOf(row, weeks, title, tutorsOf(row)));
-    }
-    const entry: CenterEngagement = entryOf({ ...center, weeks }, facts);
-    if (!listsBatches) entry.batches = undefined;
-    return entry;
-  });
+  };
 }

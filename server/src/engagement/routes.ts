@@ -3,7 +3,7 @@ import { z } from "zod";
 import type { Context } from "../context";
 import type { Api } from "../http/api";
 import { sendIfChanged } from "../http/etag";
-import { engagement } from "./engagement";
+import { engagementOf } from "./engagement";
 
 const optionalId = fields.orElse(fields.id, null);
 const optionalDay = fields.orElse(fields.day, null);
@@ -27,12 +27,13 @@ const querystring = z
   .refine(({ from, to }) => inOrder(from, to), endingAt("to"));
 
 export function engagementRoutes(api: Api, context: Context): void {
+  const engagement = engagementOf(context);
   api.get(
     "/engagement",
     { schema: { summary: "Enrolment, attendance and completion for each center in reach", querystring } },
-    async ({ user, query: { from, to, batches, ...choice } }, reply) => {
+    async ({ user, query: { from, to, ...choice } }, reply) => {
       const range = from && to ? { from, to } : null;
-      return sendIfChanged(reply, await engagement(context, user.id, { ...choice, range }, batches));
+      return sendIfChanged(reply, await engagement(user, { ...choice, range }));
     },
   );
 }

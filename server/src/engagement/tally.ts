@@ -19,28 +19,24 @@ const MARK_STRIDE = 4;
 const ROLL_STRIDE = 5;
 
 type Span = [first: number, last: number];
-const numberOf = (day: Day): number => Date.parse(day) / DAY_MS;
+const numberOf = (day: Day): number => Math.round(Date.parse(day) / DAY_MS);
 const spanOf = ({ from, to }: DayRange): Span => [numberOf(from), numberOf(to)];
 
-function sumMarks(marks: number[], [first, last]: Span): MarkCounts {
-  const sum = { present: 0, absent: 0, excused: 0 };
-  for (let at = 0; at < marks.length; at += MARK_STRIDE) {
-    if (marks[at]! < first || marks[at]! > last) continue;
-    sum.present += marks[at + 1]!;
-    sum.absent += marks[at + 2]!;
-    sum.excused += marks[at + 3]!;
-  }
-  return sum;
+/** Thousands of batches share a few hundred dates, and formatting one is slow. */
+const dates = new Map<number, Day>();
+function dateOf(day: number): Day {
+  if (!dates.has(day)) dates.set(day, dayAt(day * DAY_MS, 0));
+  return dates.get(day)!;
 }
+
+const noMarks = (): MarkCounts => ({ present: 0, absent: 0, excused: 0 });
+const holds = (span: Span, day: number): boolean => span[0] <= day && day <= span[1];
 
 /** Counts one request's batches, for a period (null is all time) as it stands today. */
 export class Tally {
-  /** The dates for which marks are needed day by day. */
-  readonly windows: DayRange[];
   private readonly spans: Record<"latest" | "previous" | "strip", Span>;
   private readonly firstMonday: number;
   private readonly lastDay: number;
-  private readonly dates = new Map<number, Day>();
 
   constructor(
     private readonly range: DayRange | null,
@@ -51,30 +47,31 @@ export class Tally {
     this.spans = { latest: spanOf(latest), previous: spanOf(previous), strip: spanOf(strip) };
     this.firstMonday = numberOf(trendMondays(range, today)[0]!);
     this.lastDay = range ? numberOf(range.to) : Infinity;
-    const trend = {
-      from: this.dateOf(this.firstMonday),
-      to: this.dateOf(this.firstMonday + 7 * THRESHOLDS.trendWeeks - 1),
-    };
-    this.windows = [{ from: previous.from, to: latest.to }, trend, strip];
   }
 
   /** Also adds the batch's marks to its center's `weeks`. */
   factsOf(row: BatchRow, weeks: WeeklyMarks, title: string, tutors: BatchFacts["tutors"]): BatchFacts {
     const marks = row.marks ?? [];
     const markedDays: Day[] = [];
+    const [latest, previous] = [noMarks(), noMarks()];
     for (let at = 0; at < marks.length; at += MARK_STRIDE) {
       const day = marks[at]!;
-      if (day >= this.spans.strip[0]) markedDays.push(this.dateOf(day));
+      if (day >= this.spans.strip[0]) markedDays.push(dateOf(day));
+      const side = holds(this.spans.latest, day) ? latest : holds(this.spans.previous, day) && previous;
+      if (side) {
+        side.present += marks[at + 1]!;
+        side.absent += marks[at + 2]!;
+        side.excused += marks[at + 3]!;
+      }
       const week = Math.floor((day - this.firstMonday) / 7);
       if (week < 0 || week >= THRESHOLDS.trendWeeks) continue;
       weeks.present[week]! += marks[at + 1]!;
       weeks.absent[week]! += marks[at + 2]!;
     }
-    const [latest, previous] = [sumMarks(marks, this.spans.latest), sumMarks(marks, this.spans.previous)];
     const { present, absent, excused } = this.range ? latest : row;
     const { enrolled, girls, completed, dropped, continuing, first, last } = this.sumRoll(row);
     return {
-      batchId: row.batchId,
+      batchId: row.id,
       title,
       startDate: row.startDate,
       endDate: row.endDate,
@@ -82,8 +79,8 @@ export class Tally {
       tutors,
       markedDays,
       lastMarkedOn: row.lastMarkedOn,
-      firstJoinedOn: first === Infinity ? null : this.dateOf(first),
-      lastLeftOn: first === Infinity || continuing > 0 ? null : this.dateOf(last),
+      firstJoinedOn: first === Infinity ? null : dateOf(first),
+      lastLeftOn: first === Infinity || continuing > 0 ? null : dateOf(last),
       continuing,
       counts: {
         enrolled,
@@ -124,11 +121,5 @@ export class Tally {
       sum.dropped += roll[at + 4]!;
     }
     return sum;
-  }
-
-  /** Thousands of batches share a few hundred dates. */
-  private dateOf(day: number): Day {
-    if (!this.dates.has(day)) this.dates.set(day, dayAt(day * DAY_MS, 0));
-    return this.dates.get(day)!;
   }
 }

@@ -27,3 +27,9 @@ export const batchCounts = pgTable("batch_counts", {
   /** Likewise `day, joined, girls, completed, dropped`, for each day on which the roll changed. */
   roll: json("roll").notNull().default([]),
 });
+
+/** Changes with any of a center's batches or their counts. Random, so that a restored database repeats none. */
+export const centerVersions = pgTable("center_versions", {
+  centerId: uuid("center_id").primaryKey(),
+  version: uuid("version").notNull().defaultRandom(),
+});

@@ -39,6 +39,7 @@ export const scopes = pgTable(
   },
   (table) => [
     index().on(table.userId),
+    index().on(table.centerId),
     check("scopes_one_place", sql`(school_id is null) <> (center_id is null)`),
   ],
 );
