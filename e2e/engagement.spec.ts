@@ -137,3 +137,26 @@ test("a failed refresh keeps the figures, an unchanged one is a 304, and the per
   await expect(ring(summary, 50)).toBeVisible();
   await expect(phone.text(/^Could not refresh/)).toBeHidden();
 });
+
+test("the summary swipes to the weekly trend and back", async ({ phone, page, server }) => {
+  const { coordinator, students, markOf } = await createRunningBatch(server.admin, 1);
+  await coordinator.save("attendance", markOf(students[0]));
+  await openEngagement(phone, coordinator);
+  const figure = ring(part(phone, "engagement-summary"), 100);
+  await expect(figure).toBeInViewport();
+  const y = (await figure.boundingBox()).y + 40;
+  const screen = await page.context().newCDPSession(page);
+  async function swipe(...stops) {
+    for (const [at, x] of stops.entries())
+      await screen.send("Input.dispatchTouchEvent", {
+        type: at ? "touchMove" : "touchStart",
+        touchPoints: [{ x, y }],
+      });
+    await screen.send("Input.dispatchTouchEvent", { type: "touchEnd", touchPoints: [] });
+  }
+
+  await swipe(310, 250, 150, 60);
+  await expect(phone.control(/^Weekly attendance: .* 100%$/, "img")).toBeInViewport({ ratio: 1 });
+  await swipe(60, 150, 250, 310);
+  await expect(figure).toBeInViewport({ ratio: 1 });
+});

@@ -62,9 +62,7 @@ function Call({ center, divided }: { center: CenterEngagement; divided: boolean 
         <Icon name={worst.icon} tone={worst.tone} size={18} />
       </View>
       <View className="flex-1">
-        <Text weight="semibold" numberOfLines={2}>
-          {center.name}
-        </Text>
+        <Text weight="semibold">{center.name}</Text>
         <Text variant="caption" tone="muted">
           {worst.text}
         </Text>

@@ -1,9 +1,10 @@
 import { fields, lastDays, NAMED_PERIODS, rangeOfPeriod, type DayRange, type Period } from "@field/core";
 import { useState, type ReactElement, type ReactNode } from "react";
+import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { Sheet } from "@/components/modals/Sheet";
-import { Button, Chips, DateField, useZodForm } from "@/components/ui";
+import { Button, Chips, DateField, Text, useZodForm } from "@/components/ui";
 import { useFormat } from "@/locales/format";
 import { useToday } from "@/queries/clock";
 
@@ -59,6 +60,9 @@ function RangeSheet(props: {
 }): ReactElement {
   const { t } = useTranslation();
   const { control, handleSubmit } = useZodForm(rangeSchema, props.initial);
+  const format = useFormat();
+  // A browser's date field may put the month first.
+  const typed = rangeSchema.safeParse(useWatch({ control })).data;
   const apply = handleSubmit((range) => {
     props.onClose();
     props.onChoose(range);
@@ -72,6 +76,9 @@ function RangeSheet(props: {
     >
       <DateField control={control} name="from" label={t("common.from")} />
       <DateField control={control} name="to" label={t("common.to")} />
+      <Text tone="accent" weight="semibold">
+        {typed ? format.range(typed) : " "}
+      </Text>
     </Sheet>
   );
 }

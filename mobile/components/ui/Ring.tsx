@@ -39,7 +39,8 @@ export function Ring({ percent, label, tone = "accent", size: sizeName = "medium
         duration={0}
         rounded
         rotation="-90deg"
-        color={colors[tone]}
+        // The arc lies under the track, and its edge would show through an empty ring.
+        color={percent === null ? colors.raised : colors[tone]}
         backgroundColor={colors.raised}
       />
       <View className="absolute inset-0 items-center justify-center">

@@ -12,6 +12,8 @@ import { Text } from "./Text";
 export interface FrameProps {
   title: string;
   subtitle?: ReactNode;
+  /** For a title and subtitle of bounded length. Others end in "…" after two lines. */
+  uncut?: boolean;
   /** The square accent button beside the title. */
   action?: Action;
   /** Other controls beside the title. */
@@ -49,6 +51,7 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
   const insets = useSafeAreaInsets();
   const navigation = use(NavigationContext);
   const inTabs = navigation?.getState().type === "tab";
+  const lines = props.uncut ? undefined : 2;
   const pushed = navigation !== undefined && !inTabs;
   return (
     <KeyboardAvoidingView behavior="padding" style={{ flex: 1, backgroundColor: useColors().page }}>
@@ -77,13 +80,13 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
             <Text
               variant={pushed ? "name" : "title"}
               role="heading"
-              numberOfLines={2}
+              numberOfLines={lines}
               maxFontSizeMultiplier={1.3}
             >
               {title}
             </Text>
             {subtitle ? (
-              <Text variant={pushed ? "label" : "body"} tone={pushed ? "muted" : "ink"} numberOfLines={2}>
+              <Text variant={pushed ? "label" : "body"} tone={pushed ? "muted" : "ink"} numberOfLines={lines}>
                 {subtitle}
               </Text>
             ) : null}

@@ -13,7 +13,7 @@ interface Props {
 /** A coloured dot with its meaning in words. */
 export function StatusDot({ label, tone = "accent" }: Props): ReactElement {
   return (
-    <View className="flex-row gap-2">
+    <View className="max-w-full flex-row gap-2">
       <View className={`mt-[7px] size-2 rounded-full ${FILLS[tone]}`} />
       <Text variant="label" tone={tone === "accent" ? "muted" : tone} className="shrink">
         {label}

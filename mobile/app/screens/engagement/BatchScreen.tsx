@@ -4,7 +4,6 @@ import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/params";
 import { Caveats, HeldPeriod, LastUpdated } from "@/components/engagement/Caveats";
 import { DayStrip } from "@/components/engagement/DayStrip";
-import { Filters } from "@/components/engagement/Filters";
 import { RemarksCard } from "@/components/engagement/Remarks";
 import { SlippingStudents, StudentRow } from "@/components/engagement/StudentRows";
 import { useFrame } from "@/components/engagement/useFrame";
@@ -29,13 +28,17 @@ export function BatchScreen({ route, navigation }: ScreenProps<"EngagementBatch"
     [batch, rows.data, range, today],
   );
   const query = { ...figures, refetch: () => Promise.all([figures.refetch(), rows.refetch()]) };
+  const frame = useFrame(query, {
+    kind: t("engagement.batch.title"),
+    name: batch?.title,
+    place: figures.data?.name ?? "",
+    withoutClassFilter: true,
+  });
 
   return (
     <ListScreen
-      title={batch?.title ?? t("engagement.batch.title")}
-      {...useFrame(query, figures.data?.name ?? "")}
+      {...frame}
       query={batch ? rows : figures.data ? figures.withBatches : figures}
-      filters={<Filters />}
       summary={
         <>
           <Caveats query={query} />

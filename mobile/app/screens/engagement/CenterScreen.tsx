@@ -3,7 +3,6 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/params";
 import { Caveats, HeldPeriod, LastUpdated } from "@/components/engagement/Caveats";
-import { Filters } from "@/components/engagement/Filters";
 import { RemarksCard } from "@/components/engagement/Remarks";
 import { ReportActions } from "@/components/engagement/ReportActions";
 import { BatchCard } from "@/components/engagement/StandingCard";
@@ -55,10 +54,8 @@ export function CenterScreen({ route }: ScreenProps<"EngagementCenter">): ReactE
 
   return (
     <ListScreen
-      title={name}
-      {...useFrame(query, district)}
+      {...useFrame(query, { kind: t("common.center"), name, place: district })}
       query={showsTrend || !center ? query : query.withBatches}
-      filters={<Filters choice={choice} />}
       summary={
         <>
           <Caveats query={query} />

@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { CallList } from "@/components/engagement/CallList";
 import { Caveats, HeldPeriod, SettlingNotice } from "@/components/engagement/Caveats";
-import { Filters } from "@/components/engagement/Filters";
 import { ReportActions } from "@/components/engagement/ReportActions";
 import { CenterCard } from "@/components/engagement/StandingCard";
 import { SummaryCard } from "@/components/engagement/SummaryCard";
@@ -40,6 +39,10 @@ export function ProgramScreen(): ReactElement {
     [centers, range, asOf, updatedAt],
   );
 
+  // With nothing to sum up, a wide screen has no second column.
+  const hasNoCenters = data?.length === 0;
+  const caveats = <Caveats query={query} />;
+
   function whyEmpty(): ReactElement {
     if (asOf)
       return (
@@ -61,41 +64,43 @@ export function ProgramScreen(): ReactElement {
 
   return (
     <ListScreen
-      title={t("engagement.title")}
-      {...useFrame(query)}
+      {...useFrame(query, { kind: t("engagement.title") })}
       query={query}
-      filters={<Filters choice={choice} />}
       summary={
-        <>
-          <Caveats query={query} />
-          {overview}
-          {asOf && updatedAt && (
-            <ReportActions
-              centers={found}
-              choice={choice}
-              updatedAt={updatedAt}
-              narrowedTo={search.trim() && t("engagement.share.search", { text: search.trim() })}
-            />
-          )}
-        </>
-      }
-      header={
-        asOf && (
+        !hasNoCenters && (
           <>
-            <SectionTitle title={t("engagement.centers.title")} />
-            <SearchBox label={t("engagement.centers.search")} value={search} onChange={setSearch} />
-            <Chips
-              scroll
-              label={t("engagement.centers.sort")}
-              options={CENTER_SORTS.map((value) => ({
-                value,
-                label: t(`engagement.centers.sorts.${value}`),
-              }))}
-              value={sort}
-              onChange={(chosen) => useEngagementFilter.setState({ sort: chosen })}
-            />
+            {caveats}
+            {overview}
+            {asOf && updatedAt && (
+              <ReportActions
+                centers={found}
+                choice={choice}
+                updatedAt={updatedAt}
+                narrowedTo={search.trim() && t("engagement.share.search", { text: search.trim() })}
+              />
+            )}
           </>
         )
+      }
+      header={
+        hasNoCenters
+          ? caveats
+          : asOf && (
+              <>
+                <SectionTitle title={t("engagement.centers.title")} />
+                <SearchBox label={t("engagement.centers.search")} value={search} onChange={setSearch} />
+                <Chips
+                  scroll
+                  label={t("engagement.centers.sort")}
+                  options={CENTER_SORTS.map((value) => ({
+                    value,
+                    label: t(`engagement.centers.sorts.${value}`),
+                  }))}
+                  value={sort}
+                  onChange={(chosen) => useEngagementFilter.setState({ sort: chosen })}
+                />
+              </>
+            )
       }
       items={found}
       keyOf={({ centerId }) => centerId}
