@@ -53,15 +53,8 @@ function entriesOf(view: View): (center: CenterRow) => CenterEngagement {
     for (const row of batches) {
       const title = titles.get(row.classId);
       if (!title || !seesBatch(viewer, row)) continue;
-      const named = row.tutorIds.map((id) => tutors.get(id));
-      facts.push(
-        tally.factsOf(
-          row,
-          weeks,
-          title,
-          named.filter((tutor) => tutor !== undefined),
-        ),
-      );
+      const named = row.tutorIds.map((id) => tutors.get(id)).filter((tutor) => tutor !== undefined);
+      facts.push(tally.factsOf(row, weeks, title, named));
     }
     const entry: CenterEngagement = entryOf({ centerId, name, district, archived, weeks }, facts);
     if (!view.listsBatches) entry.batches = undefined;
