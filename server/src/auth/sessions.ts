@@ -5,7 +5,7 @@ import { loadViewer } from "../access/viewer";
 import type { Context } from "../context";
 import { prepareRead } from "../db/json";
 import { sessions, users } from "../db/schema";
-import { rowsWhere } from "../db/synced";
+import { wireList } from "../db/synced";
 import { writeTransaction } from "../db/transactions";
 import { ApiError } from "../http/api";
 import { hashOf, newToken } from "./secrets";
@@ -87,17 +87,17 @@ const isLive = and(
   eq(sessions.tokenHash, sql.placeholder("hash")),
   gt(sessions.tokenExpiresAt, sql.placeholder("now")),
 );
-const readHolder = prepareRead("token_holder", {
-  users: rowsWhere("users", sql`${users.id} = (select ${sessions.userId} from ${sessions} where ${isLive})`),
-});
+const readHolder = prepareRead<User>(
+  "token_holder",
+  sql`select ${wireList("users")} from ${users} where id = (select ${sessions.userId} from ${sessions} where ${isLive})`,
+);
 
 /** An onRequest hook: sets `request.user`, or answers 401. */
 export function requireSignIn(context: Context): (request: FastifyRequest) => Promise<void> {
   return async (request) => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
     if (!token) throw new ApiError(401, "unauthorized");
-    const [user] = (await readHolder(context.db, { hash: hashOf(token), now: toInstant(context.now()) }))
-      .users;
+    const [user] = await readHolder(context.db, { hash: hashOf(token), now: toInstant(context.now()) });
     if (user?.status !== "active") throw new ApiError(401, "unauthorized");
     request.user = user;
   };

@@ -29,32 +29,27 @@ export function asList<Row>(query: SQL): SQL<Row[]> {
   return sql`(select coalesce(json_agg(found), '[]') from (${query}) found)`;
 }
 
-type Expressions<Values> = { [Name in keyof Values]: SQL<Values[Name]> };
-
-function selectAll<Values extends object>(expressions: Expressions<Values>): SQL {
-  const named = Object.entries<SQL>(expressions).map(
-    ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
-  );
-  return sql`select ${sql.join(named, sql`, `)}`;
-}
-
 /** Evaluates each named expression, all in one statement. */
 export async function readTogether<Values extends object>(
   db: Db,
-  expressions: Expressions<Values>,
+  expressions: { [Name in keyof Values]: SQL<Values[Name]> },
 ): Promise<Values> {
-  return (await db.execute(selectAll(expressions))).rows[0] as Values;
+  const named = Object.entries<SQL>(expressions).map(
+    ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
+  );
+  const { rows } = await db.execute(sql`select ${sql.join(named, sql`, `)}`);
+  return rows[0] as Values;
 }
 
-/** The same, with placeholders: built once, and planned once for each connection. One plan must suit all values. */
-export function prepareRead<Values extends object>(
+/** A query with placeholders: built once, and planned once for each connection. One plan must suit all values. */
+export function prepareRead<Row>(
   name: string,
-  expressions: Expressions<Values>,
-): (db: Db, placeholders: Record<string, unknown>) => Promise<Values> {
-  const query = new PgDialect().sqlToQuery(selectAll(expressions));
+  select: SQL,
+): (db: Db, placeholders: Record<string, unknown>) => Promise<Row[]> {
+  const query = new PgDialect().sqlToQuery(select);
   return async (db, placeholders) => {
     const found = await db._.session.prepareQuery(query, undefined, name, false).execute(placeholders);
-    return (found as { rows: [Values] }).rows[0];
+    return (found as { rows: Row[] }).rows;
   };
 }
 

@@ -48,7 +48,6 @@ export interface Counts {
   centers: CenterRow[];
 }
 
-const programId = sql.placeholder("programId");
 const listOf = (name: string): SQL => sql`${sql.placeholder(name)}::uuid[]`;
 
 // Center by center: in one join, PostgreSQL scans the whole country's rows to find a district's.
@@ -61,19 +60,34 @@ const STAFF = asList(sql`select id, name, role,
     (select last_clean_sync_at from ${staffSyncs} where user_id = id) as "lastCleanSyncAt"
   from ${users} where status = 'active' and id in (select user_id from ${scopes} where center_id = chosen.id)`);
 
+const CLASSES = asList(sql`select id, title from ${skillClasses} where program_id = programs.id order by id`);
+
+// A row for each center, so that the first are parsed while the database writes the rest.
+const readRows = prepareRead<{ classes: Counts["classes"] | null; center: CenterRow | null }>(
+  "engagement_counts",
+  sql`select ${CLASSES} as classes, null::json as center from ${programs} where id = ${sql.placeholder("programId")}
+    union all
+    select null, to_json(center) from (
+      select id as "centerId", name, district, archived, version, ${STAFF} as staff,
+        case when version in (select unnest(${listOf("heldVersions")})) then '[]' else ${BATCHES} end as batches
+      from (select id, name, district, archived, ${VERSION} from ${centers}
+        where id in (select unnest(coalesce(${listOf("centerIds")}, array(select id from ${centers}))))
+        order by name, id) chosen) center`,
+);
+
 /**
  * One statement, so that all is of one moment. `centerIds` is null for every center. A center at one of
  * `heldVersions` comes with no batches.
  */
-export const selectCounts: (
+export async function selectCounts(
   db: Db,
   given: { programId: string; centerIds: string[] | null; heldVersions: string[] },
-) => Promise<Counts> = prepareRead<Counts>("engagement_counts", {
-  hasProgram: sql`exists (select from ${programs} where id = ${programId})`,
-  classes: asList(sql`select id, title from ${skillClasses} where program_id = ${programId} order by id`),
-  centers: asList(sql`select id as "centerId", name, district, archived, version, ${STAFF} as staff,
-      case when version in (select unnest(${listOf("heldVersions")})) then '[]' else ${BATCHES} end as batches
-    from (select id, name, district, archived, ${VERSION} from ${centers}
-      where id in (select unnest(coalesce(${listOf("centerIds")}, array(select id from ${centers}))))
-      order by name, id) chosen`),
-});
+): Promise<Counts> {
+  const rows = await readRows(db, given);
+  const classes = rows.find((row) => row.classes)?.classes;
+  return {
+    hasProgram: Boolean(classes),
+    classes: classes ?? [],
+    centers: rows.flatMap(({ center }) => center ?? []),
+  };
+}
