@@ -1,5 +1,6 @@
 // The skills program's classes, each with its batches.
 import type { Day } from "./dates";
+import { worksAtCenters } from "./reach";
 import type { Batch, Center, SkillClass } from "./rows";
 import { compareText, foldName, sortedByName } from "./text";
 import type { StaffMember } from "./users";
@@ -76,9 +77,7 @@ export function tutorChoices(
   assignedIds: readonly string[],
 ): StaffMember[] {
   const teachesThere = ({ role, status, scopes }: StaffMember): boolean =>
-    (role === "tutor" || role === "coordinator") &&
-    status !== "disabled" &&
-    scopes.some((scope) => scope.centerId === centerId);
+    worksAtCenters(role) && status !== "disabled" && scopes.some((scope) => scope.centerId === centerId);
   return sortedByName(
     staff.filter((member) => assignedIds.includes(member.id) || teachesThere(member)),
     ({ name }) => name,

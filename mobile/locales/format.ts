@@ -66,3 +66,7 @@ function formatFor(language: Language): Format {
 const FORMATS = { en: formatFor("en"), hi: formatFor("hi") };
 
 export const useFormat = (): Format => FORMATS[useTranslation().i18n.language as Language];
+
+/** Details side by side, less those that are missing. */
+export const inOneLine = (parts: readonly (string | false | null | undefined)[]): string =>
+  parts.filter(Boolean).join(" · ");

@@ -42,9 +42,10 @@ export function freshnessOn(today: Day): (batch: Marking) => Gaps & { days: DayS
     const checked = (state: DayState): Day[] =>
       strip.filter((_, at) => at >= firstChecked && days[at] === state);
     const unknown = checked("waiting");
-    const waiting = batch.tutors
-      .filter((tutor) => unknown.some((day) => mayHoldMarks(tutor, day)))
-      .map((tutor) => ({ ...tutor, days: unknown.filter((day) => mayHoldMarks(tutor, day)) }));
+    const waiting = batch.tutors.flatMap((tutor) => {
+      const unsent = unknown.filter((day) => mayHoldMarks(tutor, day));
+      return unsent.length > 0 ? { ...tutor, days: unsent } : [];
+    });
     return { days, waiting, unmarked: checked("not_marked") };
   };
 }

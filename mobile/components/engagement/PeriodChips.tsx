@@ -1,4 +1,13 @@
-import { fields, lastDays, NAMED_PERIODS, rangeOfPeriod, type DayRange, type Period } from "@field/core";
+import {
+  endingAt,
+  fields,
+  inOrder,
+  lastDays,
+  NAMED_PERIODS,
+  rangeOfPeriod,
+  type DayRange,
+  type Period,
+} from "@field/core";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -10,7 +19,7 @@ import { useToday } from "@/queries/clock";
 
 const rangeSchema = z
   .object({ from: fields.day, to: fields.day })
-  .refine(({ from, to }) => from <= to, { error: "ends_before_start", path: ["to"] });
+  .refine(({ from, to }) => inOrder(from, to), endingAt("to"));
 
 interface Props {
   value: Period;

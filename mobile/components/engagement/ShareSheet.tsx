@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Sheet } from "@/components/modals/Sheet";
 import { Button, Card, Notice, Text } from "@/components/ui";
 import { useEngine, useUser } from "@/contexts/services";
+import { inOneLine } from "@/locales/format";
 import { ENGAGEMENT_PATH, type EngagementChoice } from "@/queries/engagement";
 import { shareTextFile } from "@/utils/shareFile";
 import { SettlingNotice } from "./Caveats";
@@ -24,7 +25,7 @@ export function ShareSheet({ report, onClose }: { report: Report; onClose: () =>
   const { t } = useTranslation();
   const words = useWords();
   const engine = useEngine();
-  const covers = [words.reach(useUser().role), skillClass?.title, narrowedTo].filter(Boolean).join(" · ");
+  const covers = inOneLine([words.reach(useUser().role), skillClass?.title, narrowedTo]);
   const lacksBatches = centers.some(({ batches }) => !batches);
 
   async function share(by: "center" | "batch", rows: CenterEngagement[], countedAt: number): Promise<void> {

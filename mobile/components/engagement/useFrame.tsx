@@ -5,6 +5,7 @@ import { Text } from "@/components/ui";
 import type { FrameProps } from "@/components/ui/ScreenFrame";
 import { useUser } from "@/contexts/services";
 import { useIsWide } from "@/contexts/theme";
+import { inOneLine } from "@/locales/format";
 import type { Engagement } from "@/queries/engagement";
 import { Filters } from "./Filters";
 import { useWords } from "./words";
@@ -21,8 +22,6 @@ interface Subject {
   /** A batch has one class already. */
   withoutClassFilter?: boolean;
 }
-
-const inOneLine = (parts: (string | false | undefined)[]): string => parts.filter(Boolean).join(" · ");
 
 /** What the three screens share: a heading that says what the figures cover, the refresh button and the filters. */
 export function useFrame(

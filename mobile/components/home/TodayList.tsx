@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useNav } from "@/app/navigation/params";
 import { Button, ErrorState, Notice, Row, RowGroup, SectionTitle, Text } from "@/components/ui";
 import { useUser } from "@/contexts/services";
+import { inOneLine } from "@/locales/format";
 import { useToday } from "@/queries/clock";
 import { useMarkedPlaceIds, usePlacesMeetingOn } from "@/queries/places";
 import { useTable } from "@/queries/rows";
@@ -49,7 +50,7 @@ function UnmarkedPlaces(): ReactElement | null {
             onPress={() => navigation.navigate("Attendance", place)}
           >
             <Text variant="label" tone="accent">
-              {[site, namesOf(staffIds)].filter(Boolean).join(" · ")}
+              {inOneLine([site, namesOf(staffIds)])}
             </Text>
           </Row>
         ))}

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useNav } from "@/app/navigation/params";
 import { Card, EmptyState, Icon, ListScreen, SectionTitle, StatusDot, Tag, Text } from "@/components/ui";
 import { useEngine, useUser } from "@/contexts/services";
-import { useFormat } from "@/locales/format";
+import { inOneLine, useFormat } from "@/locales/format";
 import { useGroupSummaries, useOwnSchools, type GroupSummary } from "@/queries/groups";
 import { FilterBar, useFilters } from "./Filters";
 
@@ -90,9 +90,10 @@ function GroupCard({ group, level, size }: GroupSummary): ReactElement {
           {group.name}
         </Text>
         <Text variant="label" tone="accent">
-          {[level && format.label(level), t("literacy.students.count", { count: size, shown: size })]
-            .filter(Boolean)
-            .join(" · ")}
+          {inOneLine([
+            level && format.label(level),
+            t("literacy.students.count", { count: size, shown: size }),
+          ])}
         </Text>
         {group.archived && <Tag label={t("common.archived")} />}
       </View>

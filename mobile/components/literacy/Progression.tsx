@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card, Row, RowGroup, Tag, Text } from "@/components/ui";
 import { FILLS } from "@/components/ui/tones";
-import { useFormat } from "@/locales/format";
+import { inOneLine, useFormat } from "@/locales/format";
 import { useTable } from "@/queries/rows";
 
 export const DIRECTION_TONES = { up: "good", same: "muted", down: "low" } as const;
@@ -102,13 +102,11 @@ export function AssessmentList(props: {
           <Row
             key={id}
             title={`${t(`common.subjects.${subject}`)}: ${format.label(level)}`}
-            detail={[
+            detail={inOneLine([
               t(`literacy.types.${type}`),
               format.fullDate(assessedAt),
               staff?.find((user) => user.id === assessorId)?.name,
-            ]
-              .filter(Boolean)
-              .join(" · ")}
+            ])}
             onPress={onEdit && (() => onEdit(assessment))}
           >
             {score !== null && (

@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { useNav, type GroupOrBatch } from "@/app/navigation/params";
 import { Button, QueryState, Row, RowGroup, SectionTitle, Text } from "@/components/ui";
 import { useUser } from "@/contexts/services";
-import { useFormat } from "@/locales/format";
+import { inOneLine, useFormat } from "@/locales/format";
 import { useToday } from "@/queries/clock";
 import { useRows, useTable } from "@/queries/rows";
 
@@ -39,12 +39,10 @@ export function RecentLogs({ place }: { place: GroupOrBatch }): ReactElement {
     <Row
       key={log.id}
       title={format.weekdayDate(log.date)}
-      detail={[
+      detail={inOneLine([
         t("settings.changes.minutes", { count: log.minutes }),
         staff?.find(({ id }) => id === log.loggedBy)?.name,
-      ]
-        .filter(Boolean)
-        .join(" · ")}
+      ])}
       onPress={writes ? () => navigation.navigate("SessionLog", { ...place, logId: log.id }) : undefined}
     >
       {activities && log.activities.length > 0 && (

@@ -2,6 +2,7 @@ import { shortId, type Student } from "@field/core";
 import { useState, type ComponentProps, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, QueryState, Row, RowGroup, SearchBox, Text } from "@/components/ui";
+import { inOneLine } from "@/locales/format";
 import { useRows, useTable } from "@/queries/rows";
 import { SERVER_SEARCH_FROM, useStudentSearch } from "@/queries/studentSearch";
 
@@ -78,11 +79,5 @@ function StudentRow({
   ...row
 }: { student: Student } & Partial<ComponentProps<typeof Row>>): ReactElement {
   const school = useTable("schools", { id: student.schoolId }).data?.[0];
-  return (
-    <Row
-      title={student.name}
-      detail={[shortId(student.id), school?.name].filter(Boolean).join(" · ")}
-      {...row}
-    />
-  );
+  return <Row title={student.name} detail={inOneLine([shortId(student.id), school?.name])} {...row} />;
 }

@@ -4,6 +4,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useNav } from "@/app/navigation/params";
 import { Button, SectionTitle } from "@/components/ui";
+import { inOneLine } from "@/locales/format";
 
 export function ClassHeading({
   skillClass,
@@ -21,7 +22,7 @@ export function ClassHeading({
   return (
     <SectionTitle
       title={name}
-      detail={detail.filter(Boolean).join(" · ")}
+      detail={inOneLine(detail)}
       right={
         manages && (
           <View className="flex-row gap-2 self-start">

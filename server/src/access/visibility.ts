@@ -1,4 +1,4 @@
-// The one filter behind pull, slices, push results, photos and figures. It reads a Reach, never a role.
+// The one filter behind pull, slices, push results, photos and dashboards. It reads a Reach, never a role.
 import type { Reach, TableName } from "@field/core";
 import { eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { isAmong } from "../db/json";

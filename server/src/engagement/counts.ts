@@ -42,9 +42,14 @@ export interface CenterRow extends Omit<CenterFacts, "weeks"> {
   staff: StaffRow[];
 }
 
+export interface ClassRow {
+  id: string;
+  title: string;
+}
+
 export interface Counts {
-  hasProgram: boolean;
-  classes: { id: string; title: string }[];
+  /** Null when there is no such program. */
+  classes: ClassRow[] | null;
   centers: CenterRow[];
 }
 
@@ -63,7 +68,7 @@ const STAFF = asList(sql`select id, name, role,
 const CLASSES = asList(sql`select id, title from ${skillClasses} where program_id = programs.id order by id`);
 
 // A row for each center, so that the first are parsed while the database writes the rest.
-const readRows = prepareRead<{ classes: Counts["classes"] | null; center: CenterRow | null }>(
+const readRows = prepareRead<{ classes: ClassRow[] | null; center: CenterRow | null }>(
   "engagement_counts",
   sql`select ${CLASSES} as classes, null::json as center from ${programs} where id = ${sql.placeholder("programId")}
     union all
@@ -84,10 +89,8 @@ export async function selectCounts(
   given: { programId: string; centerIds: string[] | null; heldVersions: string[] },
 ): Promise<Counts> {
   const rows = await readRows(db, given);
-  const classes = rows.find((row) => row.classes)?.classes;
   return {
-    hasProgram: Boolean(classes),
-    classes: classes ?? [],
+    classes: rows.find((row) => row.classes)?.classes ?? null,
     centers: rows.flatMap(({ center }) => center ?? []),
   };
 }

@@ -14,7 +14,7 @@ import {
 } from "@field/core";
 import { LRUCache } from "lru-cache";
 import { hash } from "node:crypto";
-import type { CenterRow, Counts, StaffRow } from "./counts";
+import type { CenterRow, ClassRow, StaffRow } from "./counts";
 import { Tally } from "./tally";
 
 /** With its center, this is all that an entry may depend on: the two together are its key. */
@@ -24,7 +24,7 @@ export interface View {
   today: Day;
   utcOffsetMinutes: number;
   /** Only their batches count. */
-  classes: Counts["classes"];
+  classes: ClassRow[];
   listsBatches: boolean;
 }
 

@@ -19,7 +19,7 @@ const MARK_STRIDE = 4;
 const ROLL_STRIDE = 5;
 
 type Span = [first: number, last: number];
-const numberOf = (day: Day): number => Math.round(Date.parse(day) / DAY_MS);
+const numberOf = (day: Day): number => Date.parse(day) / DAY_MS;
 const spanOf = ({ from, to }: DayRange): Span => [numberOf(from), numberOf(to)];
 
 /** Thousands of batches share a few hundred dates, and formatting one is slow. */

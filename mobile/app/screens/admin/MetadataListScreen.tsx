@@ -11,6 +11,7 @@ import {
 } from "@/components/admin/metadataKinds";
 import { EmptyState, ListScreen, Row, SearchBox, Segmented } from "@/components/ui";
 import { useEngine } from "@/contexts/services";
+import { inOneLine } from "@/locales/format";
 import { useMetadata } from "@/queries/metadata";
 
 interface Entry {
@@ -24,7 +25,7 @@ function entriesOf(table: MetadataTable, wording: Wording): Entry[] {
   const kind = kindOf(table);
   const entries = wording.rows[table].map((row) => {
     const title = kind.title(row, wording);
-    const detail = kind.details(row, wording).filter(Boolean).join(" · ");
+    const detail = inOneLine(kind.details(row, wording));
     return { row, title, detail, searched: foldName(`${title} ${detail}`) };
   });
   return sortedByName(entries, ({ title }) => title).sort((a, b) => kind.compare?.(a.row, b.row) ?? 0);
