@@ -22,10 +22,9 @@ const line = tidy
   .refine((text) => !UNPRINTABLE.test(text), "invalid_characters")
   .overwrite((text) => text.replace(/\s+/g, " "));
 
-export const personName = line.refine(
-  (name) => length(name) >= 2 && length(name) <= LIMITS.nameLength,
-  "name_length",
-);
+export const personName = line
+  .refine((name) => length(name) >= 2 && length(name) <= LIMITS.nameLength, "name_length")
+  .refine((name) => /\p{L}/u.test(name), "name_without_letter");
 
 export const label = line.refine((text) => length(text) <= LIMITS.labelLength, "too_long");
 
@@ -51,8 +50,15 @@ export const instant = z.iso
   .refine((text) => text >= "1900" && text < "9999", "invalid_date")
   .transform((text) => toInstant(Date.parse(text)));
 
-/** Typed digits in either script, without spaces. */
-export const digits = z.string(failing("invalid")).overwrite((text) => asciiDigits(text).replace(/\s/g, ""));
+/** Typed digits in either script, without spaces or the invisible marks that keyboards add. */
+export const digits = z
+  .string(failing("invalid"))
+  .overwrite((text) => asciiDigits(text).replace(/[\s\p{Cf}]/gu, ""));
+
+/** An Indian number, stored as its ten digits. Ten that start with a single 0 are one short. */
+export const phone = digits
+  .overwrite((text) => text.replace(/[\p{Pd}().]/gu, "").replace(/^(\+91|0091|91)?0?(?=\d{10}$)/, ""))
+  .regex(/^(?!0[1-9])\d{10}$/, "invalid_phone");
 
 export function wholeNumber(min: number, max: number, reason: Reason): z.ZodType<number, number | string> {
   const typed = digits.transform((text) => (/^\d+$/.test(text) ? Number(text) : text));

@@ -14,5 +14,8 @@ export const LIMITS = {
   scopes: 1000,
 } as const;
 
+/** Work made before an assignment ended is accepted for this long; a phone keeps what it sent for as long. */
+export const GRACE_DAYS = 14;
+
 /** A phone holds marks and session logs of today and the 44 days before. */
 export const HELD_DAYS = 45;

@@ -15,6 +15,8 @@ export interface Reach {
   registersAnywhere: boolean;
   seesAssessments: boolean;
   seesEngagement: boolean;
+  seesGuardianPhones: boolean;
+  seesStaffPhones: boolean;
   /** Staff emails, and everyone's deletion requests. */
   administers: boolean;
 }
@@ -67,14 +69,16 @@ export function reachOf(
     registersAnywhere: centers.size > 0,
     seesAssessments: !volunteer,
     seesEngagement: !volunteer,
+    seesGuardianPhones: !volunteer,
+    seesStaffPhones: everything || user.role === "coordinator",
     administers: user.role === "admin",
   };
 }
 
-/** `memberships` and `enrolments` are all of this student's. */
+/** `memberships` and `enrolments` are all of this student's. `creatorLeft`: their creator has since lost a Scope. */
 export function seesStudent(
   reach: Reach,
-  student: Pick<Student, "schoolId" | "createdBy">,
+  student: Pick<Student, "schoolId" | "createdBy"> & { creatorLeft?: boolean },
   memberships: readonly Pick<GroupMember, "groupId" | "leftAt">[],
   enrolments: readonly Pick<Enrolment, "batchId">[],
 ): boolean {
@@ -83,6 +87,9 @@ export function seesStudent(
     reach.schoolIds.includes(student.schoolId) ||
     memberships.some(({ groupId, leftAt }) => !leftAt && reach.groupIds.includes(groupId)) ||
     enrolments.some(({ batchId }) => reach.batchIds.includes(batchId)) ||
-    (reach.registersAnywhere && student.createdBy === reach.userId && enrolments.length === 0)
+    (reach.registersAnywhere &&
+      student.createdBy === reach.userId &&
+      !student.creatorLeft &&
+      enrolments.length === 0)
   );
 }

@@ -9,6 +9,7 @@ const member = (studentId, fields = {}) => ({ studentId, joinedAt: "2026-09-01",
 const enrolment = (studentId, fields = {}) => ({
   studentId,
   completion: "in_progress",
+  breaks: [],
   enrolledOn: "2026-09-01",
   endedOn: null,
   ...fields,

@@ -14,7 +14,8 @@ export function isMemberOn(
 }
 
 /** A student attends on the day that they complete, but is gone on the day that they drop out. */
-function isEnrolledOn({ enrolledOn, endedOn, completion }: Enrolment, day: Day): boolean {
+export function isEnrolledOn({ enrolledOn, endedOn, completion, breaks }: Enrolment, day: Day): boolean {
+  if (breaks.some(({ droppedOn, returnedOn }) => droppedOn <= day && day < returnedOn)) return false;
   return enrolledOn <= day && (!endedOn || day < endedOn || (day === endedOn && completion === "completed"));
 }
 

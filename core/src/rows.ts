@@ -13,12 +13,13 @@ export type Activity = Stored<typeof schemas.activitySchema>;
 export type School = Stored<typeof schemas.schoolSchema>;
 export type Center = Stored<typeof schemas.centerSchema>;
 export type Cohort = Stored<typeof schemas.cohortSchema>;
-/** A deleted student has blank names and no date of birth. */
+/** A deleted student has blank names and no date of birth. Volunteers get no `guardianPhone`. */
 export type Student = Stored<
   typeof schemas.studentSchema,
-  { dob: Day | null; photoPath: string | null; createdBy: string }
+  { dob: Day | null; guardianPhone?: string | null; photoPath: string | null; createdBy: string }
 >;
-export type Assessment = Stored<typeof schemas.assessmentSchema, { assessorId: string }>;
+/** `createdAt` orders two of one day, whichever was corrected last. */
+export type Assessment = Stored<typeof schemas.assessmentSchema, { assessorId: string; createdAt: Instant }>;
 export type Group = Stored<typeof schemas.groupSchema>;
 export type GroupMember = Stored<typeof schemas.groupMemberSchema>;
 export type SessionLog = Stored<typeof schemas.sessionLogSchema, { loggedBy: string }>;
@@ -27,6 +28,7 @@ export type Mark = Omit<Stored<typeof schemas.markSchema, { markedBy: string }>,
 export type SkillClass = Stored<typeof schemas.skillClassSchema>;
 export type Batch = Stored<typeof schemas.batchSchema>;
 export type Enrolment = Stored<typeof schemas.enrolmentSchema, { enrolledOn: Day }>;
+export type FollowUp = Stored<typeof schemas.followUpSchema, { recordedBy: string }>;
 export type DeletionRequest = Stored<
   typeof schemas.deletionRequestSchema,
   { requesterId: string; status: (typeof schemas.REQUEST_STATUSES)[number]; createdAt: Instant }
@@ -48,6 +50,7 @@ export interface Rows {
   enrolments: Enrolment;
   assessments: Assessment;
   deletionRequests: DeletionRequest;
+  followUps: FollowUp;
   sessionLogs: SessionLog;
   attendance: Mark;
 }

@@ -48,7 +48,7 @@ test("an enrolment ends on the day its status was saved, or with its batch", () 
   expect(ended("dropped", "2027-02-01")).toBe("2027-02-01");
   expect(ended("completed", "2027-05-01")).toBe("2027-03-31");
   expect(ended("dropped", "2026-12-01")).toBe("2027-01-04");
-  const held = { completion: "dropped", enrolledOn: "2027-01-10", endedOn: "2027-01-20" };
+  const held = { completion: "dropped", enrolledOn: "2027-01-10", endedOn: "2027-01-20", breaks: [] };
   expect(ended("dropped", "2027-02-01", held)).toBe("2027-01-20");
   expect(ended("completed", "2027-02-01", held)).toBe("2027-02-01");
   expect(ended("in_progress", "2027-02-01", held)).toBeNull();

@@ -45,5 +45,8 @@ export function enrolmentDates(
   if (!hasEnded(completion)) return { enrolledOn: began, endedOn: null };
   if (endedOn) return { enrolledOn: earlier(began, endedOn), endedOn };
   const ended = (held?.completion === completion && held.endedOn) || earlier(batch.endDate, savedOn);
-  return { enrolledOn: began, endedOn: laterDay(began, ended) };
+  return {
+    enrolledOn: began,
+    endedOn: laterDay(held?.breaks.at(-1)?.returnedOn ?? began, laterDay(began, ended)),
+  };
 }

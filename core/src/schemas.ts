@@ -1,7 +1,19 @@
 // What a person writes in each kind of row. A form and the server run the same schema.
 import { z } from "zod";
-import { day, id, instant, label, listOf, oneOf, orElse, paragraph, personName, wholeNumber } from "./fields";
-import { asciiDigits } from "./text";
+import {
+  day,
+  digits,
+  id,
+  instant,
+  label,
+  listOf,
+  oneOf,
+  orElse,
+  paragraph,
+  personName,
+  phone,
+  wholeNumber,
+} from "./fields";
 
 export const PROGRAM_CODES = ["literacy_numeracy", "skills"] as const;
 export const SUBJECTS = ["literacy", "numeracy"] as const;
@@ -10,6 +22,7 @@ export const STUDENT_STATUSES = ["active", "dropped", "deleted"] as const;
 export const ASSESSMENT_TYPES = ["baseline", "level"] as const;
 export const MARK_STATUSES = ["present", "absent", "excused"] as const;
 export const COMPLETIONS = ["enrolled", "in_progress", "completed", "dropped"] as const;
+export const FOLLOW_UP_OUTCOMES = ["called", "visited", "not_reached"] as const;
 export const REQUEST_STATUSES = ["open", "done", "rejected"] as const;
 
 export type ProgramCode = (typeof PROGRAM_CODES)[number];
@@ -61,7 +74,7 @@ export const schoolSchema = z.object({
   name: label,
   district: label,
   state: label,
-  udiseCode: orElse(label.overwrite(asciiDigits), null),
+  udiseCode: orElse(digits.regex(/^\d{11}$/, "invalid_udise"), null),
   archived,
 });
 
@@ -79,6 +92,7 @@ export const studentSchema = z.object({
   schoolId: id,
   cohortId: optionalId,
   guardianName: personName,
+  guardianPhone: orElse(phone, null),
   consent: z.boolean("consent_required").refine(Boolean, "consent_required"),
   status: orElse(oneOf(STUDENT_STATUSES), "active"),
 });
@@ -132,6 +146,7 @@ export const batchSchema = z
   .object({
     classId: id,
     centerId: id,
+    name: orElse(label, null),
     startDate: day,
     endDate: day,
     tutorIds: orElse(listOf(id), none),
@@ -142,6 +157,22 @@ export const batchSchema = z
   })
   .refine((batch) => inOrder(batch.startDate, batch.endDate), endingAt("endDate"));
 
+/** A student who dropped and came back was off the roll from `droppedOn` until the day before `returnedOn`. */
+const breakSchema = z.object({ droppedOn: day, returnedOn: day });
+export type Break = z.output<typeof breakSchema>;
+const noBreaks: Break[] = [];
+
+function breaksInOrder(enrolment: {
+  completion: Completion;
+  enrolledOn: string | null;
+  breaks: Break[];
+  endedOn: string | null;
+}): boolean {
+  const gaps = enrolment.breaks.flatMap(({ droppedOn, returnedOn }) => [droppedOn, returnedOn]);
+  const days = [enrolment.enrolledOn, ...gaps, hasEnded(enrolment.completion) ? enrolment.endedOn : null];
+  return gaps.length === 0 || days.every((date, at) => inOrder(days[at - 1], date));
+}
+
 export const enrolmentSchema = z
   .object({
     batchId: id,
@@ -149,11 +180,25 @@ export const enrolmentSchema = z
     completion: oneOf(COMPLETIONS),
     enrolledOn: optionalDay,
     endedOn: optionalDay,
+    breaks: orElse(listOf(breakSchema), noBreaks),
   })
   .refine(
     (enrolment) => !hasEnded(enrolment.completion) || inOrder(enrolment.enrolledOn, enrolment.endedOn),
     endingAt("endedOn"),
-  );
+  )
+  .refine(breaksInOrder, {
+    error: "breaks_out_of_order",
+    path: ["breaks"],
+    when: ({ issues }) => issues.length === 0,
+  });
+
+export const followUpSchema = z.object({
+  studentId: id,
+  batchId: id,
+  date: day,
+  outcome: oneOf(FOLLOW_UP_OUTCOMES),
+  note: notes,
+});
 
 export const deletionRequestSchema = z.object({
   studentId: optionalId,

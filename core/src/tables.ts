@@ -6,7 +6,7 @@ import { ROLES, type Role } from "./users";
 
 export interface Declaration<Field extends string = string> {
   /** What a person writes; null for a table that phones only read. */
-  schema: z.ZodType | null;
+  schema: z.ZodObject | null;
   writers: readonly Role[];
   /** Fields that hold the id, or a list of ids, of another table's rows. */
   references?: Partial<Record<Field, TableName>>;
@@ -16,6 +16,18 @@ export interface Declaration<Field extends string = string> {
   author?: Field;
   /** Fields that the phone's store can look rows up by. */
   indexed?: readonly Field[];
+  /** A natural key, so that two offline phones that make the same row make one. Otherwise `id` is the key. */
+  key?: readonly (Field | "placeId")[];
+  /** Fields that mean something only together, and so win or lose together. */
+  together?: readonly Field[];
+  /** Phones hold only the last `HELD_DAYS` days, by `date`. */
+  history?: true;
+  /** Head office reads it in slices, so that its phones do not carry every child's record. */
+  onDemand?: true;
+  /** Whether a mistake can be taken back, and by whom: any writer, or only its author and coordinators. */
+  deletable?: "writers" | "author";
+  /** What each personal field becomes when the student's data is deleted. */
+  personal?: Partial<Record<Field, string | null>>;
 }
 
 const HEAD_OFFICE = ["director", "admin"] as const;
@@ -34,7 +46,12 @@ export const TABLES = {
   activities: { schema: schemas.activitySchema, writers: HEAD_OFFICE },
   schools: { schema: schemas.schoolSchema, writers: ["admin"] },
   centers: { schema: schemas.centerSchema, writers: ["admin"], references: { schoolId: "schools" } },
-  cohorts: { schema: schemas.cohortSchema, writers: HEAD_OFFICE, references: { programId: "programs" } },
+  cohorts: {
+    schema: schemas.cohortSchema,
+    writers: HEAD_OFFICE,
+    references: { programId: "programs" },
+    together: ["startDate", "endDate"],
+  },
   users: { schema: null, writers: [] },
   skillClasses: {
     schema: schemas.skillClassSchema,
@@ -53,8 +70,9 @@ export const TABLES = {
     schema: schemas.batchSchema,
     writers: ["coordinator"],
     references: { classId: "skillClasses", centerId: "centers", tutorIds: "users" },
-    fixed: ["centerId"],
     indexed: ["centerId"],
+    together: ["startDate", "endDate"],
+    deletable: "writers",
   },
   students: {
     schema: schemas.studentSchema,
@@ -62,6 +80,8 @@ export const TABLES = {
     references: { schoolId: "schools", cohortId: "cohorts" },
     author: "createdBy",
     indexed: ["schoolId", "status"],
+    onDemand: true,
+    personal: { name: "", guardianName: "", guardianPhone: null, dob: null, photoPath: null },
   },
   groupMembers: {
     schema: schemas.groupMemberSchema,
@@ -69,6 +89,7 @@ export const TABLES = {
     references: { groupId: "groups", studentId: "students" },
     fixed: ["groupId", "studentId"],
     indexed: ["groupId", "studentId"],
+    onDemand: true,
   },
   enrolments: {
     schema: schemas.enrolmentSchema,
@@ -76,6 +97,10 @@ export const TABLES = {
     references: { batchId: "batches", studentId: "students" },
     fixed: ["batchId", "studentId"],
     indexed: ["id", "batchId", "studentId"],
+    key: ["batchId", "studentId"],
+    together: ["completion", "endedOn", "breaks"],
+    onDemand: true,
+    deletable: "writers",
   },
   assessments: {
     schema: schemas.assessmentSchema,
@@ -84,12 +109,29 @@ export const TABLES = {
     fixed: ["studentId"],
     author: "assessorId",
     indexed: ["studentId"],
+    together: ["subject", "levelId"],
+    onDemand: true,
+    deletable: "author",
+    personal: { notes: null },
   },
   deletionRequests: {
     schema: schemas.deletionRequestSchema,
     writers: ROLES,
     references: { studentId: "students" },
     author: "requesterId",
+    personal: { reason: "" },
+  },
+  followUps: {
+    schema: schemas.followUpSchema,
+    writers: TEACHING,
+    references: { studentId: "students", batchId: "batches" },
+    fixed: ["studentId", "batchId"],
+    author: "recordedBy",
+    indexed: ["batchId", "studentId", "date"],
+    history: true,
+    onDemand: true,
+    deletable: "author",
+    personal: { note: null },
   },
   sessionLogs: {
     schema: schemas.sessionLogSchema,
@@ -98,6 +140,9 @@ export const TABLES = {
     fixed: ["groupId", "batchId"],
     author: "loggedBy",
     indexed: ["groupId", "batchId", "date"],
+    history: true,
+    onDemand: true,
+    deletable: "author",
   },
   attendance: {
     schema: schemas.markSchema,
@@ -106,6 +151,10 @@ export const TABLES = {
     fixed: ["studentId", "groupId", "batchId", "date"],
     author: "markedBy",
     indexed: ["groupId", "batchId", "studentId", "date"],
+    key: ["placeId", "date", "studentId"],
+    history: true,
+    onDemand: true,
+    deletable: "writers",
   },
 } as const satisfies { [Table in TableName]: Declaration<keyof Rows[Table] & string> };
 
@@ -120,6 +169,19 @@ export function declarationOf(table: TableName): Declaration {
   return TABLES[table];
 }
 
+type TablesWith<Trait extends keyof Declaration> = {
+  [Table in TableName]: Trait extends keyof (typeof TABLES)[Table] ? Table : never;
+}[TableName];
+
+export type DeletableTable = TablesWith<"deletable">;
+
+export function tablesWith<Trait extends keyof Declaration>(trait: Trait): TablesWith<Trait>[] {
+  return TABLE_NAMES.filter((table) => trait in TABLES[table]) as TablesWith<Trait>[];
+}
+
+export const ON_DEMAND_TABLES: readonly TableName[] = tablesWith("onDemand");
+export const HISTORY_TABLES: readonly TableName[] = tablesWith("history");
+
 export function isWritableTable(name: unknown): name is WritableTable {
   return TABLE_NAMES.some((table) => table === name && TABLES[table].schema);
 }
@@ -128,26 +190,15 @@ export function mayWrite(role: Role, table: TableName): boolean {
   return declarationOf(table).writers.includes(role);
 }
 
-type KeyFields = Partial<Record<"id" | "studentId" | "groupId" | "batchId" | "date", string | null>>;
+export type KeyFields = Partial<Record<"id" | "studentId" | "groupId" | "batchId" | "date", string | null>>;
 
 /** The group or batch that a mark or a session log belongs to. */
 export function placeIdOf(row: Pick<KeyFields, "groupId" | "batchId">): string {
   return row.groupId ?? row.batchId ?? "";
 }
 
-/** Marks and enrolments go by natural keys, so two offline phones that make the same one make one row. */
 export function keyOf(table: TableName, row: KeyFields): string {
-  if (table === "attendance") return `${placeIdOf(row)}/${row.date}/${row.studentId}`;
-  if (table === "enrolments") return `${row.batchId}/${row.studentId}`;
-  return `${row.id}`;
+  const { key } = declarationOf(table);
+  if (!key) return `${row.id}`;
+  return key.map((part) => (part === "placeId" ? placeIdOf(row) : row[part as keyof KeyFields])).join("/");
 }
-
-/** Head office reads these in slices, so that its phones do not carry every child's record. */
-export const ON_DEMAND_TABLES: readonly TableName[] = [
-  "students",
-  "groupMembers",
-  "enrolments",
-  "assessments",
-  "sessionLogs",
-  "attendance",
-];

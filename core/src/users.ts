@@ -1,6 +1,6 @@
 import { z } from "zod";
 import type { Instant } from "./dates";
-import { digits, email, id, oneOf, orElse, personName } from "./fields";
+import { digits, email, id, instant, oneOf, orElse, personName, phone } from "./fields";
 import { LIMITS } from "./limits";
 
 export const ROLES = ["tutor", "volunteer", "coordinator", "director", "admin"] as const;
@@ -17,7 +17,7 @@ export interface Scope {
   centerId: string | null;
 }
 
-/** What every phone knows of a member of staff. Only an admin's also gets the email. */
+/** What every phone knows of a member of staff. Only an admin's also gets the email, and only a coordinator's or head office's the number. */
 export interface StaffMember {
   id: string;
   name: string;
@@ -26,11 +26,13 @@ export interface StaffMember {
   scopes: Scope[];
   updatedAt: Instant;
   email?: string;
+  phone?: string | null;
 }
 
 export interface User extends StaffMember {
   authId: string;
   email: string;
+  phone: string | null;
   language: Language;
   createdAt: Instant;
 }
@@ -44,14 +46,26 @@ const scopes = z
   .max(LIMITS.scopes, "too_long");
 
 export const invitationSchema = z.object({
+  /** Makes a repeat harmless, and keeps the id through a restore. */
+  id: id.optional(),
   email,
   name: personName,
+  phone: phone.nullish(),
   role: oneOf(ROLES),
   scopes: scopes.default([]),
 });
 
+/** `updatedAt` is for a change that is sent again after a restore: it yields to any later one. */
 export const userChangeSchema = z
-  .object({ name: personName, role: oneOf(ROLES), status: oneOf(USER_STATUSES), scopes })
+  .object({
+    name: personName,
+    role: oneOf(ROLES),
+    status: oneOf(USER_STATUSES),
+    scopes,
+    email,
+    phone: phone.nullable(),
+    updatedAt: instant,
+  })
   .partial();
 
 export const codeRequestSchema = z.object({ email });

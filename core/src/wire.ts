@@ -23,7 +23,21 @@ export interface PushItem {
   table: WritableTable;
   op: "insert" | "update" | "delete";
   payload: object;
+  /** The fields that the person changed. Left out, every field in the payload counts. */
+  changed?: string[];
 }
+
+export interface PushRequest {
+  items: PushItem[];
+  /** The server was restored lately, so what an item depends on may still be on another phone. */
+  afterRestore?: boolean;
+}
+
+/**
+ * Names the server's history and a stamp in it. A phone returns the latest as the `history` parameter of a
+ * push, a pull or an admin call, and gets 409 `{error: "restored", history}` if the server has lost it.
+ */
+export type HistoryMark = string;
 
 export interface PushResult {
   id: string;
@@ -32,12 +46,19 @@ export interface PushResult {
   /** The field that `reason` is about. */
   field?: string;
   row?: Rows[WritableTable];
-  /** A repeated item was accepted before, but its row has since been deleted or left the user's reach. */
+  /** With `conflict`: the fields that lost to newer values. The others were stored. */
+  lost?: string[];
+  /** The user holds no row under this item's key now: it was deleted or merged, or is out of their reach. */
   gone?: true;
+  /** The time that the server gave the item, when that is not the payload's. */
+  updatedAt?: Instant;
+  /** With `afterRestore`: the refusal left no receipt, and the same item may yet be accepted. */
+  retry?: true;
 }
 
 export interface PushReply {
   serverTime: Instant;
+  history: HistoryMark;
   results: PushResult[];
 }
 
@@ -47,16 +68,21 @@ export interface PullQuery {
   compact?: boolean;
   /** Items left in the Outbox. With 0, a finished pull counts as "this phone is up to date". */
   pending?: number;
+  history?: HistoryMark;
+  /** With no `since`: list the students deleted after this, for a phone that kept work through a sign-out. */
+  erasedSince?: Instant;
 }
 
 export interface PullReply {
   serverTime: Instant;
   utcOffsetMinutes: number;
   user: User;
+  history: HistoryMark;
   reset: boolean;
   changes: Partial<RowSets>;
   /** With `packed=true`, in place of `changes.attendance`. */
   marks?: PackedMarks[];
+  /** Ids; with `compact=true`, marks are named by their keys. */
   removed: Partial<Record<TableName, string[]>>;
   /**
    * On a pull's last page: students whose data was deleted since the last pull, in reach or not. A phone may

@@ -5,25 +5,12 @@ import { MINUTE_MS } from "@field/core";
 import { sql } from "drizzle-orm";
 import Fastify, { LogController, type FastifyServerOptions } from "fastify";
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
-import { adminRoutes } from "./admin/routes";
-import { ownAccountRoutes, signInRoutes } from "./auth/routes";
+import { signInRoutes } from "./auth/routes";
 import { requireSignIn } from "./auth/sessions";
 import type { Context } from "./context";
-import { engagementRoutes } from "./engagement/routes";
-import { dashboardRoutes } from "./dashboards/routes";
 import { ApiError, type Api } from "./http/api";
 import { replyWithError } from "./http/errors";
-import { photoRoutes } from "./photos/routes";
-import { syncRoutes } from "./sync/routes";
-
-const SIGNED_IN_ROUTES = [
-  ownAccountRoutes,
-  syncRoutes,
-  engagementRoutes,
-  dashboardRoutes,
-  photoRoutes,
-  adminRoutes,
-];
+import { SIGNED_IN_ROUTES } from "./routes";
 
 export interface AppOptions {
   /** Logging, TLS and proxy settings, passed to Fastify. */

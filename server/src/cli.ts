@@ -2,7 +2,7 @@
 import { Command } from "commander";
 import { fileURLToPath } from "node:url";
 import { version } from "../../package.json";
-import { invite, resetPhones } from "./command/maintenance";
+import { invite } from "./command/maintenance";
 import { runUntilStopped, type Installation } from "./command/listen";
 import { startServer } from "./command/serve";
 import { readDemoSettings, readSettings, readStorage, SETTINGS_HELP } from "./command/settings";
@@ -41,11 +41,6 @@ program
   .action(async (email: string, { name }) =>
     console.log(await invite(readStorage(process.env), installation, email, name)),
   );
-
-program
-  .command("reset-phones")
-  .description("make every phone download afresh: run it after restoring a backup")
-  .action(async () => console.log(await resetPhones(readStorage(process.env), installation)));
 
 try {
   await program.parseAsync();

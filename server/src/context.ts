@@ -15,6 +15,8 @@ export interface Context {
   utcOffsetMinutes(): number;
   /** Rejects when the code could not be sent. */
   sendCode(message: CodeMessage): Promise<void>;
+  /** Never rejects: the invitation stands without its mail. */
+  sendInvitation?(person: { email: string; name: string }): Promise<void>;
 }
 
 export function todayOf(context: Context): Day {

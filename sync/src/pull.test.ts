@@ -1,6 +1,6 @@
 import { DAY_MS, LIMITS } from "@field/core";
 import { afterEach, expect, test } from "vitest";
-import { resetAllPhones } from "../../server/src/sync/staff-syncs";
+import { beginHistory } from "../../server/src/sync/history";
 import { writeTransaction } from "../../server/src/db/transactions";
 import { students as studentsTable } from "../../server/src/db/schema";
 import { eq } from "drizzle-orm";
@@ -151,7 +151,7 @@ test("after a restore from backup, a phone ends the same as the server, with its
 
   await restore();
   await world.pass(60_000);
-  await resetAllPhones(world.server.context);
+  await beginHistory(world.server.context);
   await coordinator.saveAll(
     "attendance",
     students.map((student) => markOf(student, { date: day(-1) })),

@@ -10,7 +10,9 @@ import { useColors } from "@/contexts/theme";
 import { navigationRef, type Routes, type StackParams } from "./params";
 import { adminRoutes } from "./routes/admin";
 import { engagementRoutes } from "./routes/engagement";
+import { importRoutes } from "./routes/imports";
 import { literacyRoutes, reopenStudentForm } from "./routes/literacy";
+import { reportRoutes } from "./routes/reports";
 import { settingsRoutes } from "./routes/settings";
 import { skillsRoutes } from "./routes/skills";
 import { Tabs } from "./Tabs";
@@ -23,6 +25,8 @@ const ROUTES: Routes = {
   ...engagementRoutes,
   ...skillsRoutes,
   ...literacyRoutes,
+  ...importRoutes,
+  ...reportRoutes,
   ...adminRoutes,
 };
 

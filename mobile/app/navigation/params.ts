@@ -26,9 +26,14 @@ export type StackParams = {
   EngagementCenter: { centerId: string };
   EngagementBatch: { centerId: string; batchId: string };
 
+  Slipping: { centerId?: string } | undefined;
+  FunderReport: undefined;
+  Register: GroupOrBatch;
+
   ClassForm: { classId?: string } | undefined;
   Batch: { batchId: string };
   BatchForm: { classId?: string; batchId?: string } | undefined;
+  CloseBatch: { batchId: string };
   Enrol: { batchId: string };
   Enrolment: { batchId: string; studentId: string };
   Attendance: GroupOrBatch & { date?: string };
@@ -36,11 +41,14 @@ export type StackParams = {
 
   Students: undefined;
   StudentForm: { studentId?: string; batchId?: string; schoolId?: string; draft?: StudentDraft } | undefined;
+  ImportStudents: { schoolId?: string } | undefined;
+  MergeStudent: { studentId: string };
   StudentReport: { studentId: string };
   Assessment: { studentId: string; type: "baseline" | "level"; subject?: Subject; assessmentId?: string };
   Group: { groupId: string };
   GroupForm: { groupId?: string; schoolId?: string } | undefined;
   GroupAdd: { groupId: string; suggested: boolean };
+  AssessGroup: { groupId: string };
   GroupReport: { groupId: string };
 
   Dashboard: undefined;

@@ -5,7 +5,9 @@ import { dashboard } from "./dashboard";
 import { engagement } from "./engagement";
 import { errors } from "./errors";
 import { home } from "./home";
+import { imports } from "./imports";
 import { literacy } from "./literacy";
+import { reports } from "./reports";
 import { roll } from "./roll";
 import { settings } from "./settings";
 import { skills } from "./skills";
@@ -18,7 +20,9 @@ export const en = {
   engagement,
   errors,
   home,
+  imports,
   literacy,
+  reports,
   roll,
   settings,
   skills,

@@ -1,9 +1,10 @@
 import { reachOf, type Batch, type Group, type Reach, type User } from "@field/core";
 import { eq, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
+import { CLOCK, type Clock } from "../db/clock";
 import type { Db } from "../db/database";
 import { asList, readList, readTogether, selectList } from "../db/json";
-import { batches, changeClock, groups, scopes, users } from "../db/schema";
+import { batches, groups, scopes, users } from "../db/schema";
 import { rowsWhere } from "../db/synced";
 import { ApiError } from "../http/api";
 
@@ -11,8 +12,8 @@ export interface Viewer {
   user: User;
   reach: Reach;
   resetStamp: number;
-  /** The change clock's value when the reach was read. */
-  clock: number;
+  /** As it stood when the reach was read. */
+  clock: Clock;
 }
 
 export async function findUser(db: Db, where: SQL | undefined): Promise<User | undefined> {
@@ -40,7 +41,7 @@ export async function loadViewer(db: Db, userId: string): Promise<Viewer> {
       sql`select ${BATCH_FIELDS} from ${batches} where ${batches.centerId} = any(${scoped(scopes.centerId)})`,
     ),
     resetStamp: sql<number>`(select to_json(${users.resetStamp}) from ${users} where ${users.id} = ${userId})`,
-    clock: sql<number>`(select to_json(${changeClock.value}) from ${changeClock})`,
+    clock: CLOCK,
   });
   const [user] = found.users;
   if (!user || user.status === "disabled") throw new ApiError(401, "unauthorized");

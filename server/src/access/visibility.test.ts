@@ -16,7 +16,7 @@ const sortedIds = (rows) => rows.map(({ id }) => id).sort();
 /** What core says a user sees, worked out from the raw tables. */
 function expectedFor(user, raw) {
   const reach = reachOf(user, raw.groups, raw.batches);
-  const enrolments = raw.enrolments.filter(({ deleted }) => !deleted);
+  const enrolments = raw.enrolments;
   const of = (rows, student) => rows.filter(({ studentId }) => studentId === student.id);
   const students = raw.students.filter((student) =>
     seesStudent(reach, student, of(raw.groupMembers, student), of(enrolments, student)),

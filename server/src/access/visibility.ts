@@ -10,29 +10,41 @@ const {
   batches,
   deletionRequests,
   enrolments,
+  followUps,
   groupMembers,
   groups,
+  removedRows,
   sessionLogs,
   students,
 } = tables;
 const ALL = sql`true`;
 const NONE = sql`false`;
 
+/** In a search, center staff also find any child who is or was in a batch at their center. */
+export type Sight = Reach & { searchesCenters?: true };
+
 /** A union, since an OR would scan every student. */
-function idsOfSeenStudents(reach: Reach): SQL {
+function idsOfSeenStudents(reach: Sight): SQL {
   const sources = [
     sql`select id from ${students} where ${isAmong(sql`school_id`, reach.schoolIds)}`,
     sql`select student_id from ${groupMembers} where left_at is null and ${isAmong(sql`group_id`, reach.groupIds)}`,
-    sql`select student_id from ${enrolments} where not deleted and ${isAmong(sql`batch_id`, reach.batchIds)}`,
+    sql`select student_id from ${enrolments} where ${isAmong(sql`batch_id`, reach.batchIds)}`,
   ];
   if (reach.registersAnywhere) {
-    sources.push(sql`select id from ${students} registered where created_by = ${reach.userId}
-      and not exists (select from ${enrolments} where student_id = registered.id and not deleted)`);
+    sources.push(sql`select id from ${students} registered where created_by = ${reach.userId} and not creator_left
+      and not exists (select from ${enrolments} where student_id = registered.id)`);
+  }
+  if (reach.searchesCenters) {
+    const batchIds = sql`array(select id from ${batches} where ${isAmong(sql`center_id`, reach.centerIds)})`;
+    sources.push(
+      sql`select student_id from ${enrolments} where batch_id = any(${batchIds})`,
+      sql`select student_id from ${removedRows} where "table" = 'enrolments' and place_id = any(${batchIds})`,
+    );
   }
   return sql.join(sources, sql` union all `);
 }
 
-export function isSeenStudent(reach: Reach, studentId: SQLWrapper): SQL {
+export function isSeenStudent(reach: Sight, studentId: SQLWrapper): SQL {
   return reach.everything ? ALL : sql`${studentId} in (${idsOfSeenStudents(reach)})`;
 }
 
@@ -50,7 +62,7 @@ function isReachedPlace(reach: Reach, placeId: SQLWrapper): SQL {
 }
 
 /** The rows of a table that a user may see. */
-export function visibleTo(reach: Reach, table: TableName): SQL {
+export function visibleTo(reach: Sight, table: TableName): SQL {
   switch (table) {
     case "programs":
     case "levels":
@@ -68,11 +80,15 @@ export function visibleTo(reach: Reach, table: TableName): SQL {
     case "students":
       return isSeenStudent(reach, students.id);
     case "assessments":
-      return reach.seesAssessments ? isSeenStudent(reach, assessments.studentId) : NONE;
+      return reach.seesAssessments
+        ? isSeenStudent({ ...reach, searchesCenters: undefined }, assessments.studentId)
+        : NONE;
     case "groupMembers":
       return inReach(reach, "groupIds", groupMembers.groupId);
     case "enrolments":
-      return sql`not ${enrolments.deleted} and ${inReach(reach, "batchIds", enrolments.batchId)}`;
+      return inReach(reach, "batchIds", enrolments.batchId);
+    case "followUps":
+      return inReach(reach, "batchIds", followUps.batchId);
     case "attendance":
       return isReachedPlace(reach, attendance.placeId);
     case "sessionLogs":
@@ -84,5 +100,7 @@ export function visibleTo(reach: Reach, table: TableName): SQL {
 
 /** Fields of visible rows that this user does not get. */
 export function hiddenFields(reach: Reach, table: TableName): string[] {
-  return table === "users" && !reach.administers ? ["email", "authId", "language", "createdAt"] : [];
+  if (table === "students") return reach.seesGuardianPhones ? [] : ["guardianPhone"];
+  if (table !== "users" || reach.administers) return [];
+  return ["email", "authId", "language", "createdAt", ...(reach.seesStaffPhones ? [] : ["phone"])];
 }

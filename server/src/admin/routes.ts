@@ -1,34 +1,69 @@
-import { fields, invitationSchema, userChangeSchema } from "@field/core";
-import type { FastifyRequest } from "fastify";
+import { fields, invitationSchema, userChangeSchema, type HistoryMark } from "@field/core";
 import { z } from "zod";
 import type { Context } from "../context";
 import { ApiError, type Api } from "../http/api";
-import { decideRequest } from "./deletion";
-import { changeUser, inviteUser } from "./users";
+import { historyMark, historyQuery as querystring, isLost, readClock, restored } from "../sync/history";
+import { decideRequest, repeatErasure } from "./deletion";
+import { changeUser, inviteUser, requireUser } from "./users";
 
 const params = z.object({ id: fields.id });
+const erasure = z.union([z.strictObject({ studentId: fields.id }), z.strictObject({ userId: fields.id })]);
 
-async function onRequest({ user }: FastifyRequest): Promise<void> {
-  if (user.role !== "admin") throw new ApiError(403, "role_not_allowed");
+export function adminRoutes(parent: Api, context: Context): void {
+  parent.register(async (api: Api) => {
+    api.addHook("onRequest", async ({ user }) => {
+      if (user.role !== "admin") throw new ApiError(403, "role_not_allowed");
+    });
+    // The admin's phone sends these again after a restore, so they take part in the history as a push does.
+    api.addHook("preHandler", async ({ query }) => {
+      const clock = await readClock(context.db);
+      if (await isLost(context.db, clock, (query as { history?: HistoryMark }).history))
+        throw restored(clock);
+    });
+    api.addHook("preSerialization", async (_request, { statusCode }, reply: object) =>
+      statusCode === 200 ? { ...reply, history: historyMark(await readClock(context.db)) } : reply,
+    );
+    userRoutes(api, context);
+    api.post(
+      "/admin/erasures",
+      { schema: { summary: "Repeat an approved deletion that a restore undid", querystring, body: erasure } },
+      async ({ body }) => {
+        await repeatErasure(context, body);
+        return body;
+      },
+    );
+    await api.register(async (decisions: Api) => decisionRoutes(decisions, context));
+  });
 }
 
-export function adminRoutes(api: Api, context: Context): void {
+function userRoutes(api: Api, context: Context): void {
   api.post(
     "/admin/users",
-    { onRequest, schema: { summary: "Invite a member of staff", body: invitationSchema } },
-    ({ body }) => inviteUser(context, body),
+    { schema: { summary: "Invite a member of staff", querystring, body: invitationSchema } },
+    async ({ body }) => {
+      const user = await inviteUser(context, body);
+      if (user.status === "invited") await context.sendInvitation?.(user);
+      return user;
+    },
   );
 
   api.patch(
     "/admin/users/:id",
     {
-      onRequest,
-      schema: { summary: "Change a name, role, status or Scopes", params, body: userChangeSchema },
+      schema: {
+        summary: "Change a user, or the email of an invitation",
+        params,
+        querystring,
+        body: userChangeSchema,
+      },
     },
-    (request) => changeUser(context, request.params.id, request.body),
+    async ({ params: { id }, body }) => {
+      const { email } = await requireUser(context.db, id);
+      const user = await changeUser(context, id, body);
+      if (user.email !== email) await context.sendInvitation?.(user);
+      return user;
+    },
   );
-
-  api.register(async (decisions: Api) => decisionRoutes(decisions, context));
 }
 
 function decisionRoutes(api: Api, context: Context): void {
@@ -42,11 +77,8 @@ function decisionRoutes(api: Api, context: Context): void {
   ] as const) {
     api.post(
       `/admin/deletion-requests/:id/${action}`,
-      { onRequest, schema: { summary: `Mark a deletion request ${status}`, params } },
-      async ({ params: { id } }) => {
-        await decideRequest(context, id, status);
-        return { id, status };
-      },
+      { schema: { summary: `Mark a deletion request ${status}`, params, querystring } },
+      async ({ params: { id } }) => ({ id, status, ...(await decideRequest(context, id, status)) }),
     );
   }
 }

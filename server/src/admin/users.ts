@@ -1,19 +1,28 @@
-import { toInstant, type Invitation, type User, type UserChange } from "@field/core";
+import {
+  pickFields,
+  toInstant,
+  type Instant,
+  type Invitation,
+  type User,
+  type UserChange,
+} from "@field/core";
 import { and, eq, ne } from "drizzle-orm";
 import { findUser } from "../access/viewer";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { isAmong } from "../db/json";
-import { centers, schools, scopes, sessions, signInCodes, users } from "../db/schema";
+import { centers, lapses, schools, scopes, sessions, signInCodes, students, users } from "../db/schema";
 import { writeTransaction } from "../db/transactions";
 import { ApiError } from "../http/api";
 
 type Place = Invitation["scopes"][number];
 
-const placeKeys = (places: Place[]): string =>
-  [...new Set(places.map(({ schoolId, centerId }) => `${schoolId}/${centerId}`))].sort().join();
+const hasMoreThan = (these: Place[], those: Place[]): boolean => {
+  const known = new Set(those.map(({ schoolId, centerId }) => schoolId ?? centerId));
+  return these.some(({ schoolId, centerId }) => !known.has(schoolId ?? centerId));
+};
 
-async function requireUser(db: Db, id: string): Promise<User> {
+export async function requireUser(db: Db, id: string): Promise<User> {
   const user = await findUser(db, eq(users.id, id));
   if (!user) throw new ApiError(404, "unknown_user");
   return user;
@@ -33,12 +42,24 @@ async function replaceScopes(tx: Db, userId: string, places: Place[]): Promise<v
   }
 }
 
+/** A repeat with the same id corrects the invitation, except where a change has been made since. */
 export function inviteUser(
   context: Pick<Context, "db" | "now">,
   { scopes: places, ...person }: Invitation,
 ): Promise<User> {
   const now = toInstant(context.now());
   return writeTransaction(context.db, context.now(), async (tx, stamp) => {
+    const known = person.id && (await findUser(tx, eq(users.id, person.id)));
+    if (known) {
+      const { id, ...details } = person;
+      if (known.status === "invited")
+        await applyUserChange(tx, stamp, now, known.id, {
+          ...details,
+          scopes: places,
+          updatedAt: known.createdAt,
+        });
+      return requireUser(tx, known.id);
+    }
     const [invited] = await tx
       .insert(users)
       .values({ ...person, status: "invited", createdAt: now, updatedAt: now, stamp })
@@ -53,15 +74,30 @@ export function inviteUser(
 const isActiveAdmin = ({ role, status }: Pick<User, "role" | "status">): boolean =>
   role === "admin" && status === "active";
 
+/** A user's `fieldTimes` are those of admins' changes alone, so a first sign-in outdates none of them. */
+async function withoutOutdated(tx: Db, id: string, change: UserChange, now: Instant): Promise<UserChange> {
+  const { updatedAt, ...given } = change;
+  const [stored] = await tx.select({ times: users.fieldTimes }).from(users).where(eq(users.id, id));
+  const fields = Object.keys(given).filter(
+    (field) => !updatedAt || (stored?.times?.[field] ?? "") <= updatedAt,
+  );
+  const at = updatedAt && updatedAt < now ? updatedAt : now;
+  const fieldTimes = { ...stored?.times, ...Object.fromEntries(fields.map((field) => [field, at])) };
+  await tx.update(users).set({ fieldTimes }).where(eq(users.id, id));
+  return pickFields(given, fields);
+}
+
 /** Inside a write transaction, whose lock keeps two admins from disabling each other at once. */
 export async function applyUserChange(
   tx: Db,
   stamp: number,
+  now: Instant,
   id: string,
-  { scopes: places, ...change }: UserChange,
+  asked: UserChange,
 ): Promise<void> {
   const user = await requireUser(tx, id);
   if (!user.email) throw new ApiError(409, "account_deleted");
+  const { scopes: places = user.scopes, ...change } = await withoutOutdated(tx, id, asked, now);
   const next = { ...user, ...change };
   if (isActiveAdmin(user) && !isActiveAdmin(next)) {
     const others = await tx.$count(
@@ -70,15 +106,38 @@ export async function applyUserChange(
     );
     if (others === 0) throw new ApiError(409, "last_admin");
   }
-  const moved = places !== undefined && placeKeys(places) !== placeKeys(user.scopes);
+  if (next.email !== user.email) {
+    if (user.status !== "invited") throw new ApiError(409, "email_fixed");
+    if (await tx.$count(users, eq(users.email, next.email))) throw new ApiError(409, "email_taken");
+  }
+
+  const lostScope = hasMoreThan(user.scopes, places);
+  const moved = lostScope || hasMoreThan(places, user.scopes);
   if (moved) await replaceScopes(tx, id, places);
-  const reset = moved || next.role !== user.role;
+  if (lostScope)
+    await tx
+      .update(students)
+      .set({ creatorLeft: true })
+      .where(and(eq(students.createdBy, id), eq(students.creatorLeft, false)));
+  if (lostScope || next.role !== user.role)
+    await tx
+      .insert(lapses)
+      .values({ table: "users", id, was: { id, role: user.role, scopes: user.scopes }, endedAt: now });
   await tx
     .update(users)
-    .set({ ...change, stamp, updatedAt: toInstant(stamp), ...(reset && { resetStamp: stamp }) })
+    .set({
+      ...change,
+      stamp,
+      updatedAt: now,
+      ...((moved || next.role !== user.role) && { resetStamp: stamp }),
+    })
     .where(eq(users.id, id));
   if (next.status !== "active") await tx.delete(sessions).where(eq(sessions.userId, id));
-  if (next.status === "disabled") await tx.delete(signInCodes).where(eq(signInCodes.userId, id));
+  if (next.status === "disabled")
+    await tx.delete(lapses).where(and(eq(lapses.table, "users"), eq(lapses.id, id)));
+  // A code that went to a mistyped address must not work.
+  if (next.status === "disabled" || next.email !== user.email)
+    await tx.delete(signInCodes).where(eq(signInCodes.userId, id));
 }
 
 export function changeUser(
@@ -87,7 +146,7 @@ export function changeUser(
   change: UserChange,
 ): Promise<User> {
   return writeTransaction(context.db, context.now(), async (tx, stamp) => {
-    await applyUserChange(tx, stamp, id, change);
+    await applyUserChange(tx, stamp, toInstant(context.now()), id, change);
     return requireUser(tx, id);
   });
 }

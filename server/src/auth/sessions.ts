@@ -87,9 +87,10 @@ const isLive = and(
   eq(sessions.tokenHash, sql.placeholder("hash")),
   gt(sessions.tokenExpiresAt, sql.placeholder("now")),
 );
-const readHolder = prepareRead<User>(
+const readHolder = prepareRead<User & { signIn: string }>(
   "token_holder",
-  sql`select ${wireList("users")} from ${users} where id = (select ${sessions.userId} from ${sessions} where ${isLive})`,
+  sql`select ${wireList("users")}, ${sessions.refreshHash} as "signIn"
+    from ${sessions} join ${users} on ${users.id} = ${sessions.userId} where ${isLive}`,
 );
 
 /** An onRequest hook: sets `request.user`, or answers 401. */
@@ -97,8 +98,9 @@ export function requireSignIn(context: Context): (request: FastifyRequest) => Pr
   return async (request) => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
     if (!token) throw new ApiError(401, "unauthorized");
-    const [user] = await readHolder(context.db, { hash: hashOf(token), now: toInstant(context.now()) });
-    if (user?.status !== "active") throw new ApiError(401, "unauthorized");
-    request.user = user;
+    const [holder] = await readHolder(context.db, { hash: hashOf(token), now: toInstant(context.now()) });
+    if (holder?.status !== "active") throw new ApiError(401, "unauthorized");
+    const { signIn, ...user } = holder;
+    Object.assign(request, { user, signIn });
   };
 }

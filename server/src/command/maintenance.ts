@@ -7,7 +7,6 @@ import { changeUser, inviteUser } from "../admin/users";
 import type { Context } from "../context";
 import { users } from "../db/schema";
 import { ApiError } from "../http/api";
-import { resetAllPhones } from "../sync/staff-syncs";
 import type { Installation } from "./listen";
 import type { Storage } from "./settings";
 import { openStorage } from "./storage";
@@ -48,12 +47,5 @@ export function invite(
   return withDatabase(storage, installation, async (context) => {
     await makeAdmin(context, email, name.data);
     return `${email} is an admin, and can now ask for a sign-in code in the app.`;
-  });
-}
-
-export function resetPhones(storage: Storage, installation: Installation): Promise<string> {
-  return withDatabase(storage, installation, async (context) => {
-    const count = await resetAllPhones(context);
-    return `Every phone will send its pending changes and download afresh at its next sync (accounts: ${count}).`;
   });
 }

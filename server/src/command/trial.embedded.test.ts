@@ -31,7 +31,7 @@ test("a trial prints codes, keeps its folder to itself, and survives being kille
   expect((await backend.request("POST", "/demo/sign-in", { body: { email: ADMIN_EMAIL } })).status).toBe(404);
 
   await expectRefusal(["serve"], settings, "Another server is using DATA_DIR");
-  await expectRefusal(["reset-phones"], settings, "Another server is using DATA_DIR");
+  await expectRefusal(["invite", "second@example.org"], settings, "Another server is using DATA_DIR");
 
   await command.stop("SIGKILL");
   const again = await start("serve", { ...settings, ADMIN_EMAIL: "other@example.org" });

@@ -50,7 +50,7 @@ function seenStudents({ reach, school }: Selection, columns: SQL): SQL {
 /** Every status, so that a deletion moves nothing. */
 function countedStudents(selection: Selection): SQL {
   const seen = seenStudents(selection, sql`id, school_id, cohort_id`);
-  const enrolled = sql`select from ${enrolments} where student_id = seen.id and not deleted`;
+  const enrolled = sql`select from ${enrolments} where student_id = seen.id`;
   switch (selection.program?.code) {
     case "skills":
       return sql`${seen} and exists (${enrolled} and batch_id in (${programBatches(selection)}))`;

@@ -1,13 +1,22 @@
 // How core's tables lie in the database: their keys, and the columns that go on the wire.
-import { fields, TABLE_NAMES, type Rows, type TableName, type User } from "@field/core";
+import { declarationOf, fields, TABLE_NAMES, type Rows, type TableName, type User } from "@field/core";
 import { getTableColumns, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { asList, selectList, type Columns } from "./json";
 import * as schema from "./schema";
 
-const { attendance, enrolments, scopes, users } = schema;
+const { scopes, users } = schema;
 
-const SERVER_ONLY = ["stamp", "resetStamp", "placeId", "searchName", "deleted"] as const;
+export const SERVER_ONLY = [
+  "stamp",
+  "resetStamp",
+  "placeId",
+  "searchName",
+  "searchKey",
+  "photoAt",
+  "creatorLeft",
+  "fieldTimes",
+] as const;
 type WireRow<Table extends TableName> = Omit<
   (typeof schema)[Table]["$inferSelect"],
   (typeof SERVER_ONLY)[number]
@@ -29,20 +38,15 @@ export const SQL_TABLES: {
 
 /** In the order of the parts of core's `keyOf`. */
 export function keyColumns(table: TableName): PgColumn[] {
-  if (table === "attendance") return [attendance.placeId, attendance.date, attendance.studentId];
-  if (table === "enrolments") return [enrolments.batchId, enrolments.studentId];
-  return [SQL_TABLES[table].id];
-}
-
-export function hasNaturalKey(table: TableName): boolean {
-  return keyColumns(table).length > 1;
+  const columns: Columns = getTableColumns(SQL_TABLES[table]);
+  return (declarationOf(table).key ?? ["id"]).map((part) => columns[part] as PgColumn);
 }
 
 /** Whether text from outside is safe to compare with the table's key. */
 export function isKeyOf(table: TableName, key: string): boolean {
   const [parts, columns] = [key.split("/"), keyColumns(table)];
   const fits = (column: PgColumn, index: number): boolean =>
-    (column === attendance.date ? fields.day : fields.id).safeParse(parts[index]).success;
+    (column.getSQLType() === "date" ? fields.day : fields.id).safeParse(parts[index]).success;
   return parts.length === columns.length && columns.every(fits);
 }
 

@@ -1,6 +1,5 @@
-import { sql } from "drizzle-orm";
+import { takeStamp, type Clock } from "./clock";
 import type { Db } from "./database";
-import { changeClock } from "./schema";
 
 /**
  * Every write to a synced table goes through here, and gives its rows `stamp`. The clock's row stays locked
@@ -9,15 +8,11 @@ import { changeClock } from "./schema";
 export function writeTransaction<Result>(
   db: Db,
   now: number,
-  work: (tx: Db, stamp: number) => Promise<Result>,
+  work: (tx: Db, stamp: number, clock: Clock) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
-    const [clock] = await tx
-      .update(changeClock)
-      .set({ value: sql`greatest(${changeClock.value} + 1, ${Math.floor(now)})` })
-      .returning();
-    if (!clock) throw new Error("The change clock has no row");
-    return work(tx, clock.value);
+    const clock = await takeStamp(tx, now);
+    return work(tx, clock.value, clock);
   });
 }
 

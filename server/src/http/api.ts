@@ -20,6 +20,8 @@ declare module "fastify" {
   interface FastifyRequest {
     /** Set on every route behind `requireSignIn`. */
     user: User;
+    /** Names the sign-in, which stands for one phone. */
+    signIn: string;
   }
 }
 

@@ -1,7 +1,6 @@
 import {
-  DAY_MS,
+  declarationOf,
   firstHeldDay,
-  HELD_DAYS,
   ON_DEMAND_TABLES,
   TABLE_NAMES,
   toInstant,
@@ -15,6 +14,7 @@ import { loadViewer, type Viewer } from "../access/viewer";
 import { todayOf, type Context } from "../context";
 import { SQL_TABLES } from "../db/synced";
 import { snapshot } from "../db/transactions";
+import { historyMark, isLost, liesInHistory, restored } from "./history";
 import { firstPosition, positionOf, readPage, type Selection } from "./pages";
 import { readErased, readRemovals } from "./removals";
 import { recordSync } from "./staff-syncs";
@@ -27,32 +27,43 @@ function heldRows(reach: Reach, today: Day, isNew: (stamp: SQLWrapper) => SQL): 
       const table = SQL_TABLES[name];
       return [
         name,
-        and(isNew(table.stamp), "date" in table ? gte(table.date, firstHeldDay(today)) : undefined),
+        and(
+          isNew(table.stamp),
+          declarationOf(name).history && "date" in table ? gte(table.date, firstHeldDay(today)) : undefined,
+        ),
       ];
     }),
   );
 }
 
-function needsReset(since: number | null, { resetStamp, clock }: Viewer, now: number): boolean {
-  // A cursor from the future was issued by a database that has since been replaced.
-  return since === null || since < resetStamp || since > Math.max(clock, now);
-}
-
 export function replyHeader(
   context: Context,
-  { user }: Viewer,
-): Pick<PullReply, "serverTime" | "utcOffsetMinutes" | "user"> {
-  return { serverTime: toInstant(context.now()), utcOffsetMinutes: context.utcOffsetMinutes(), user };
+  { user, clock }: Viewer,
+): Pick<PullReply, "serverTime" | "utcOffsetMinutes" | "user" | "history"> {
+  return {
+    serverTime: toInstant(context.now()),
+    utcOffsetMinutes: context.utcOffsetMinutes(),
+    user,
+    history: historyMark(clock),
+  };
 }
 
-export async function pull(context: Context, userId: string, query: PullQuery): Promise<PullReply> {
+export async function pull(
+  context: Context,
+  { userId, signIn }: { userId: string; signIn: string },
+  query: PullQuery,
+): Promise<PullReply> {
   const since = query.since ? Date.parse(query.since) : null;
+  const { compact = false } = query;
   const resumed = query.page ? positionOf(query.page) : null;
 
   const reply = await snapshot(context.db, async (tx): Promise<PullReply> => {
     const viewer = await loadViewer(tx, userId);
-    const { reach } = viewer;
-    const start = resumed ?? firstPosition(viewer.clock, needsReset(since, viewer, context.now()));
+    const { reach, clock, resetStamp } = viewer;
+    if (await isLost(tx, clock, query.history)) throw restored(clock);
+    const continues = async (): Promise<boolean> =>
+      since !== null && since >= resetStamp && liesInHistory(tx, clock, since, context.now());
+    const start = resumed ?? firstPosition(clock.value, !(await continues()));
     const floor = start.reset ? null : since;
     const isNew = (stamp: SQLWrapper): SQL =>
       floor === null
@@ -61,11 +72,11 @@ export async function pull(context: Context, userId: string, query: PullQuery): 
 
     const idle = floor === start.cursor;
     const selection = idle ? {} : heldRows(reach, todayOf(context), isNew);
-    const page = await readPage(tx, reach, selection, start, query.compact ?? false);
+    const page = await readPage(tx, reach, selection, start, compact);
     const ends = !idle && !page.nextPage;
-    const removed = ends && floor !== null && !reach.everything ? await readRemovals(tx, reach, isNew) : {};
-    // A phone that signs in afresh may have kept its discarded changes, though not for this long.
-    const erased = ends ? await readErased(tx, since ?? context.now() - HELD_DAYS * DAY_MS) : [];
+    const removed = ends && floor !== null ? await readRemovals(tx, viewer, isNew, compact) : {};
+    const erasedSince = query.since ?? query.erasedSince;
+    const erased = ends && erasedSince ? await readErased(tx, Date.parse(erasedSince)) : [];
     return {
       ...replyHeader(context, viewer),
       reset: start.reset && !resumed,
@@ -76,6 +87,6 @@ export async function pull(context: Context, userId: string, query: PullQuery): 
     };
   });
 
-  if (!reply.nextPage) await recordSync(context, userId, query.pending);
+  if (!reply.nextPage) await recordSync(context, signIn, query.pending);
   return reply;
 }

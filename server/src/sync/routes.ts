@@ -11,6 +11,7 @@ import {
 import { z } from "zod";
 import type { Context } from "../context";
 import { ApiError, type Api } from "../http/api";
+import { beginHistory, historyQuery } from "./history";
 import { pull } from "./pull";
 import { push } from "./push/push";
 import { slice } from "./slice";
@@ -26,9 +27,11 @@ const pushBody = z.object({
         .optional()
         .describe(TABLE_NAMES.filter((table) => table !== "users").join(", ")),
       op: z.unknown().optional().describe("insert, update or delete"),
-      payload: z.unknown().optional().describe("The whole row"),
+      payload: z.unknown().optional().describe("The row, or its key and the fields that change"),
+      changed: z.unknown().optional().describe("The fields that the person changed"),
     }),
   ),
+  afterRestore: z.boolean().optional(),
 });
 
 const paging = {
@@ -37,7 +40,8 @@ const paging = {
   packed: z.stringbool().optional().describe("Send marks by roll, in `marks`"),
 };
 
-const pullQuery = z.object({
+const pullQuery = historyQuery.extend({
+  erasedSince: fields.instant.optional(),
   since: fields.instant.optional(),
   pending: z.coerce.number().int().min(0).max(1e9).optional(),
   ...paging,
@@ -70,24 +74,32 @@ function asAsked({ packed }: { packed?: boolean }, page: PullReply): PullReply {
 }
 
 export function syncRoutes(api: Api, context: Context): void {
+  api.addHook("onReady", () => beginHistory(context));
+
   api.post(
     "/sync/push",
     {
       bodyLimit: LIMITS.pushBytes,
-      schema: { summary: "Write rows, and get a result for each item", body: pushBody },
+      schema: {
+        summary: "Write rows, and get a result for each item",
+        querystring: historyQuery,
+        body: pushBody,
+      },
       async preValidation({ body }) {
         if (Array.isArray(body?.items) && body.items.length > LIMITS.pushItems) {
           throw new ApiError(413, "too_many_items", { limit: LIMITS.pushItems });
         }
       },
     },
-    ({ user, body }) => push(context, user, body.items),
+    ({ user, signIn, query: { history }, body: { items, afterRestore } }) =>
+      push(context, user, items, { signIn, history, afterRestore }),
   );
 
   api.get(
     "/sync/pull",
     { schema: { summary: "Get the rows that changed since a cursor", querystring: pullQuery } },
-    async ({ user, query }) => asAsked(query, await pull(context, user.id, query)),
+    async ({ user, signIn, query }) =>
+      asAsked(query, await pull(context, { userId: user.id, signIn }, query)),
   );
 
   api.get(

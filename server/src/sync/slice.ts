@@ -1,13 +1,15 @@
-import { foldName, LIMITS, toInstant, type PullReply, type Reach, type SliceQuery } from "@field/core";
+import { toInstant, type PullReply, type Reach, type SliceQuery } from "@field/core";
 import { and, eq, gte, lte, sql, type SQL } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import { loadViewer } from "../access/viewer";
-import { visibleTo } from "../access/visibility";
+import { visibleTo, type Sight } from "../access/visibility";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import {
   assessments,
   attendance,
   enrolments,
+  followUps,
   groupMembers,
   groups,
   sessionLogs,
@@ -17,6 +19,7 @@ import { snapshot } from "../db/transactions";
 import { ApiError } from "../http/api";
 import { firstPosition, positionOf, readPage, type Selection } from "./pages";
 import { replyHeader } from "./pull";
+import { matching } from "./search";
 
 /** `ids` is a query for student ids. */
 function ofStudents(ids: SQL): Selection {
@@ -35,52 +38,49 @@ function withTheirPlaces(ids: SQL): Selection {
 }
 
 /** `places` is an SQL array of group and batch ids. */
-function heldAt(places: SQL, { from, to, studentId }: SliceQuery): Selection {
-  const where = ({ placeId, date }: typeof attendance | typeof sessionLogs): SQL | undefined =>
-    and(sql`${placeId} = any(${places})`, from ? gte(date, from) : undefined, to ? lte(date, to) : undefined);
-  if (studentId) return { attendance: and(where(attendance), eq(attendance.studentId, studentId)) };
-  return { attendance: where(attendance), sessionLogs: where(sessionLogs) };
+function historyAt(places: SQL, { from, to, studentId }: SliceQuery): Selection {
+  const where = (placeId: PgColumn, date: PgColumn, student?: PgColumn): SQL | undefined =>
+    and(
+      sql`${placeId} = any(${places})`,
+      from ? gte(date, from) : undefined,
+      to ? lte(date, to) : undefined,
+      student && studentId ? eq(student, studentId) : undefined,
+    );
+  return {
+    attendance: where(attendance.placeId, attendance.date, attendance.studentId),
+    followUps: where(followUps.batchId, followUps.date, followUps.studentId),
+    ...(!studentId && { sessionLogs: where(sessionLogs.placeId, sessionLogs.date) }),
+  };
 }
 
-/** The ids of the closest matches: an ID, then names that start with the text, then the rest. */
-function matching(reach: Reach, q: string): SQL {
-  const wanted = foldName(q);
-  const at = sql`strpos(search_name, ${wanted})`;
-  const byId = /^[0-9a-f]{1,8}$/.test(wanted)
-    ? sql`id between ${wanted.padEnd(32, "0")} and ${wanted.padEnd(32, "f")}`
-    : sql`false`;
-  return sql`select id from ${students} where (${at} > 0 or ${byId}) and ${visibleTo(reach, "students")}
-    order by ${at}, search_name, id limit ${LIMITS.searchResults}`;
-}
-
-function selectionOf(reach: Reach, query: SliceQuery): Selection {
+function selectionOf(reach: Sight, query: SliceQuery): Selection {
   const { schoolId, groupId, batchId, studentId, q = "" } = query;
   if (schoolId) {
     const groupIds = sql`array(select id from ${groups} where school_id = ${schoolId})`;
     return {
       ...ofStudents(sql`select id from ${students} where school_id = ${schoolId}`),
       groupMembers: sql`${groupMembers.groupId} = any(${groupIds})`,
-      ...heldAt(groupIds, query),
+      ...historyAt(groupIds, query),
     };
   }
   if (groupId) {
     return {
       ...ofStudents(sql`select student_id from ${groupMembers} where group_id = ${groupId}`),
       groupMembers: eq(groupMembers.groupId, groupId),
-      ...heldAt(sql`array[${groupId}::uuid]`, query),
+      ...historyAt(sql`array[${groupId}::uuid]`, query),
     };
   }
   if (batchId) {
     return {
-      ...ofStudents(sql`select student_id from ${enrolments} where batch_id = ${batchId} and not deleted`),
+      ...ofStudents(sql`select student_id from ${enrolments} where batch_id = ${batchId}`),
       enrolments: eq(enrolments.batchId, batchId),
-      ...heldAt(sql`array[${batchId}::uuid]`, query),
+      ...historyAt(sql`array[${batchId}::uuid]`, query),
     };
   }
   if (studentId) {
     const places = sql`array(select group_id from ${groupMembers} where student_id = ${studentId}
       union select batch_id from ${enrolments} where student_id = ${studentId})`;
-    return { ...withTheirPlaces(sql`${studentId}`), ...heldAt(places, query) };
+    return { ...withTheirPlaces(sql`${studentId}`), ...historyAt(places, query) };
   }
   return withTheirPlaces(matching(reach, q));
 }
@@ -104,11 +104,12 @@ export function slice(context: Context, userId: string, query: SliceQuery): Prom
   return snapshot(context.db, async (tx) => {
     const viewer = await loadViewer(tx, userId);
     if (!(await isInReach(tx, viewer.reach, query))) throw new ApiError(403, "out_of_reach");
+    const sight: Sight = query.q ? { ...viewer.reach, searchesCenters: true } : viewer.reach;
     const selection = Object.fromEntries(
-      Object.entries(selectionOf(viewer.reach, query)).filter(([table]) => tables?.includes(table) ?? true),
+      Object.entries(selectionOf(sight, query)).filter(([table]) => tables?.includes(table) ?? true),
     );
-    const start = resumed ?? firstPosition(viewer.clock, false);
-    const page = await readPage(tx, viewer.reach, selection, start, query.compact ?? false);
+    const start = resumed ?? firstPosition(viewer.clock.value, false);
+    const page = await readPage(tx, sight, selection, start, query.compact ?? false);
     return {
       ...replyHeader(context, viewer),
       reset: false,

@@ -1,5 +1,5 @@
 import type { Instant } from "@field/core";
-import { bigint, customType, uuid } from "drizzle-orm/pg-core";
+import { bigint, customType, json, uuid } from "drizzle-orm/pg-core";
 
 export const INSTANT_TYPE = "timestamp (3) with time zone";
 
@@ -11,8 +11,10 @@ export const instant = customType<{ data: Instant; driverData: string }>({
 export const bytes = customType<{ data: Uint8Array }>({ dataType: () => "bytea" });
 
 export const changeMarks = {
-  /** When a person made the edit: it settles conflicts. */
+  /** When a person made the latest edit: it settles conflicts. */
   updatedAt: instant("updated_at").notNull(),
+  /** When each field was last edited, for those older than `updatedAt`. */
+  fieldTimes: json("field_times").$type<Record<string, Instant>>(),
   /** The change clock's value when the server last touched the row: it drives pulls. */
   stamp: bigint("stamp", { mode: "number" }).notNull(),
 };

@@ -1,11 +1,13 @@
 import {
   ASSESSMENT_TYPES,
   COMPLETIONS,
+  FOLLOW_UP_OUTCOMES,
   GENDERS,
   MARK_STATUSES,
   REQUEST_STATUSES,
   STUDENT_STATUSES,
   SUBJECTS,
+  type Break,
 } from "@field/core";
 import { sql } from "drizzle-orm";
 import {
@@ -14,6 +16,7 @@ import {
   date,
   index,
   integer,
+  json,
   pgTable,
   primaryKey,
   text,
@@ -31,6 +34,8 @@ export const students = pgTable(
     name: text("name").notNull(),
     /** The name as `foldName` gives it. */
     searchName: text("search_name").notNull(),
+    /** What search by sound compares. Null until the server has worked it out for an older row. */
+    searchKey: text("search_key"),
     gender: text("gender", { enum: GENDERS }).notNull(),
     dob: date("dob"),
     grade: integer("grade").notNull(),
@@ -39,12 +44,17 @@ export const students = pgTable(
       .references(() => schools.id),
     cohortId: uuid("cohort_id").references(() => cohorts.id),
     guardianName: text("guardian_name").notNull(),
+    guardianPhone: text("guardian_phone"),
     photoPath: text("photo_path"),
+    /** When the photo was taken or removed. */
+    photoAt: instant("photo_at"),
     consent: boolean("consent").notNull(),
     status: text("status", { enum: STUDENT_STATUSES }).notNull(),
     createdBy: uuid("created_by")
       .notNull()
       .references(() => users.id),
+    /** Whoever registered the student has since lost a Scope, and no longer sees them on that account. */
+    creatorLeft: boolean("creator_left").notNull().default(false),
   },
   (table) => [
     index().on(table.schoolId),
@@ -78,6 +88,9 @@ export const assessments = pgTable(
     score: integer("score"),
     notes: text("notes"),
     assessedAt: date("assessed_at").notNull(),
+    createdAt: instant("created_at")
+      .notNull()
+      .default(sql`now()`),
     assessorId: uuid("assessor_id")
       .notNull()
       .references(() => users.id),
@@ -130,6 +143,7 @@ export const batches = pgTable(
     centerId: uuid("center_id")
       .notNull()
       .references(() => centers.id),
+    name: text("name"),
     startDate: date("start_date").notNull(),
     endDate: date("end_date").notNull(),
     tutorIds: uuid("tutor_ids").array().notNull(),
@@ -152,10 +166,29 @@ export const enrolments = pgTable(
     enrolledOn: date("enrolled_on").notNull(),
     /** Set exactly when completed or dropped. */
     endedOn: date("ended_on"),
-    /** A deleted enrolment keeps its key and its time, so a stale edit cannot bring it back. */
-    deleted: boolean("deleted").notNull(),
+    breaks: json("breaks").$type<Break[]>().notNull().default([]),
   },
   (table) => [uniqueIndex().on(table.batchId, table.studentId), index().on(table.studentId)],
+);
+
+export const followUps = pgTable(
+  "follow_ups",
+  {
+    ...synced,
+    studentId: uuid("student_id")
+      .notNull()
+      .references(() => students.id),
+    batchId: uuid("batch_id")
+      .notNull()
+      .references(() => batches.id),
+    date: date("date").notNull(),
+    outcome: text("outcome", { enum: FOLLOW_UP_OUTCOMES }).notNull(),
+    note: text("note"),
+    recordedBy: uuid("recorded_by")
+      .notNull()
+      .references(() => users.id),
+  },
+  (table) => [index().on(table.batchId, table.date), index().on(table.studentId)],
 );
 
 const inGroupOrBatch = {

@@ -12,6 +12,7 @@ export const users = pgTable(
     /** Blank once the account is deleted. */
     email: text("email").notNull(),
     name: text("name").notNull(),
+    phone: text("phone"),
     role: text("role", { enum: ROLES }).notNull(),
     status: text("status", { enum: USER_STATUSES }).notNull(),
     language: text("language", { enum: LANGUAGES }).notNull().default("en"),
@@ -44,32 +45,7 @@ export const scopes = pgTable(
   ],
 );
 
-export const signInCodes = pgTable("sign_in_codes", {
-  userId: uuid("user_id")
-    .primaryKey()
-    .references(() => users.id),
-  codeHash: text("code_hash").notNull(),
-  expiresAt: instant("expires_at").notNull(),
-  tries: integer("tries").notNull(),
-  /** Codes sent since `countedFrom`. */
-  sent: integer("sent").notNull(),
-  countedFrom: instant("counted_from").notNull(),
-});
-
-export const sessions = pgTable(
-  "sessions",
-  {
-    refreshHash: text("refresh_hash").primaryKey(),
-    refreshExpiresAt: instant("refresh_expires_at").notNull(),
-    tokenHash: text("token_hash").notNull().unique(),
-    tokenExpiresAt: instant("token_expires_at").notNull(),
-    userId: uuid("user_id")
-      .notNull()
-      .references(() => users.id),
-  },
-  (table) => [index().on(table.userId)],
-);
-
+/** Each user's syncs, summed up over the sign-ins that speak for them. */
 export const staffSyncs = pgTable("staff_syncs", {
   userId: uuid("user_id")
     .primaryKey()

@@ -1,114 +1,86 @@
 import {
-  asReason,
   declarationOf,
+  faultOf,
+  fieldOf,
   fields,
   isWritableTable,
-  keyOf,
   rowIdentitySchema,
-  TABLES,
-  type Fields,
+  type Fault,
   type Instant,
-  type Reason,
+  type KeyFields,
+  type PushItem,
   type TableName,
   type WritableTable,
 } from "@field/core";
 import { randomUUID } from "node:crypto";
 import { z } from "zod";
-import { hasNaturalKey, isKeyOf } from "../../db/synced";
-
-export interface Fault {
-  reason: Reason;
-  field?: string;
-}
-
-/** A well-formed request to write one row. */
-export interface Change<Table extends WritableTable = WritableTable> {
-  table: Table;
-  key: string;
-  deletes: boolean;
-  id: string | null;
-  /** False when the id was made up here. */
-  hasOwnId: boolean;
-  updatedAt: Instant | null;
-  fields: Fields<Table>;
-}
 
 export interface RawItem {
   id: string;
   table?: unknown;
   op?: unknown;
   payload?: unknown;
+  changed?: unknown;
 }
 
-export interface ParsedItem {
-  id: string;
-  /** The row that the item is about, known even for most invalid items, so a refusal can carry the server's copy. */
-  table: WritableTable | null;
-  key: string | null;
-  payload: unknown;
-  change: Change | Fault;
+/** A request to write one row. Its values are checked later, against the row as it stands. */
+export interface Request<Table extends WritableTable = WritableTable> {
+  table: Table;
+  op: PushItem["op"];
+  payload: object;
+  changed: string[] | null;
+  updatedAt: Instant | null;
+  /** The payload's well-formed id, references and date, which are safe to look up. */
+  named: KeyFields;
+  /** False when the payload has no id. A table without a natural key then gets one made up. */
+  hasOwnId: boolean;
 }
 
-const operation = z.enum(["insert", "update", "delete"]);
+export type ParsedItem = { id: string } & (
+  { request: Request; fault?: undefined } | { request?: undefined; fault: Fault }
+);
 
-const anyId = fields.id.nullable().catch(null);
-const keyFields = z.object({
-  id: anyId,
-  studentId: anyId,
-  groupId: anyId,
-  batchId: anyId,
-  date: fields.day.nullable().catch(null),
+const envelope = z.object({
+  op: z.enum(["insert", "update", "delete"]),
+  changed: z.array(z.string()).nullish(),
 });
 
-function keyOfInvalid(table: WritableTable, payload: unknown): string | null {
-  const key = keyOf(table, keyFields.safeParse(payload).data ?? {});
-  return isKeyOf(table, key) ? key : null;
-}
+const wellFormed = (schema: z.ZodType<string>, value: unknown): string | undefined =>
+  typeof value === "string" ? schema.safeParse(value).data : undefined;
 
-function faultOf({ issues: [issue] }: z.ZodError): Fault {
-  return { reason: asReason(issue?.message), field: String(issue?.path[0] ?? "payload") };
-}
-
-function changeOf(table: WritableTable, { op, payload }: RawItem): Change | Fault {
-  if (!operation.safeParse(op).success) return { reason: "invalid", field: "op" };
-  if (op === "delete" && table !== "enrolments") return { reason: "delete_not_allowed" };
-  const identity = rowIdentitySchema.safeParse(payload);
-  if (!identity.success) return faultOf(identity.error);
-  const written = TABLES[table].schema.safeParse(payload);
-  if (!written.success) return faultOf(written.error);
-  const id = identity.data.id ?? (hasNaturalKey(table) ? null : randomUUID());
-  const key = keyOf(table, { ...written.data, id });
-  return {
-    table,
-    key,
-    id,
-    hasOwnId: identity.data.id !== null,
-    deletes: op === "delete",
-    updatedAt: identity.data.updatedAt,
-    fields: written.data,
-  };
+function namedIn(table: WritableTable, payload: object): KeyFields {
+  const named: Record<string, unknown> = {};
+  for (const field of Object.keys(declarationOf(table).references ?? {})) {
+    const value = fieldOf(payload, field);
+    const ids = Array.isArray(value) ? value.flatMap((id) => wellFormed(fields.id, id) ?? []) : null;
+    const found = ids ?? wellFormed(fields.id, value);
+    if (found) named[field] = found;
+  }
+  const date = wellFormed(fields.day, fieldOf(payload, "date"));
+  return date ? { ...named, date } : named;
 }
 
 export function parseItem(item: RawItem): ParsedItem {
-  const { id, table, payload } = item;
-  if (!isWritableTable(table))
-    return { id, payload, table: null, key: null, change: { reason: "unknown_table" } };
-  const change = changeOf(table, item);
-  return { id, payload, table, change, key: isFault(change) ? keyOfInvalid(table, payload) : change.key };
+  const { id, table } = item;
+  if (!isWritableTable(table)) return { id, fault: { reason: "unknown_table" } };
+  const outer = envelope.safeParse(item);
+  if (!outer.success) return { id, fault: faultOf(outer.error) };
+  const identity = rowIdentitySchema.safeParse(item.payload);
+  if (!identity.success) return { id, fault: faultOf(identity.error) };
+  const payload = item.payload as object;
+  const { id: ownId, updatedAt } = identity.data;
+  const rowId = ownId ?? (declarationOf(table).key ? null : randomUUID());
+  const named = { ...namedIn(table, payload), ...(rowId && { id: rowId }) };
+  const { op, changed = null } = outer.data;
+  return { id, request: { table, op, payload, changed, updatedAt, named, hasOwnId: ownId !== null } };
 }
 
-export function isFault(value: object): value is Fault {
-  return "reason" in value;
-}
-
-/** Each id that a change names, with the field that holds it and the table it belongs to. */
-export function referencesOf({
-  table,
-  fields: written,
-}: Change): { field: string; table: TableName; id: string }[] {
+/** Each id that a row names, with the field that holds it and the table it belongs to. */
+export function referencesOf(
+  table: TableName,
+  row: object,
+): { field: string; table: TableName; id: string }[] {
   return Object.entries(declarationOf(table).references ?? {}).flatMap(([field, target]) =>
-    [(written as Record<string, unknown>)[field] ?? []]
-      .flat()
-      .map((id) => ({ field, table: target as TableName, id: id as string })),
+    [fieldOf(row, field) ?? []].flat().map((id) => ({ field, table: target as TableName, id: id as string })),
   );
 }

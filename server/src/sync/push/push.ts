@@ -1,59 +1,127 @@
-import { toInstant, type PushReply, type User } from "@field/core";
+import { toInstant, type HistoryMark, type PushReply, type Reason, type User } from "@field/core";
 import type { Context } from "../../context";
-import { writeTransaction } from "../../db/transactions";
-import { answer, type Outcome } from "./answers";
-import { judge, type Verdict } from "./judge";
-import { planLoad, type Receipt } from "./load";
-import { withKnownMembership } from "./memberships";
-import { isFault, parseItem, type RawItem } from "./parse";
-import { storePush } from "./store";
+import type { Clock } from "../../db/clock";
+import type { Db } from "../../db/database";
+import { insertRows } from "../../db/json";
+import { receipts } from "../../db/schema";
+import { snapshot, writeTransaction } from "../../db/transactions";
+import { historyMark, isLost, readClock, restored } from "../history";
+import { noteMarksSent } from "../staff-syncs";
+import { Actors } from "./actors";
+import { answer, type Judged } from "./answers";
+import { judge, timeGiven, type Hearing, type Verdict } from "./judge";
+import { fill } from "./lookups";
+import { parseItem, type ParsedItem, type RawItem } from "./parse";
+import { receiptsOf, sweep } from "./receipts";
+import { storeSet } from "./store";
+import { keyNamed } from "./target";
+import { wantedBy } from "./wanted";
+import { WorkingSet } from "./working-set";
+
+export interface PushOptions {
+  /** The sign-in that sends it. */
+  signIn?: string;
+  history?: HistoryMark;
+  afterRestore?: boolean;
+  /** Judges an admin as a coordinator who reaches everything. Other roles stay as they are. */
+  asCoordinator?: boolean;
+  /** Judges, and stores nothing. */
+  dryRun?: boolean;
+}
+
+/** Refusals that another phone's work may cure, once it has been sent again. */
+const CURABLE: unknown[] = [
+  "unknown_reference",
+  "not_on_roster",
+  "out_of_reach",
+  "role_not_allowed",
+  "has_marks",
+  "batch_has_marks",
+] satisfies Reason[];
+
+function judgeItem(hearing: Hearing, userId: string, { id, request, fault }: ParsedItem): Judged {
+  const rowKey = request ? keyNamed(hearing.set, request) : null;
+  const verdict: Verdict = request ? judge(hearing, request) : { result: "forbidden", ...fault };
+  const given = request?.updatedAt ? timeGiven(request, hearing) : null;
+  const { row, ...said } = { row: undefined, ...verdict };
+  const receipt = {
+    userId,
+    itemId: id,
+    table: request?.table ?? null,
+    rowKey,
+    receivedAt: hearing.now,
+    updatedAt: given === request?.updatedAt ? null : given,
+    reason: null,
+    field: null,
+    lost: null,
+    ...said,
+  };
+  const retry = (hearing.afterRestore && CURABLE.includes(receipt.reason)) || undefined;
+  return { receipt, request, retry, accepted: verdict.result === "ok" ? { row } : undefined };
+}
 
 /**
- * The one write path for synced rows. Under the change clock it reads once, judges the items in order in
- * memory, and writes once, so a bad item never fails its neighbours and the lock is held briefly.
+ * The one write path for synced rows. Under the change clock it reads what it needs, judges the items in order
+ * in memory, and writes once, so a bad item never fails its neighbours and the lock is held briefly.
  */
-export async function push(context: Context, user: User, rawItems: RawItem[]): Promise<PushReply> {
+export async function push(
+  context: Context,
+  user: User,
+  rawItems: RawItem[],
+  options: PushOptions = {},
+): Promise<PushReply> {
   const items = rawItems.map(parseItem);
-  const load = planLoad(user, items);
-  const utcOffsetMinutes = context.utcOffsetMinutes();
+  const requests = items.flatMap(({ request }) => request ?? []);
+  const { signIn, afterRestore = false } = options;
 
-  const outcomes = await writeTransaction(context.db, context.now(), async (tx, stamp) => {
-    const { set, earlier } = await load(tx);
-    // The stamp, unlike a wall clock, never runs backwards between processes.
-    const now = { instant: toInstant(stamp), utcOffsetMinutes };
-    const known = new Map(earlier.map((receipt) => [receipt.itemId, receipt]));
-    const issued: Receipt[] = [];
-
-    const judged = items.map((item): Outcome => {
-      const { id, table, key, payload, change } = withKnownMembership(set, item);
-      const deletes = !isFault(change) && change.deletes;
-      const repeated = known.get(id);
-      if (repeated) return { receipt: repeated, payload, deletes };
-      const verdict: Verdict = isFault(change) ? { result: "forbidden", ...change } : judge(set, change, now);
-      const receipt = {
-        userId: user.id,
-        itemId: id,
-        table,
-        rowKey: key,
-        receivedAt: now.instant,
-        reason: null,
-        field: null,
-        ...verdict,
-      };
-      known.set(id, receipt);
-      issued.push(receipt);
-      return {
-        receipt,
-        payload,
-        deletes,
-        accepted: verdict.result === "ok" && table && key ? set.get(table, key) : undefined,
-      };
+  async function hear(tx: Db, clock: Clock): Promise<Judged[]> {
+    const moment = { now: context.now(), utcOffsetMinutes: context.utcOffsetMinutes() };
+    const now = toInstant(moment.now);
+    // A wall clock that has run back past this server's start says nothing of what is in the future.
+    const latest = moment.now < clock.startedAt ? toInstant(clock.value) : now;
+    const set = new WorkingSet();
+    const actors = new Actors(set, user, moment, options.asCoordinator && user.role === "admin");
+    const { earlier } = await fill(tx, set, wantedBy(set, actors, requests), {
+      earlier: receiptsOf(
+        user.id,
+        items.map(({ id }) => id),
+      ),
     });
 
-    await storePush(tx, set, issued, stamp);
-    return judged;
-  });
+    const hearing = { ...moment, set, actors, requests, now, latest, afterRestore };
+    const known = new Map(earlier.map((receipt) => [receipt.itemId, receipt]));
+    const judged = items.map((item): Judged => {
+      const repeated = known.get(item.id);
+      if (repeated) return { receipt: repeated, request: item.request };
+      const fresh = judgeItem(hearing, user.id, item);
+      if (!fresh.retry) known.set(item.id, fresh.receipt);
+      return fresh;
+    });
+    if (options.dryRun) return judged;
 
-  const results = await answer(context.db, user.id, outcomes);
-  return { serverTime: toInstant(context.now()), results };
+    const issued = [...known.values()].slice(earlier.length);
+    await storeSet(tx, set, clock.value, now, [
+      ...(issued.length > 0 ? [insertRows(receipts, issued)] : []),
+      ...(signIn && requests.some(({ table }) => table === "attendance")
+        ? [noteMarksSent(signIn, moment.now)]
+        : []),
+    ]);
+    // By the earlier of two times, so that one write under a wrong clock sweeps nothing.
+    await sweep(context.db, tx, Math.min(moment.now, clock.previous));
+    return judged;
+  }
+
+  // A lost history is answered after the commit, which may have begun the one that the answer names.
+  const { clock, judged } = options.dryRun
+    ? await snapshot(context.db, async (tx) => {
+        const clock = await readClock(tx);
+        return { clock, judged: await hear(tx, clock) };
+      })
+    : await writeTransaction(context.db, context.now(), async (tx, _stamp, clock) => ({
+        clock,
+        judged: (await isLost(tx, clock, options.history, clock.previous)) ? null : await hear(tx, clock),
+      }));
+  if (!judged) throw restored(clock);
+  const results = await answer(context.db, user.id, judged);
+  return { serverTime: toInstant(context.now()), history: historyMark(clock), results };
 }

@@ -1,160 +1,229 @@
-// What each table asks of a write beyond its declaration in core.
+// What each table asks of a write beyond core's rules: above all, that it lies in the writer's reach.
 import {
-  ageFault,
   enrolmentDates,
+  fieldOf,
   keyOf,
-  laterDay,
-  markDateFault,
   placeIdOf,
   type Day,
+  type Fault,
   type Fields,
-  type GroupMember,
   type Instant,
+  type KeyFields,
   type Reason,
   type Subject,
   type WritableTable,
 } from "@field/core";
-import type { Fault } from "./parse";
-import type { Held, WorkingSet } from "./working-set";
+import type { Actor, Actors } from "./actors";
+import { bringBackFor, leaveGroupsAt, makeRoomFor, moveFirstEnrolments, putMembership } from "./effects";
+import type { Request } from "./parse";
+import type { Stored, WorkingSet } from "./working-set";
 
 export interface Case<Table extends WritableTable> {
   set: WorkingSet;
-  fields: Fields<Table>;
-  /** The row as it stands. */
-  held: Held[Table] | undefined;
-  deletes: boolean;
+  actors: Actors;
+  /** All of the push, this one too. */
+  requests: Request[];
+  request: Request<Table>;
+  /** The row that is edited or deleted. */
+  stored: Stored[Table] | undefined;
   updatedAt: Instant;
   /** The organisation's date when the person made the change. */
   madeOn: Day;
 }
 
 export interface Rule<Table extends WritableTable> {
+  fault(row: Stored[Table], actor: Actor, write: Case<Table>): Fault | null;
   /** The fields that the server decides, whatever the payload says. */
-  owned?(write: Case<Table>): Partial<Held[Table]>;
-  fault?(row: Held[Table], write: Case<Table>): Fault | null;
+  owned?(fields: Fields<Table>, write: Case<Table>): Partial<Stored[Table]>;
+  /** The date of the work, if it is of a kind that is still accepted after its assignment has ended. */
+  graceDate?(row: Stored[Table], write: Case<Table>): Day | null;
   /** Stores an accepted row, when that takes more than putting it. */
-  store?(row: Held[Table], set: WorkingSet): void;
+  store?(row: Stored[Table], write: Case<Table>): void;
 }
 
 const unless = (allowed: boolean, reason: Reason, field?: string): Fault | null =>
   allowed ? null : { reason, field };
-const on = (field: string, reason: Reason | null): Fault | null => reason && { reason, field };
 
-function studentFault(set: WorkingSet, studentId: string): Fault | null {
-  const student = set.require("students", studentId);
-  return unless(student.status !== "deleted", "student_deleted") ?? unless(set.sees(student), "out_of_reach");
-}
+const deletedFault = (set: WorkingSet, studentId: string): Fault | null =>
+  unless(set.require("students", studentId).status !== "deleted", "student_deleted");
 
-function placeFault(
-  { reach }: WorkingSet,
-  row: { groupId?: string | null; batchId?: string | null },
-): Fault | null {
-  return unless((row.groupId ? reach.groupIds : reach.batchIds).includes(placeIdOf(row)), "out_of_reach");
+const studentFault = (set: WorkingSet, actor: Actor, studentId: string): Fault | null =>
+  deletedFault(set, studentId) ?? unless(actor.sees(set.require("students", studentId)), "out_of_reach");
+
+const placeFault = (actor: Actor, row: KeyFields): Fault | null =>
+  unless(actor.reaches(row.groupId ? "groupIds" : "batchIds", placeIdOf(row)), "out_of_reach");
+
+/** A removed enrolment counts: a roll taken offline before the removal must not be lost. */
+function rosterFault(set: WorkingSet, row: KeyFields & { studentId: string }): Fault | null {
+  const belongs = row.groupId
+    ? set.of("groupMembers", row.studentId).some(({ groupId }) => groupId === row.groupId)
+    : set.get("enrolments", keyOf("enrolments", row)) !== undefined;
+  return unless(belongs, "not_on_roster");
 }
 
 /** Marks and logs are found by their place's id alone, so a group with a batch's id would open that batch's. */
-function sharedIdFault(set: WorkingSet, other: "groups" | "batches", { id }: { id: string }): Fault | null {
-  return unless(!set.get(other, id), "invalid", "id");
+const sharedIdFault = (set: WorkingSet, other: "groups" | "batches", id: string): Fault | null =>
+  unless(!set.get(other, id), "invalid", "id");
+
+const levelFault = (set: WorkingSet, row: { levelId: string; subject: Subject }): Fault | null =>
+  unless(set.require("levels", row.levelId).subject === row.subject, "wrong_subject", "levelId");
+
+const hasMarks = (set: WorkingSet, batchId: string, studentId?: string): boolean =>
+  set
+    .of("attendance", studentId ?? batchId)
+    .some((mark) => mark.batchId === batchId && set.isLive("attendance", mark));
+
+/** A move closes one membership and opens another. When the second is refused, the child stays where she was. */
+function leavesForArchived(row: Stored["groupMembers"], { set, requests }: Case<"groupMembers">): boolean {
+  return requests.some(({ table, named, payload }) => {
+    if (table !== "groupMembers" || named.studentId !== row.studentId || set.get(table, named.id ?? ""))
+      return false;
+    const group = set.get("groups", named.groupId ?? "");
+    return (
+      group?.archived &&
+      group.subject === set.require("groups", row.groupId).subject &&
+      !fieldOf(payload, "leftAt")
+    );
+  });
 }
 
-function levelFault(set: WorkingSet, row: { levelId: string; subject: Subject }): Fault | null {
-  return unless(set.require("levels", row.levelId).subject === row.subject, "wrong_subject", "levelId");
-}
+/** For rows that belong to the whole organisation, whose writers' role is all that counts. */
+const SHARED = { fault: () => null };
 
-/** One active group per student and subject: of two moves the later wins, and the other is closed. */
-function storeMembership(row: GroupMember, set: WorkingSet): void {
-  const subjectOf = ({ groupId }: GroupMember): Subject => set.require("groups", groupId).subject;
-  const rival = set
-    .membershipsOf(row.studentId)
-    .find((other) => other.id !== row.id && !other.leftAt && subjectOf(other) === subjectOf(row));
-  if (row.leftAt || !rival) return set.put("groupMembers", row);
-  const [winner, loser] = rival.updatedAt > row.updatedAt ? [rival, row] : [row, rival];
-  set.put("groupMembers", { ...loser, leftAt: laterDay(winner.joinedAt, loser.joinedAt) });
-  if (winner === row) set.put("groupMembers", row);
-}
+export const RULES: { [Table in WritableTable]: Rule<Table> } = {
+  programs: SHARED,
+  activities: SHARED,
+  schools: SHARED,
+  centers: SHARED,
+  cohorts: SHARED,
+  skillClasses: SHARED,
 
-export const RULES: { [Table in WritableTable]?: Rule<Table> } = {
+  levels: {
+    ...SHARED,
+    store(row, { set, stored, updatedAt }) {
+      set.put("levels", row);
+      if (row.order !== stored?.order) makeRoomFor(set, row, updatedAt);
+    },
+  },
+
   groups: {
-    fault: (row, { set }) =>
-      unless(set.reach.schoolIds.includes(row.schoolId), "out_of_reach") ??
-      sharedIdFault(set, "batches", row) ??
+    fault: (row, actor, { set }) =>
+      unless(actor.reaches("schoolIds", row.schoolId), "out_of_reach") ??
+      sharedIdFault(set, "batches", row.id) ??
       levelFault(set, row),
   },
 
   batches: {
-    fault: (row, { set }) =>
-      unless(set.reach.centerIds.includes(row.centerId), "out_of_reach") ?? sharedIdFault(set, "groups", row),
+    fault: (row, actor, { set, stored = row }) =>
+      unless(
+        actor.reaches("centerIds", row.centerId) && actor.reaches("centerIds", stored.centerId),
+        "out_of_reach",
+      ) ??
+      sharedIdFault(set, "groups", row.id) ??
+      unless(!row.deleted || !hasMarks(set, row.id), "batch_has_marks"),
+    store(row, { set, stored = row, updatedAt }) {
+      set.put("batches", row);
+      if (row.startDate !== stored.startDate)
+        moveFirstEnrolments(set, row.id, stored.startDate, row.startDate, updatedAt);
+    },
   },
 
   students: {
-    owned: ({ fields, held }) => ({
-      photoPath: held?.photoPath ?? null,
-      status: fields.status === "deleted" ? (held?.status ?? "active") : fields.status,
+    owned: ({ status }, { actors, stored, updatedAt }) => ({
+      photoPath: stored?.photoPath ?? null,
+      creatorLeft: stored?.creatorLeft ?? actors.lostScopeAfter(updatedAt),
+      status: status === "deleted" ? (stored?.status ?? "active") : status,
     }),
-    fault: (row, { set, fields, held, madeOn }) =>
-      (held && studentFault(set, held.id)) ??
-      unless(set.sees(row), "out_of_reach") ??
-      (held?.dob === fields.dob ? null : on("dob", ageFault(fields.dob, madeOn))),
+    fault: (row, actor, { set, stored }) =>
+      (stored && studentFault(set, actor, stored.id)) ?? unless(actor.sees(row), "out_of_reach"),
+    graceDate: (_, { stored, madeOn }) => (stored ? null : madeOn),
+    store(row, { set, stored = row, madeOn, updatedAt }) {
+      set.put("students", row);
+      if (row.schoolId !== stored.schoolId) leaveGroupsAt(set, row.id, stored.schoolId, madeOn, updatedAt);
+    },
   },
 
   assessments: {
-    fault: (row, { set }) => studentFault(set, row.studentId) ?? levelFault(set, row),
+    owned: (_, { stored, updatedAt }) => ({ createdAt: stored?.createdAt ?? updatedAt }),
+    fault: (row, actor, { set }) => studentFault(set, actor, row.studentId) ?? levelFault(set, row),
+    graceDate: (row) => row.assessedAt,
   },
 
   groupMembers: {
-    fault(row, { set, held }) {
-      const joins = !held || (held.leftAt && !row.leftAt);
-      return placeFault(set, row) ?? (joins ? studentFault(set, row.studentId) : null);
+    fault(row, actor, write) {
+      const { set, stored } = write;
+      const joins = !stored || (stored.leftAt && !row.leftAt);
+      const strands = row.leftAt
+        ? stored?.leftAt === null && leavesForArchived(row, write)
+        : joins && set.require("groups", row.groupId).archived;
+      return (
+        placeFault(actor, row) ??
+        (joins ? studentFault(set, actor, row.studentId) : null) ??
+        unless(!strands, "group_archived")
+      );
     },
-    store: storeMembership,
+    store: (row, { set }) => putMembership(set, row),
   },
 
   enrolments: {
-    owned: ({ set, fields, held, deletes, madeOn }) => ({
-      ...enrolmentDates(
-        fields,
+    owned(fields, { set, stored, request, madeOn }) {
+      // A new status does not keep the date of the old one.
+      const undated = fields.completion !== stored?.completion && !fieldOf(request.payload, "endedOn");
+      const given = undated ? { ...fields, endedOn: null } : fields;
+      return enrolmentDates(
+        given,
         set.require("batches", fields.batchId),
         madeOn,
-        held?.deleted ? undefined : held,
-      ),
-      deleted: deletes,
-    }),
-    fault(row, { set, held }) {
-      const joins = !held || (held.deleted && !row.deleted);
-      return (
-        placeFault(set, row) ??
-        (joins ? studentFault(set, row.studentId) : null) ??
-        unless(!(row.deleted && set.hasMarks(row)), "has_marks")
+        stored && { ...stored, breaks: fields.breaks },
       );
+    },
+    fault(row, actor, { set, stored }) {
+      const joins = !row.deleted && (!stored || stored.deleted);
+      const finds = (): boolean => actor.finds(set.require("students", row.studentId));
+      return (
+        placeFault(actor, row) ??
+        (joins ? (deletedFault(set, row.studentId) ?? unless(finds(), "out_of_reach")) : null) ??
+        unless(
+          !row.deleted || row.deleted.withMarks || !hasMarks(set, row.batchId, row.studentId),
+          "has_marks",
+        )
+      );
+    },
+    graceDate(row, { set, actors, stored, madeOn }) {
+      if (stored)
+        return !stored.deleted && row.enrolledOn === stored.enrolledOn ? (row.endedOn ?? madeOn) : null;
+      return set.require("students", row.studentId).createdBy === actors.current.user.id ? madeOn : null;
     },
   },
 
+  followUps: {
+    fault: (row, actor, { set }) =>
+      placeFault(actor, row) ?? rosterFault(set, row) ?? deletedFault(set, row.studentId),
+    graceDate: (row) => row.date,
+  },
+
   sessionLogs: {
-    fault: (row, { set }) => placeFault(set, row),
+    fault: (row, actor) => placeFault(actor, row),
+    graceDate: (row) => row.date,
   },
 
   attendance: {
     // A corrected mark belongs to whoever corrected it.
-    owned: ({ set }) => ({ markedBy: set.user.id }),
-    fault(row, { set, madeOn }) {
-      // A deleted enrolment counts: a roll taken offline before the deletion must not be lost.
-      const belongs = row.groupId
-        ? set.membershipsOf(row.studentId).some(({ groupId }) => groupId === row.groupId)
-        : set.get("enrolments", keyOf("enrolments", row)) !== undefined;
-      return (
-        placeFault(set, row) ??
-        unless(belongs, "not_on_roster") ??
-        on("date", markDateFault(set.user.role, row.date, madeOn))
-      );
+    owned: (_, { actors }) => ({ markedBy: actors.current.user.id }),
+    fault: (row, actor, { set }) => placeFault(actor, row) ?? rosterFault(set, row),
+    graceDate: (row) => row.date,
+    store(row, { set }) {
+      // A mark has one value, so its `updatedAt` says all.
+      set.put("attendance", { ...row, fieldTimes: null });
+      bringBackFor(set, row);
     },
   },
 
   deletionRequests: {
-    owned: ({ fields, updatedAt }) => ({
+    owned: ({ createdAt }, { updatedAt }) => ({
       status: "open",
-      createdAt: fields.createdAt && fields.createdAt < updatedAt ? fields.createdAt : updatedAt,
+      createdAt: createdAt && createdAt < updatedAt ? createdAt : updatedAt,
     }),
-    fault: (row, { set, held }) =>
-      unless(!held, "insert_only") ?? (row.studentId ? studentFault(set, row.studentId) : null),
+    fault: (row, actor, { set }) => (row.studentId ? studentFault(set, actor, row.studentId) : null),
   },
 };

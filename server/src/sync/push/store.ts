@@ -1,51 +1,54 @@
-import { foldName, keyOf, type WritableTable } from "@field/core";
-import { and, eq, ne } from "drizzle-orm";
+// Writes a WorkingSet back. A row lies in its own table while it is live, and otherwise in `removed_rows`.
+import { fieldOf, placeIdOf, type Instant, type KeyFields, type WritableTable } from "@field/core";
+import { sql, type SQL } from "drizzle-orm";
 import type { Db } from "../../db/database";
-import { insertRows, isAmong, writeTogether } from "../../db/json";
-import { assessments, departures, receipts, students, users } from "../../db/schema";
-import { keyColumns, SQL_TABLES } from "../../db/synced";
-import { consequencesOf } from "./consequences";
-import type { Receipt } from "./load";
-import type { WorkingSet } from "./working-set";
+import { insertRows, writeTogether } from "../../db/json";
+import { removedRows } from "../../db/schema";
+import { hasKeyAmong, keyColumns, SQL_TABLES } from "../../db/synced";
+import { searchFieldsOf } from "../search";
+import { recordMoves, recordReassignments } from "./consequences";
+import type { Outcome, WorkingSet } from "./working-set";
 
-/** The last version of each written row, ready for its table. */
-function finalRows(set: WorkingSet, stamp: number): Map<WritableTable, Map<string, object>> {
-  const tables = new Map<WritableTable, Map<string, object>>();
-  for (const { table, after } of set.writes) {
-    const row = { ...after, stamp, ...(table === "students" && { searchName: foldName(after.name) }) };
-    tables.set(table, (tables.get(table) ?? new Map<string, object>()).set(keyOf(table, after), row));
-  }
-  return tables;
+function asRemoved({ table, key, after: row }: Outcome, stamp: number): object {
+  const placeId = fieldOf(row, "centerId") ?? (placeIdOf(row as KeyFields) || null);
+  return { table, key, id: row.id, placeId, studentId: fieldOf(row, "studentId"), row, stamp };
 }
 
-export async function storePush(tx: Db, set: WorkingSet, issued: Receipt[], stamp: number): Promise<void> {
-  const writes = [...finalRows(set, stamp)].map(([table, rows]) =>
-    insertRows(SQL_TABLES[table], [...rows.values()], keyColumns(table)),
+function writesOf(table: WritableTable, outcomes: Outcome[], stamp: number): SQL[] {
+  const keysOf = (test: (outcome: Outcome) => boolean): string[] =>
+    outcomes.filter(test).map(({ key }) => key);
+  const rows = outcomes.flatMap(({ table: name, after, live }) =>
+    live ? { ...after, stamp, ...(name === "students" && searchFieldsOf(after.name)) } : [],
   );
-  if (issued.length > 0) writes.push(insertRows(receipts, issued));
+  const removed = outcomes.flatMap((outcome) => (outcome.live ? [] : asRemoved(outcome, stamp)));
+  const leaving = keysOf(({ live, wasLive }) => wasLive && !live);
+  const returning = keysOf(({ live, wasRemoved }) => wasRemoved && live);
+  return [
+    rows.length > 0 && insertRows(SQL_TABLES[table], rows, keyColumns(table)),
+    removed.length > 0 && insertRows(removedRows, removed, [removedRows.key, removedRows.table]),
+    leaving.length > 0 && sql`delete from ${SQL_TABLES[table]} where ${hasKeyAmong(table, leaving)}`,
+    returning.length > 0 &&
+      sql`delete from ${removedRows} where "table" = ${table} and key = any(${sql.param(returning)}::text[])`,
+  ].filter((write) => write !== false);
+}
 
-  const { arrivals, departures: left, reassigned } = consequencesOf(set);
-  if (left.size > 0) {
-    const rows = [...left.values()].map((departure) => ({ ...departure, stamp }));
-    writes.push(insertRows(departures, rows, [departures.placeId, departures.studentId]));
-  }
-  await writeTogether(tx, writes);
-
-  if (arrivals.size > 0) {
-    await tx
-      .update(students)
-      .set({ stamp })
-      .where(and(isAmong(students.id, arrivals), ne(students.stamp, stamp)));
-    await tx
-      .update(assessments)
-      .set({ stamp })
-      .where(and(isAmong(assessments.studentId, arrivals), ne(assessments.stamp, stamp)));
-  }
-  for (const role of ["volunteer", "tutor"] as const) {
-    if (reassigned[role].length === 0) continue;
-    await tx
-      .update(users)
-      .set({ resetStamp: stamp })
-      .where(and(isAmong(users.id, reassigned[role]), eq(users.role, role)));
-  }
+/** `also` are writes to other tables, which share the statement. */
+export async function storeSet(
+  tx: Db,
+  set: WorkingSet,
+  stamp: number,
+  now: Instant,
+  also: SQL[] = [],
+): Promise<void> {
+  const outcomes = set.outcomes();
+  const writes = [...new Set(outcomes.map(({ table }) => table))].flatMap((table) =>
+    writesOf(
+      table,
+      outcomes.filter((outcome) => outcome.table === table),
+      stamp,
+    ),
+  );
+  await writeTogether(tx, [...writes, ...also]);
+  await recordMoves(tx, outcomes, stamp);
+  await recordReassignments(tx, set.writes, stamp, now);
 }

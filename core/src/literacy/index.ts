@@ -1,0 +1,4 @@
+export * from "./groups";
+export * from "./progression";
+export * from "./reports";
+export * from "./students";

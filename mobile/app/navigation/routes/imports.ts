@@ -1,0 +1,3 @@
+import type { Routes } from "../params";
+
+export const importRoutes: Routes = {};

@@ -1,0 +1,51 @@
+// How the server notices that it was restored: a phone names a stamp that this database never lived through.
+import type { HistoryMark } from "@field/core";
+import { and, eq, gte, lte, sql } from "drizzle-orm";
+import { z } from "zod";
+import type { Context } from "../context";
+import { CLOCK, type Clock } from "../db/clock";
+import type { Db } from "../db/database";
+import { readTogether } from "../db/json";
+import { changeClock, histories } from "../db/schema";
+import { writeTransaction } from "../db/transactions";
+import { ApiError } from "../http/api";
+
+export const historyQuery = z.object({
+  history: z
+    .string()
+    .regex(/^\d{1,15}\.[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
+    .optional()
+    .describe("The latest `history` that a reply gave"),
+});
+
+export const historyMark = ({ value, historyId }: Clock): HistoryMark => `${value}.${historyId}`;
+
+export async function beginHistory({ db, now }: Pick<Context, "db" | "now">): Promise<void> {
+  await db.update(changeClock).set({ origin: sql`default` });
+  await writeTransaction(db, now(), async () => undefined);
+}
+
+/** `last` is the current history's last stamp before this request. */
+export async function isLost(
+  db: Db,
+  clock: Clock,
+  mark: HistoryMark | undefined,
+  last = clock.value,
+): Promise<boolean> {
+  if (!mark) return false;
+  const [stamp, id = ""] = mark.split(".");
+  if (id === clock.historyId) return Number(stamp) > last;
+  return (await db.$count(histories, and(eq(histories.id, id), gte(histories.last, Number(stamp))))) === 0;
+}
+
+export const restored = (clock: Clock): ApiError =>
+  new ApiError(409, "restored", { history: historyMark(clock) });
+
+export const readClock = async (db: Db): Promise<Clock> => (await readTogether(db, { clock: CLOCK })).clock;
+
+/** For a client that sends only `since`, which may be a wall time later than the last write. */
+export async function liesInHistory(db: Db, clock: Clock, since: number, now: number): Promise<boolean> {
+  if (since >= clock.historyFirst)
+    return since <= (clock.interrupted ? clock.value : Math.max(clock.value, now));
+  return (await db.$count(histories, and(lte(histories.first, since), gte(histories.last, since)))) > 0;
+}
