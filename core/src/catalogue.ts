@@ -1,5 +1,5 @@
 // The skills program's classes, each with its batches.
-import type { Day } from "./dates";
+import type { Day, DayRange } from "./dates";
 import { worksAtCenters } from "./reach";
 import type { Batch, Center, SkillClass } from "./rows";
 import { compareText, foldName, sortedByName } from "./text";
@@ -7,6 +7,40 @@ import type { StaffMember } from "./users";
 
 export const CATALOGUE_VIEWS = ["current", "ended", "archived"] as const;
 export type CatalogueView = (typeof CATALOGUE_VIEWS)[number];
+
+/** What is shown after a batch's class. */
+export type BatchTag = { name: string } | { dates: DayRange } | { weekdays: number[] } | { number: number };
+
+const datesOf = ({ startDate, endDate }: Batch): string => `${startDate} ${endDate}`;
+const weekdaysOf = ({ weekdays }: Batch): string => [...weekdays].sort().join();
+
+function tagAmong(siblings: readonly Batch[], batch: Batch): BatchTag | null {
+  if (batch.name) return { name: batch.name };
+  const twins = siblings.filter(
+    ({ id, name, startDate, endDate }) =>
+      id !== batch.id && !name && startDate <= batch.endDate && batch.startDate <= endDate,
+  );
+  const differsBy = (trait: (batch: Batch) => string): boolean =>
+    twins.every((twin) => trait(twin) !== trait(batch));
+  if (twins.length === 0) return null;
+  if (differsBy(datesOf)) return { dates: { from: batch.startDate, to: batch.endDate } };
+  if (differsBy(weekdaysOf)) return { weekdays: batch.weekdays };
+  return { number: 1 + twins.filter(({ id }) => id < batch.id).length };
+}
+
+/** By batch id: its name or, beside a twin (same class and center, at the same time), what tells them apart. */
+export function batchTags(batches: readonly Batch[]): Map<string, BatchTag | null> {
+  const families = new Map<string, Batch[]>();
+  for (const batch of batches) {
+    const key = `${batch.classId} ${batch.centerId}`;
+    families.set(key, [...(families.get(key) ?? []), batch]);
+  }
+  return new Map(
+    [...families.values()].flatMap((siblings) =>
+      siblings.map((batch) => [batch.id, tagAmong(siblings, batch)]),
+    ),
+  );
+}
 
 export interface ListedBatch {
   batch: Batch;

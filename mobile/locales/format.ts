@@ -1,4 +1,4 @@
-import type { Day, DayRange, Language } from "@field/core";
+import type { BatchTag, Day, DayRange, Language } from "@field/core";
 import dayjs from "dayjs";
 import "dayjs/locale/hi";
 import { useTranslation } from "react-i18next";
@@ -20,6 +20,10 @@ export interface Format {
   month(day: Day): string;
   /** Mon, for 1 */
   weekday(isoWeekday: number): string;
+  /** Mon – Sat, or Mon, Wed */
+  weekdays(isoWeekdays: readonly number[]): string;
+  /** Digital basics · Morning */
+  batchName(classTitle: string, tag: BatchTag | null | undefined): string;
   /** 66.7%, or "—" for null */
   percent(value: number | null): string;
   /** 1,50,000 */
@@ -42,15 +46,31 @@ function formatFor(language: Language): Format {
   const as = (pattern: string) => (day: Day) => dayjs(day).locale(language).format(pattern);
   const date = as(`D ${month}`);
   const fullDate = as(`D ${month} YYYY`);
+  const range = ({ from, to }: DayRange): string =>
+    `${from.slice(0, 4) === to.slice(0, 4) ? date(from) : fullDate(from)} – ${fullDate(to)}`;
+  const weekday = (isoWeekday: number): string =>
+    A_SUNDAY.add(isoWeekday, "day").locale(language).format("ddd");
+  function weekdays(days: readonly number[]): string {
+    if (days.length === 7) return t("common.everyDay");
+    const names = [...days].sort().map(weekday);
+    const inARow = days.length > 2 && Math.max(...days) - Math.min(...days) === days.length - 1;
+    return inARow ? `${names[0]} – ${names.at(-1)}` : names.join(", ");
+  }
+  function tagWords(tag: BatchTag): string {
+    if ("name" in tag) return tag.name;
+    if ("dates" in tag) return range(tag.dates);
+    return "weekdays" in tag ? weekdays(tag.weekdays) : `#${tag.number}`;
+  }
   return {
     language,
     date,
     fullDate,
     weekdayDate: as(`dddd, D ${month}`),
-    range: ({ from, to }) =>
-      `${from.slice(0, 4) === to.slice(0, 4) ? date(from) : fullDate(from)} – ${fullDate(to)}`,
+    range,
     month: as(month),
-    weekday: (isoWeekday) => A_SUNDAY.add(isoWeekday, "day").locale(language).format("ddd"),
+    weekday,
+    weekdays,
+    batchName: (classTitle, tag) => inOneLine([classTitle, tag && tagWords(tag)]),
     percent: (value) => (value === null ? "—" : `${value}%`),
     count: (value) => indianGrouping.format(value),
     spokenPercent: (value) => (value === null ? t("common.noFigure") : `${value}%`),

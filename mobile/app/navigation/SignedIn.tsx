@@ -4,6 +4,8 @@ import { QueryClientProvider } from "@tanstack/react-query";
 import type { ComponentType, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { DatePrompt } from "@/components/modals/DatePrompt";
+import { LoadingState } from "@/components/ui";
+import { DraftsContext } from "@/components/ui/form/useDraft";
 import type { Services } from "@/contexts/openServices";
 import { ServicesContext } from "@/contexts/services";
 import { useColors } from "@/contexts/theme";
@@ -11,11 +13,12 @@ import { navigationRef, type Routes, type StackParams } from "./params";
 import { adminRoutes } from "./routes/admin";
 import { engagementRoutes } from "./routes/engagement";
 import { importRoutes } from "./routes/imports";
-import { literacyRoutes, reopenStudentForm } from "./routes/literacy";
+import { literacyRoutes } from "./routes/literacy";
 import { reportRoutes } from "./routes/reports";
 import { settingsRoutes } from "./routes/settings";
 import { skillsRoutes } from "./routes/skills";
 import { Tabs } from "./Tabs";
+import { useDrafts } from "./useDrafts";
 
 const Stack = createNativeStackNavigator<StackParams>();
 
@@ -33,6 +36,8 @@ const ROUTES: Routes = {
 export function SignedIn({ services }: { services: Services }): ReactElement {
   const { t } = useTranslation();
   const colors = useColors();
+  const drafts = useDrafts(services);
+  if (!drafts) return <LoadingState />;
   const theme = {
     ...DefaultTheme,
     colors: {
@@ -50,14 +55,21 @@ export function SignedIn({ services }: { services: Services }): ReactElement {
         <NavigationContainer
           ref={navigationRef}
           theme={theme}
-          onReady={() => void reopenStudentForm(services)}
+          initialState={{ routes: [{ name: "Tabs" }, ...drafts.routes] }}
+          onStateChange={(state) => state && drafts.dropClosed(state.routes)}
           documentTitle={{ formatter: () => t("common.appName") }}
         >
-          <Stack.Navigator screenOptions={{ headerShown: false }}>
-            {Object.entries(ROUTES).map(([name, screen]) => (
-              <Stack.Screen key={name} name={name as keyof StackParams} component={screen as ComponentType} />
-            ))}
-          </Stack.Navigator>
+          <DraftsContext value={drafts}>
+            <Stack.Navigator screenOptions={{ headerShown: false }}>
+              {Object.entries(ROUTES).map(([name, screen]) => (
+                <Stack.Screen
+                  key={name}
+                  name={name as keyof StackParams}
+                  component={screen as ComponentType}
+                />
+              ))}
+            </Stack.Navigator>
+          </DraftsContext>
         </NavigationContainer>
         <DatePrompt />
       </QueryClientProvider>

@@ -14,15 +14,6 @@ export function BatchFacts(props: { batch: Batch; heading?: string; tutorNames: 
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const days = WEEKDAYS.filter((day) => batch.weekdays.includes(day));
-  const names = days.map(format.weekday);
-  const inARow = days.length > 2 && Math.max(...days) - Math.min(...days) === days.length - 1;
-  const schedule =
-    days.length === WEEKDAYS.length
-      ? t("skills.batch.everyDay")
-      : inARow
-        ? `${names[0]} – ${names.at(-1)}`
-        : names.join(", ");
   return (
     <View className="flex-1 gap-0.5">
       {batch.endDate < today ? (
@@ -41,7 +32,7 @@ export function BatchFacts(props: { batch: Batch; heading?: string; tutorNames: 
         {format.range({ from: batch.startDate, to: batch.endDate })}
       </Text>
       <View className="flex-row flex-wrap gap-1.5 pt-1">
-        <Tag label={schedule} />
+        <Tag label={format.weekdays(batch.weekdays)} />
         {tutorNames.map((name, at) => (
           <Tag key={at} label={name} />
         ))}

@@ -50,7 +50,6 @@ export const skills = {
     running: "Running",
     starts: "Starts {{date}}",
     ended: "Ended {{date}}",
-    everyDay: "Every day",
     noTutor: "No tutor",
     completion: "Completion",
     counts: "{{enrolled}} enrolled, {{completed}} completed, {{dropped}} dropped",

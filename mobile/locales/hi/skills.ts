@@ -52,7 +52,6 @@ export const skills: typeof english = {
     running: "चल रहा है",
     starts: "{{date}} से शुरू",
     ended: "{{date}} को खत्म हुआ",
-    everyDay: "रोज़",
     noTutor: "कोई ट्यूटर नहीं",
     completion: "कोर्स पूरा %",
     counts: "कुल नामांकन {{enrolled}}, {{completed}} ने पूरा किया, {{dropped}} ने छोड़ा",

@@ -73,6 +73,12 @@ export function NumberField<Values extends FieldValues>(props: Bound<Values>): R
   return <TextField {...props} inputMode="numeric" />;
 }
 
+/** Holds what was typed: core's `phone` reads +91, a leading 0, spaces and digits of either script. */
+export function PhoneField<Values extends FieldValues>(props: Bound<Values>): ReactElement {
+  // The phone would offer its owner's number, which is seldom the one wanted.
+  return <TextField {...props} inputMode="tel" autoComplete="off" />;
+}
+
 export function DateField<Values extends FieldValues>(
   props: Bound<Values> & Pick<DateInputProps, "min" | "max" | "yearFirst">,
 ): ReactElement {
