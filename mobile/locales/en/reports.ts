@@ -1,1 +1,4 @@
-export const reports = { title: "Report" };
+export const reports = {
+  funder: { title: "Funder's report" },
+  register: { title: "Attendance register" },
+};
