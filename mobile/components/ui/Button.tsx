@@ -10,6 +10,7 @@ import { Touch } from "./Touch";
 const LOOKS = {
   primary: { fill: "bg-accent", tone: "onAccent", spinner: "onAccent" },
   secondary: { fill: "bg-raised", tone: "ink", spinner: "ink" },
+  tinted: { fill: "bg-accentTint", tone: "accent", spinner: "accentText" },
   danger: { fill: "bg-low", tone: "onLow", spinner: "onLow" },
   quiet: { fill: "", tone: "accent", spinner: "accentText" },
 } as const;
@@ -27,6 +28,8 @@ interface Props extends Action {
   variant?: keyof typeof LOOKS;
   /** A square with the icon alone; the label is spoken. */
   iconOnly?: boolean;
+  /** For one of many buttons with the same label. */
+  spokenLabel?: string;
   className?: string;
   testID?: string;
 }
@@ -40,7 +43,7 @@ export function Button(props: Props): ReactElement {
   const shape = iconOnly ? "size-12" : "px-4 py-2";
   return (
     <Touch
-      aria-label={label}
+      aria-label={props.spokenLabel ?? label}
       aria-busy={busy}
       disabled={disabled || busy}
       onPress={press}

@@ -1,5 +1,6 @@
 export { BarChart } from "./BarChart";
 export { Button } from "./Button";
+export { CallButton } from "./CallButton";
 export { Card, SectionTitle } from "./Card";
 export { CheckRow } from "./CheckRow";
 export { Chips, type Option } from "./Chips";

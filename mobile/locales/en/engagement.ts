@@ -3,6 +3,7 @@ export const engagement = {
   attendance: "Average attendance",
   completion: "Completion",
   enrolled: "Enrolled",
+  call: { short: "Call", name: "Call {{name}}" },
   reach: {
     everything: "All centers",
     centers: "Your centers only",

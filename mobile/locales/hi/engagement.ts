@@ -5,6 +5,7 @@ export const engagement: typeof english = {
   attendance: "औसत हाज़िरी",
   completion: "कोर्स पूरा",
   enrolled: "कुल नामांकन",
+  call: { short: "कॉल करें", name: "{{name}} को कॉल करें" },
   reach: {
     everything: "सभी सेंटर",
     centers: "सिर्फ़ आपके सेंटर",
