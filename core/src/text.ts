@@ -4,7 +4,7 @@ export function asciiDigits(text: string): string {
   return text.replace(/[०-९]/g, (digit) => String(digit.charCodeAt(0) - DEVANAGARI_ZERO));
 }
 
-/** What search and the duplicate warning compare: blind to case, spacing and Hindi spelling variants. */
+/** For sorting, and comparing spellings: blind to case, extra spaces and the marks that Hindi typists leave out. */
 export function foldName(name: string): string {
   return asciiDigits(name)
     .normalize("NFD")
@@ -20,32 +20,18 @@ export function shortId(id: string): string {
   return id.slice(0, 8);
 }
 
-/** Both the name and what is `wanted` are already folded. */
-export function matchesFolded(id: string, name: string, wanted: string): boolean {
-  return name.includes(wanted) || shortId(id).startsWith(wanted);
-}
-
-export function matchesSearch({ id, name }: { id: string; name: string }, query: string): boolean {
-  return matchesFolded(id, foldName(name), foldName(query));
-}
-
 export function compareText(a: string, b: string): number {
   return a < b ? -1 : Number(a > b);
 }
 
 /** In dictionary order within each script. Intl's collator would be a native call per comparison on Android. */
-export function foldAndSort<Item>(
-  items: readonly Item[],
-  nameOf: (item: Item) => string,
-): { item: Item; folded: string }[] {
+export function sortedByFolded<Item>(items: readonly Item[], foldedOf: (item: Item) => string): Item[] {
   return items
-    .map((item) => {
-      const folded = foldName(nameOf(item));
-      return { item, folded, key: folded.replace(/\d+/g, (run) => run.padStart(8, "0")) };
-    })
-    .sort((a, b) => compareText(a.key, b.key));
+    .map((item) => ({ item, key: foldedOf(item).replace(/\d+/g, (run) => run.padStart(8, "0")) }))
+    .sort((a, b) => compareText(a.key, b.key))
+    .map(({ item }) => item);
 }
 
 export function sortedByName<Item>(items: readonly Item[], nameOf: (item: Item) => string): Item[] {
-  return foldAndSort(items, nameOf).map(({ item }) => item);
+  return sortedByFolded(items, (item) => foldName(nameOf(item)));
 }

@@ -1,4 +1,4 @@
-import { foldName, isHeadOffice, LIMITS, studentFinder, type Student } from "@field/core";
+import { isHeadOffice, LIMITS, studentFinder, type Student } from "@field/core";
 import type { RowSource, SliceRequest } from "@field/sync";
 import { useEffect, useMemo, useState } from "react";
 import { useUser } from "@/contexts/services";
@@ -31,7 +31,7 @@ function sliceFor({ schoolId, groupId }: StudentFilter, q: string): SliceRequest
   return { ...(schoolId ? { schoolId } : { q }), tables: ["students"] };
 }
 
-function useAfterPause(text: string): string {
+export function useAfterPause(text: string): string {
   const [settled, setSettled] = useState(text);
   useEffect(() => {
     const timer = setTimeout(() => setSettled(text), TYPING_PAUSE_MS);
@@ -43,7 +43,7 @@ function useAfterPause(text: string): string {
 /** The students whom the user sees, of every status and by name, that match a name or an ID. */
 export function useStudentSearch(text: string, filter: StudentFilter = {}): StudentSearch {
   const onServer = isHeadOffice(useUser().role) && !filter.schoolId && !filter.groupId;
-  const q = onServer ? foldName(text) : "";
+  const q = onServer ? text.replace(/\s+/g, " ").trim() : "";
   const needsNarrowing = onServer && q.length < SERVER_SEARCH_FROM;
   const stillTyping = useAfterPause(q) !== q;
   const query = useRows(

@@ -1,4 +1,6 @@
+export * from "./duplicates";
 export * from "./groups";
+export * from "./names";
 export * from "./progression";
 export * from "./reports";
-export * from "./students";
+export * from "./search";

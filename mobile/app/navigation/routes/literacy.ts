@@ -1,5 +1,3 @@
-import type { Services } from "@/contexts/openServices";
-import { readStudentDraft } from "@/stores/studentDraft";
 import { AssessmentScreen } from "../../screens/literacy/AssessmentScreen";
 import { GroupAddScreen } from "../../screens/literacy/GroupAddScreen";
 import { GroupFormScreen } from "../../screens/literacy/GroupFormScreen";
@@ -8,7 +6,7 @@ import { GroupScreen } from "../../screens/literacy/GroupScreen";
 import { StudentFormScreen } from "../../screens/literacy/StudentFormScreen";
 import { StudentReportScreen } from "../../screens/literacy/StudentReportScreen";
 import { StudentsScreen } from "../../screens/literacy/StudentsScreen";
-import { navigationRef, type Routes } from "../params";
+import type { Routes } from "../params";
 
 export const literacyRoutes: Routes = {
   Students: StudentsScreen,
@@ -20,9 +18,3 @@ export const literacyRoutes: Routes = {
   GroupAdd: GroupAddScreen,
   GroupReport: GroupReportScreen,
 };
-
-/** At launch, returns to the form that was open when Android killed the app behind the camera. */
-export async function reopenStudentForm(services: Services): Promise<void> {
-  const draft = await readStudentDraft(services);
-  if (draft && navigationRef.isReady()) navigationRef.navigate("StudentForm", { draft });
-}
