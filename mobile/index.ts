@@ -2,7 +2,7 @@ import "./global.css";
 import "./web.css";
 import { registerRootComponent } from "expo";
 import { App } from "./app/App";
-import { restoreSession } from "./stores/session";
+import { restoreSession } from "./app/launch";
 
 // Not in App: Android mounts that again whenever it recreates the activity, and one store must have one engine.
 void restoreSession();

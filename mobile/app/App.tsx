@@ -7,9 +7,10 @@ import { SafeAreaProvider } from "react-native-safe-area-context";
 import { Overlays } from "@/components/modals/Overlays";
 import { Button, LoadingState } from "@/components/ui";
 import { errorCode, errorText } from "@/locales/errors";
-import { abandonSession, restoreSession, useSession } from "@/stores/session";
+import { useSession } from "@/stores/session";
 import { SignInScreen } from "./auth/SignInScreen";
 import { ErrorBoundary, Trouble } from "./ErrorBoundary";
+import { abandonSession, restoreSession } from "./launch";
 import { SignedIn } from "./navigation/SignedIn";
 
 export function App(): ReactElement {
@@ -43,7 +44,7 @@ function CurrentPhase(): ReactElement {
         </Trouble>
       );
     case "signedOut":
-      return <SignInScreen signedOutByServer={session.byServer} />;
+      return <SignInScreen reason={session.reason} />;
     case "signedIn":
       return <SignedIn services={session.services} />;
   }

@@ -1,8 +1,24 @@
 import type { User } from "@field/core";
 import type { SyncEngine, SyncStatus } from "@field/sync";
+import type { QueryClient } from "@tanstack/react-query";
 import { createContext, use, useCallback, useSyncExternalStore } from "react";
-import { useSyncBadge } from "@/stores/syncBadge";
-import type { Services } from "./openServices";
+import type { FigureCache } from "@/utils/figureCache";
+import { useSyncBadge } from "./syncBadge";
+
+/** All that belongs to one user on one server. Nothing in it outlives their sign-out. */
+export interface Services {
+  serverUrl: string;
+  engine: SyncEngine;
+  queryClient: QueryClient;
+  figures: FigureCache;
+  /** Stops, keeping everything. */
+  close(): Promise<void>;
+  /** Stops, and wipes what was downloaded. */
+  signOut(reason: SignOutReason): Promise<void>;
+}
+
+/** The user chose to, an admin disabled the account, or the server no longer knows the session. */
+export type SignOutReason = "chosen" | "disabled" | "ended";
 
 export const ServicesContext = createContext<Services | null>(null);
 

@@ -1,5 +1,6 @@
 import { ApiError, InvalidChange, StorageError } from "@field/sync";
 import type { ParseKeys } from "i18next";
+import { SetupError } from "@/utils/setupError";
 import { errors } from "./en/errors";
 import { i18n } from "./i18n";
 
@@ -18,7 +19,7 @@ export function errorCode(error: unknown): ErrorCode {
   if (error instanceof ApiError) return isKnown(error.code) ? error.code : error.failure;
   if (error instanceof InvalidChange) return error.reason;
   if (error instanceof StorageError) return "storage";
-  return error instanceof AppError ? error.code : "unexpected";
+  return error instanceof AppError || error instanceof SetupError ? error.code : "unexpected";
 }
 
 /** Anything thrown, in the user's language. */

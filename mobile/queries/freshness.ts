@@ -1,8 +1,8 @@
 import type { TableName } from "@field/core";
 import type { SyncEngine } from "@field/sync";
 import type { Query, QueryClient, QueryFilters } from "@tanstack/react-query";
-import { onSynced } from "@/stores/syncBadge";
-import type { FigureCache } from "./figureCache";
+import { onSynced } from "@/contexts/syncBadge";
+import type { FigureCache } from "@/utils/figureCache";
 
 /** The first part of a query's key says where its data comes from. */
 export const ROWS = "rows";

@@ -3,16 +3,20 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import NetInfo from "@react-native-community/netinfo";
 import { DateTimePickerAndroid } from "@react-native-community/datetimepicker";
 import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
+import { getDocumentAsync } from "expo-document-picker";
 import { App } from "@/app/App";
+import { restoreSession } from "@/app/launch";
 import { navigationRef } from "@/app/navigation/params";
 import { useToast } from "@/components/modals/toast";
 import { keepProfile, keepTokens } from "@/stores/cachedSession";
+import { useCodeSent } from "@/stores/codeSent";
 import { useLanguage } from "@/stores/language";
-import { restoreSession, signOut, useSession } from "@/stores/session";
+import { signOut, useSession } from "@/stores/session";
 import { ports } from "@/utils/ports";
 import { defaultAddress } from "@/utils/serverAddress";
 import { signIn, type Staff } from "../../server/test/client";
 import { clear, down, linkTo } from "../../sync/test/link";
+import { cacheFile, cachedFiles } from "./cacheFolder";
 import { startServer } from "./server";
 
 export { createDistrict, createRunningBatch } from "../../server/test/district";
@@ -32,6 +36,7 @@ afterAll(() => server.close());
 afterEach(async () => {
   await act(() => signOut());
   await AsyncStorage.clear();
+  cachedFiles.clear();
   useLanguage.setState({ language: "en", unsent: false });
   useToast.setState({ current: null });
   Object.assign(link, { interference: clear, calls: [] });
@@ -63,7 +68,8 @@ export async function openApp(staff?: Staff, route?: string, params?: object) {
 export async function restartApp() {
   screen.unmount();
   const { services } = useSession.getState() as any;
-  await services.close();
+  await services?.close();
+  useCodeSent.setState({ email: null });
   launch();
   await waitFor(() => expect(useSession.getState().phase).not.toBe("opening"));
 }
@@ -82,8 +88,21 @@ export const syncNow = () => act(() => engine().sync());
 /** Airplane mode, or its end. */
 export function setOnline(online: boolean, interference = online ? clear : down) {
   link.interference = interference;
+  return reportNetwork(online ? "cellular" : "none", online);
+}
+
+/** As NetInfo does on Android: any network counts as connected, even one that carries nothing. */
+export function reportNetwork(type: "none" | "cellular" | "wifi", isInternetReachable: boolean) {
   const listener = (NetInfo.addEventListener as any).mock.calls.at(-1)[0];
-  return act(async () => listener({ isConnected: online }));
+  return act(async () => listener({ type, isConnected: type !== "none", isInternetReachable }));
+}
+
+/** The file that the user picks next. Android copies it into the cache, under another name. */
+export function chooseDocument(name: string, content: string | Uint8Array) {
+  jest.mocked(getDocumentAsync).mockImplementationOnce(async () => {
+    const uri = cacheFile("DocumentPicker", name.slice(name.lastIndexOf(".")), content);
+    return { canceled: false, assets: [{ uri, name, size: cachedFiles.get(uri).length, lastModified: 0 }] };
+  });
 }
 
 /** Waits for a control, then presses it. */

@@ -38,6 +38,20 @@ jest.mock("expo-sqlite", () => {
   const { openDatabase, deleteDatabase } = jest.requireActual("../../sync/test/device").sqliteFiles();
   return { openDatabaseAsync: openDatabase, deleteDatabaseAsync: deleteDatabase };
 });
+jest.mock("expo-file-system", () => jest.requireActual("./cacheFolder"));
+jest.mock("expo-image", () => ({ Image: {} }));
+// Android resolves once its print dialog is open, and never says whether anything was printed.
+jest.mock("expo-print", () => ({
+  printAsync: jest.fn(async () => undefined),
+  printToFileAsync: jest.fn(async ({ html }) => ({
+    uri: jest.requireActual("./cacheFolder").cacheFile("Print", ".pdf", html),
+    numberOfPages: 1,
+  })),
+}));
+// The user backs out, unless a test has called `chooseDocument`.
+jest.mock("expo-document-picker", () => ({
+  getDocumentAsync: jest.fn(async () => ({ canceled: true, assets: null })),
+}));
 // Nothing has a size here, so lists and dropdowns are given one.
 jest.mock("@shopify/flash-list/dist/recyclerview/utils/measureLayout", () => {
   const sized = (height) => () => ({ x: 0, y: 0, width: 360, height });

@@ -1,7 +1,9 @@
+import type { Connection } from "./connection";
+
 /** In Chromium, NetInfo listens only for a change in the kind of connection, and so misses reconnects. */
-export function onConnectionChange(listener: (online: boolean) => void): () => void {
+export function onConnectionChange(listener: (connection: Connection) => void): () => void {
   const subscription = new AbortController();
-  const report = (): void => listener(navigator.onLine);
+  const report = (): void => listener({ online: navigator.onLine, improved: false });
   for (const event of ["online", "offline"]) addEventListener(event, report, { signal: subscription.signal });
   report();
   return () => subscription.abort();

@@ -1,6 +1,6 @@
 import type { SqlDatabase } from "@field/sync";
 import { openDatabaseAsync } from "expo-sqlite";
-import { AppError } from "@/locales/errors";
+import { SetupError } from "./setupError";
 
 export { deleteDatabaseAsync as deleteDatabase } from "expo-sqlite";
 
@@ -24,7 +24,7 @@ async function filesAreOpenElsewhere(): Promise<boolean> {
  */
 async function claimFiles(): Promise<void> {
   for (let look = 1; await filesAreOpenElsewhere(); look += 1) {
-    if (look === LOOKS) throw new AppError("second_tab");
+    if (look === LOOKS) throw new SetupError("second_tab");
     await new Promise((resolve) => setTimeout(resolve, PAUSE_MS));
   }
   claimed = true;
@@ -32,7 +32,9 @@ async function claimFiles(): Promise<void> {
 
 export async function openDatabase(fileName: string): Promise<SqlDatabase> {
   // Browsers keep their file system from plain-HTTP pages, other than on this machine.
-  if (!isSecureContext) throw new AppError("insecure_address");
+  if (!isSecureContext) throw new SetupError("insecure_address");
   if (!claimed) await claimFiles();
+  // Otherwise a browser that is short of space may clear unsent work. It may also say no.
+  void navigator.storage.persist();
   return openDatabaseAsync(fileName);
 }

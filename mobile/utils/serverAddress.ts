@@ -1,7 +1,7 @@
 import { asciiDigits } from "@field/core";
 import Constants from "expo-constants";
 import { Platform } from "react-native";
-import { AppError } from "@/locales/errors";
+import { SetupError } from "./setupError";
 
 const pageOrigin = Platform.OS === "web" ? location.origin : null;
 
@@ -20,11 +20,11 @@ const USUAL_PORTS = ["http:80", "https:443"];
 export function checkedAddress(typed: string): string {
   if (typed === pageOrigin) return typed;
   const text = asciiDigits(typed).trim();
-  if (!text) throw new AppError("no_address");
+  if (!text) throw new SetupError("no_address");
   const [, scheme, host, port = "", path = ""] =
     ADDRESS.exec(text.includes("://") ? text : `https://${text}`) ?? [];
-  if (!scheme || !host) throw new AppError("invalid_address");
+  if (!scheme || !host) throw new SetupError("invalid_address");
   const protocol = scheme.toLowerCase();
-  if (protocol === "http" && !__DEV__) throw new AppError("insecure_address");
+  if (protocol === "http" && !__DEV__) throw new SetupError("insecure_address");
   return `${protocol}://${host.toLowerCase()}${USUAL_PORTS.includes(protocol + port) ? "" : port}${path.replace(/\/+$/, "")}`;
 }

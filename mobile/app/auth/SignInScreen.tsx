@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { Trans, useTranslation } from "react-i18next";
 import { CodeStep } from "@/components/auth/CodeStep";
 import { DemoAccounts } from "@/components/auth/DemoAccounts";
@@ -6,28 +6,31 @@ import { EmailStep } from "@/components/auth/EmailStep";
 import { ServerSetting } from "@/components/auth/ServerSetting";
 import { LanguageToggle } from "@/components/settings/LanguageToggle";
 import { Card, IconTile, Notice, Screen, Span, Text } from "@/components/ui";
+import type { SignOutReason } from "@/contexts/services";
+import { useCodeSent } from "@/stores/codeSent";
 import { addressIsFixed } from "@/utils/serverAddress";
+import { startSession } from "../launch";
 
-export function SignInScreen({ signedOutByServer }: { signedOutByServer: boolean }): ReactElement {
+export function SignInScreen({ reason }: { reason: SignOutReason }): ReactElement {
   const { t } = useTranslation();
-  const [codeSentTo, setCodeSentTo] = useState<string | null>(null);
+  const codeSentTo = useCodeSent(({ email }) => email);
   return (
     <Screen title={t("auth.title")} headerRight={<LanguageToggle />}>
       <Text>
         <Trans i18nKey="auth.tagline" components={{ accent: <Span /> }} />
       </Text>
-      {signedOutByServer && <Notice tone="watch" message={t("auth.endedByServer")} />}
+      {reason !== "chosen" && <Notice tone="watch" message={t(`auth.signedOut.${reason}`)} />}
       {codeSentTo ? (
         <Card className="gap-3">
           <IconTile name="mail-open" large />
-          <CodeStep email={codeSentTo} onBack={() => setCodeSentTo(null)} />
+          <CodeStep email={codeSentTo} onSignedIn={startSession} />
         </Card>
       ) : (
         <>
-          <DemoAccounts />
+          <DemoAccounts onSignedIn={startSession} />
           <Card className="gap-3">
             <IconTile name="school" large />
-            <EmailStep onSent={setCodeSentTo} />
+            <EmailStep />
           </Card>
           {!addressIsFixed && <ServerSetting />}
         </>

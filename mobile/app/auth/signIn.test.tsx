@@ -49,7 +49,7 @@ test("an email in capitals and a code in Devanagari sign in, after a short and a
   const code = await server.codeFor(user.email);
   await enter(code === "000000" ? "111111" : "000000");
   expect(await screen.findByText(/^Wrong code/)).toBeOnTheScreen();
-  await enter(inDevanagari(`${code.slice(0, 3)} ${code.slice(3)}`));
+  await enter(inDevanagari(`${code.slice(0, 3)} ${code.slice(3)}\u200d`));
   await home();
 
   const { token } = JSON.parse(await getItemAsync("tokens"));
@@ -87,6 +87,20 @@ test("a recreated activity goes on with the open engine, and starts no second on
   recreateActivity();
   await home();
   expect(engine() === first).toBe(true);
+});
+
+test.each([
+  [9, "One-time code"],
+  [11, "Email"],
+])("killed for %i minutes behind the mail app, it asks for the %s", async (minutes, field) => {
+  const { user } = await server.admin.invite("tutor");
+  await openApp();
+  await askForCode(user.email);
+  await screen.findByLabelText("One-time code");
+  const clock = jest.spyOn(Date, "now").mockReturnValue(Date.now() + minutes * 60_000);
+  await restartApp();
+  clock.mockRestore();
+  expect(await screen.findByLabelText(field)).toBeOnTheScreen();
 });
 
 test("a disabled user is signed out at the next sync, and told", async () => {

@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { Sheet } from "@/components/modals/Sheet";
 import { LastSynced } from "@/components/sync/LastSynced";
 import { Button, Text } from "@/components/ui";
-import { useAdminCall } from "@/queries/adminCalls";
+import { useAdminCall } from "./useAdminCall";
 
 /** Disables an account, after showing when its phone last synced, or enables it again. */
 export function AccountSwitch({ user }: { user: StaffMember }): ReactElement {

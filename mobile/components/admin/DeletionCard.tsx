@@ -7,7 +7,7 @@ import { confirm } from "@/components/modals/confirm";
 import { Button, Card, StatusDot, Text } from "@/components/ui";
 import { errorText } from "@/locales/errors";
 import { useFormat } from "@/locales/format";
-import { useAdminCall } from "@/queries/adminCalls";
+import { useAdminCall } from "./useAdminCall";
 import { useWhen } from "@/queries/clock";
 import { useRows, useTable } from "@/queries/rows";
 

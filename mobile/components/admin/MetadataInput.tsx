@@ -1,20 +1,21 @@
 import type { ReactElement } from "react";
 import type { Control, FieldValues } from "react-hook-form";
 import { DateField, NumberField, SelectField, TextField } from "@/components/ui";
-import { offered, type MetadataField, type Wording } from "./metadataKinds";
+import type { Metadata } from "@/queries/metadata";
+import { offered, type MetadataField } from "./metadataKinds";
 
 interface Props {
   field: MetadataField;
   control: Control<FieldValues>;
-  wording: Wording;
+  metadata: Metadata;
   /** The value that the row was saved with. */
   saved: unknown;
   /** It can never change once the row exists. */
   locked: boolean;
 }
 
-export function MetadataInput({ field, control, wording, saved, locked }: Props): ReactElement {
-  const { t } = wording;
+export function MetadataInput({ field, control, metadata, saved, locked }: Props): ReactElement {
+  const { t } = metadata;
   const bound = { control, name: field.name, label: t(field.label), hint: field.hint && t(field.hint) };
   switch (field.input) {
     case "text":
@@ -29,7 +30,7 @@ export function MetadataInput({ field, control, wording, saved, locked }: Props)
       return (
         <SelectField
           {...bound}
-          options={offered(field.choices(wording), saved)}
+          options={offered(field.choices(metadata), saved)}
           noneLabel={field.optional && t("common.none")}
           disabled={locked}
         />

@@ -7,22 +7,13 @@ import {
   type Draft,
   type Program,
   type Rows,
-  type RowSets,
 } from "@field/core";
-import type { ParseKeys, TFunction } from "i18next";
+import type { ParseKeys } from "i18next";
 import type { IconName, Option } from "@/components/ui";
-import type { Format } from "@/locales/format";
+import type { Metadata, MetadataTable } from "@/queries/metadata";
 
-export const METADATA_TABLES = ["schools", "centers", "programs", "levels", "activities", "cohorts"] as const;
-export type MetadataTable = (typeof METADATA_TABLES)[number];
+export type { Metadata as Wording, MetadataTable };
 export type MetadataRow = Rows[MetadataTable];
-
-/** What a declaration may use to put a row into words. */
-export interface Wording {
-  t: TFunction;
-  format: Format;
-  rows: Pick<RowSets, MetadataTable>;
-}
 
 export interface Choice extends Option<string> {
   /** Offered only to a row that already holds it. */
@@ -31,14 +22,14 @@ export interface Choice extends Option<string> {
 
 export type MetadataField<Name = string> = { name: Name; label: ParseKeys; hint?: ParseKeys } & (
   | { input: "text" | "digits" | "number" | "date" }
-  | { input: "select"; choices(wording: Wording): Choice[]; optional?: true }
+  | { input: "select"; choices(metadata: Metadata): Choice[]; optional?: true }
 );
 
 export interface Kind<Table extends MetadataTable> {
   icon: IconName;
   fields: MetadataField<keyof Draft<Table> & string>[];
-  title(row: Rows[Table], wording: Wording): string;
-  details(row: Rows[Table], wording: Wording): (string | null | undefined)[];
+  title(row: Rows[Table], metadata: Metadata): string;
+  details(row: Rows[Table], metadata: Metadata): (string | null | undefined)[];
   /** Left out, rows go by title. */
   compare?(a: Rows[Table], b: Rows[Table]): number;
 }

@@ -1,17 +1,22 @@
 import { fields } from "@field/core";
-import { requestCode, verifyCode } from "@field/sync";
+import { requestCode, verifyCode, type Session } from "@field/sync";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "@/components/modals/toast";
 import { Button, Field, Input, Text } from "@/components/ui";
 import { AppError } from "@/locales/errors";
+import { forgetCodeSent, noteCodeSent } from "@/stores/codeSent";
 import { useServer } from "@/stores/server";
-import { startSession } from "@/stores/session";
 import { ports } from "@/utils/ports";
 import { checkedAddress } from "@/utils/serverAddress";
 import { useAttempt } from "./useAttempt";
 
-export function CodeStep({ email, onBack }: { email: string; onBack: () => void }): ReactElement {
+interface Props {
+  email: string;
+  onSignedIn: (session: Session) => Promise<void>;
+}
+
+export function CodeStep({ email, onSignedIn }: Props): ReactElement {
   const { t } = useTranslation();
   const { address } = useServer();
   const [typed, setTyped] = useState("");
@@ -21,11 +26,12 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
       const code = fields.digits.parse(typed);
       // A slip of the thumb should not spend one of the five tries.
       if (!/^\d{6}$/.test(code)) throw new AppError("code_length");
-      await startSession(await verifyCode(ports.http, checkedAddress(address), email, code));
+      await onSignedIn(await verifyCode(ports.http, checkedAddress(address), email, code));
     });
   const resend = (): void =>
     run(async () => {
       await requestCode(ports.http, checkedAddress(address), email);
+      noteCodeSent(email);
       setTyped("");
       toast(t("auth.resent"));
     });
@@ -46,7 +52,7 @@ export function CodeStep({ email, onBack }: { email: string; onBack: () => void 
       </Field>
       <Button label={t("auth.verify")} busy={busy} onPress={verify} />
       <Button variant="secondary" label={t("auth.resend")} disabled={busy} onPress={resend} />
-      <Button variant="quiet" label={t("auth.otherEmail")} disabled={busy} onPress={onBack} />
+      <Button variant="quiet" label={t("auth.otherEmail")} disabled={busy} onPress={forgetCodeSent} />
     </>
   );
 }

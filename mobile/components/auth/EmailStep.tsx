@@ -4,12 +4,13 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Field, Input } from "@/components/ui";
 import { AppError } from "@/locales/errors";
+import { noteCodeSent } from "@/stores/codeSent";
 import { useServer } from "@/stores/server";
 import { ports } from "@/utils/ports";
 import { checkedAddress } from "@/utils/serverAddress";
 import { useAttempt } from "./useAttempt";
 
-export function EmailStep({ onSent }: { onSent: (email: string) => void }): ReactElement {
+export function EmailStep(): ReactElement {
   const { t } = useTranslation();
   const { address } = useServer();
   const [typed, setTyped] = useState("");
@@ -19,7 +20,7 @@ export function EmailStep({ onSent }: { onSent: (email: string) => void }): Reac
       const email = fields.email.safeParse(typed);
       if (!email.success) throw new AppError(asReason(email.error.issues[0]?.message));
       await requestCode(ports.http, checkedAddress(address), email.data);
-      onSent(email.data);
+      noteCodeSent(email.data);
     });
   return (
     <>

@@ -1,7 +1,10 @@
 export const auth = {
   title: "Sign in",
   tagline: "<accent>Field Staff</accent> is for invited staff only.",
-  endedByServer: "You have been signed out. Unsent work is kept on this phone for your next sign-in.",
+  signedOut: {
+    ended: "You have been signed out. Unsent work is kept on this phone for your next sign-in.",
+    disabled: "Your account has been disabled. Contact your coordinator. Unsent work is kept on this phone.",
+  },
   email: "Email",
   emailHint: "The address that your coordinator invited.",
   sendCode: "Send code",

@@ -10,8 +10,8 @@ export function DeletionsScreen(): ReactElement {
   const { t } = useTranslation();
   const engine = useEngine();
   const query = useTable("deletionRequests");
-  const [shelf, setShelf] = useState<"open" | "decided">("open");
-  const open = shelf === "open";
+  const [shown, setShown] = useState<"open" | "decided">("open");
+  const open = shown === "open";
   // Whoever has waited longest comes first; of the decided, the latest.
   const requests = query.data
     ?.filter(({ status }) => (status === "open") === open)
@@ -27,8 +27,8 @@ export function DeletionsScreen(): ReactElement {
         <>
           <Segmented
             label={t("admin.show")}
-            value={shelf}
-            onChange={setShelf}
+            value={shown}
+            onChange={setShown}
             options={[
               { value: "open", label: t("common.requestStatuses.open") },
               { value: "decided", label: t("admin.deletions.decided") },
@@ -40,7 +40,7 @@ export function DeletionsScreen(): ReactElement {
       empty={
         <EmptyState
           icon="shield-checkmark"
-          title={t(`admin.deletions.empty.${shelf}`)}
+          title={t(`admin.deletions.empty.${shown}`)}
           message={t("admin.deletions.emptyHelp")}
         />
       }

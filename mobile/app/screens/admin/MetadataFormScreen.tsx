@@ -12,12 +12,10 @@ import {
   offered,
   withArchived,
   type MetadataRow,
-  type MetadataTable,
-  type Wording,
 } from "@/components/admin/metadataKinds";
 import { confirm } from "@/components/modals/confirm";
 import { Button, FormScreen, Notice, useZodForm, WithRecord } from "@/components/ui";
-import { useMetadata } from "@/queries/metadata";
+import { useMetadata, type Metadata, type MetadataTable } from "@/queries/metadata";
 import { useSave } from "@/queries/save";
 
 export function MetadataFormScreen({ route }: ScreenProps<"AdminMetadataForm">): ReactElement {
@@ -27,18 +25,21 @@ export function MetadataFormScreen({ route }: ScreenProps<"AdminMetadataForm">):
   const title = t(`admin.kinds.${table}.${id ? "edit" : "add"}`);
   return (
     <WithRecord title={title} query={query}>
-      {(wording) => (
-        <MetadataForm {...{ title, table, wording }} row={wording.rows[table].find((row) => row.id === id)} />
+      {(metadata) => (
+        <MetadataForm
+          {...{ title, table, metadata }}
+          row={metadata.rows[table].find((row) => row.id === id)}
+        />
       )}
     </WithRecord>
   );
 }
 
 /** A new row starts blank, but for a required choice that has only one answer. */
-function blankOf(table: MetadataTable, wording: Wording): FieldValues {
+function blankOf(table: MetadataTable, metadata: Metadata): FieldValues {
   return Object.fromEntries(
     kindOf(table).fields.map((field) => {
-      const choices = field.input === "select" && !field.optional ? offered(field.choices(wording)) : [];
+      const choices = field.input === "select" && !field.optional ? offered(field.choices(metadata)) : [];
       return [field.name, choices.length === 1 ? choices[0]?.value : null];
     }),
   );
@@ -48,16 +49,16 @@ function MetadataForm(props: {
   title: string;
   table: MetadataTable;
   row?: MetadataRow;
-  wording: Wording;
+  metadata: Metadata;
 }): ReactElement {
-  const { title, table, row, wording } = props;
+  const { title, table, row, metadata } = props;
   const { t } = useTranslation();
   const navigation = useNav();
   const save = useSave();
   const kind = kindOf(table);
   const saved: FieldValues | undefined = row;
   const schema: z.ZodType<FieldValues, FieldValues> = TABLES[table].schema;
-  const form = useZodForm(schema, saved ?? blankOf(table, wording));
+  const form = useZodForm(schema, saved ?? blankOf(table, metadata));
 
   const { isDirty } = form.formState;
 
@@ -70,7 +71,7 @@ function MetadataForm(props: {
 
   async function setArchived(held: MetadataRow, archived: boolean): Promise<void> {
     const question = {
-      title: t("admin.metadata.archiveTitle", { name: kind.title(held, wording) }),
+      title: t("admin.metadata.archiveTitle", { name: kind.title(held, metadata) }),
       message: t("admin.metadata.archiveMessage"),
       confirmLabel: t("admin.metadata.archiveConfirm"),
     };
@@ -87,7 +88,7 @@ function MetadataForm(props: {
       {kind.fields.map((field) => (
         <MetadataInput
           key={field.name}
-          {...{ field, wording }}
+          {...{ field, metadata }}
           control={form.control}
           saved={saved?.[field.name]}
           locked={Boolean(row && declarationOf(table).fixed?.includes(field.name))}

@@ -2,17 +2,11 @@ import { foldName, sortedByName } from "@field/core";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/params";
-import {
-  isArchived,
-  kindOf,
-  type MetadataRow,
-  type MetadataTable,
-  type Wording,
-} from "@/components/admin/metadataKinds";
+import { isArchived, kindOf, type MetadataRow } from "@/components/admin/metadataKinds";
 import { EmptyState, ListScreen, Row, SearchBox, Segmented } from "@/components/ui";
 import { useEngine } from "@/contexts/services";
 import { inOneLine } from "@/locales/format";
-import { useMetadata } from "@/queries/metadata";
+import { useMetadata, type Metadata, type MetadataTable } from "@/queries/metadata";
 
 interface Entry {
   row: MetadataRow;
@@ -21,11 +15,11 @@ interface Entry {
   searched: string;
 }
 
-function entriesOf(table: MetadataTable, wording: Wording): Entry[] {
+function entriesOf(table: MetadataTable, metadata: Metadata): Entry[] {
   const kind = kindOf(table);
-  const entries = wording.rows[table].map((row) => {
-    const title = kind.title(row, wording);
-    const detail = inOneLine(kind.details(row, wording));
+  const entries = metadata.rows[table].map((row) => {
+    const title = kind.title(row, metadata);
+    const detail = inOneLine(kind.details(row, metadata));
     return { row, title, detail, searched: foldName(`${title} ${detail}`) };
   });
   return sortedByName(entries, ({ title }) => title).sort((a, b) => kind.compare?.(a.row, b.row) ?? 0);
@@ -37,10 +31,10 @@ export function MetadataListScreen({ navigation, route }: ScreenProps<"AdminMeta
   const engine = useEngine();
   const query = useMetadata();
   const [search, setSearch] = useState("");
-  const [shelf, setShelf] = useState<"inUse" | "archived">("inUse");
+  const [shown, setShown] = useState<"inUse" | "archived">("inUse");
   const entries = useMemo(() => (query.data ? entriesOf(table, query.data) : []), [table, query.data]);
   const anyArchived = entries.some(({ row }) => isArchived(row));
-  const showsArchived = anyArchived && shelf === "archived";
+  const showsArchived = anyArchived && shown === "archived";
   const wanted = foldName(search);
   const add = {
     label: t(`admin.kinds.${table}.add`),
@@ -63,8 +57,8 @@ export function MetadataListScreen({ navigation, route }: ScreenProps<"AdminMeta
           {anyArchived && (
             <Segmented
               label={t("admin.show")}
-              value={shelf}
-              onChange={setShelf}
+              value={shown}
+              onChange={setShown}
               options={[
                 { value: "inUse", label: t("admin.metadata.inUse") },
                 { value: "archived", label: t("common.archived") },

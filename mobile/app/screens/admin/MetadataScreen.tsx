@@ -2,10 +2,10 @@ import { mayWrite } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/params";
-import { isArchived, kindOf, METADATA_TABLES } from "@/components/admin/metadataKinds";
+import { isArchived, kindOf } from "@/components/admin/metadataKinds";
 import { Row, RowGroup, Screen, Text } from "@/components/ui";
 import { useUser } from "@/contexts/services";
-import { useMetadata } from "@/queries/metadata";
+import { METADATA_TABLES, useMetadata } from "@/queries/metadata";
 
 export function MetadataScreen({ navigation }: ScreenProps<"AdminMetadata">): ReactElement {
   const { t } = useTranslation();

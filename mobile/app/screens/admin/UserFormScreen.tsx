@@ -21,7 +21,7 @@ import { ScopePicker } from "@/components/admin/ScopePicker";
 import { LastSynced } from "@/components/sync/LastSynced";
 import { ChoiceField, FormScreen, Notice, TextField, useZodForm, WithRecord } from "@/components/ui";
 import { useUser } from "@/contexts/services";
-import { useAdminCall } from "@/queries/adminCalls";
+import { useAdminCall } from "@/components/admin/useAdminCall";
 import { useTable } from "@/queries/rows";
 
 const schema = invitationSchema
