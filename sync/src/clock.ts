@@ -1,7 +1,8 @@
 import { DAY_MS, dayAt, daysBetween, MINUTE_MS, type Day, type Instant } from "@field/core";
 import type { Timers } from "./ports";
+import type { SyncEngine } from "./types";
 
-const TRUSTED_FOR_MS = 30 * DAY_MS;
+const TRUSTED_FOR_DAYS = 30;
 /** A phone that sets its clock from the network steps it back by seconds. */
 const STEP_BACK_MS = MINUTE_MS;
 
@@ -33,7 +34,17 @@ export class Clock {
     // Never checked: there is nothing to hold it against.
     if (this.setting.checkedAt === 0) return false;
     const elapsed = this.now() - this.setting.checkedAt;
-    return elapsed < -STEP_BACK_MS || elapsed > TRUSTED_FOR_MS;
+    return elapsed < -STEP_BACK_MS || elapsed > TRUSTED_FOR_DAYS * DAY_MS;
+  }
+
+  get restsOnUser(): boolean {
+    return this.setting.checkedAt !== this.setting.serverTime;
+  }
+
+  doubtAbout(today: Day): ReturnType<SyncEngine["doubtAbout"]> {
+    const lastSyncOn = dayAt(this.setting.serverTime, this.utcOffsetMinutes);
+    if (today < lastSyncOn) return { reason: "too_early", lastSyncOn };
+    return daysBetween(lastSyncOn, today) > TRUSTED_FOR_DAYS ? { reason: "too_late", lastSyncOn } : null;
   }
 
   setByServer(serverTime: Instant): void {

@@ -1,16 +1,15 @@
-import { ApiError } from "./errors";
-import { send, type Reply, type Request, type Route } from "./http";
+import { isRefusal, RequestError } from "./errors";
+import { send, TRANSFER_TIMEOUT_MS, type Reply, type Request, type Route } from "./http";
 import { requestSession } from "./sign-in";
-import type { Api, Tokens } from "./types";
+import type { Api, SyncEvents, Tokens } from "./types";
 
 interface Listeners {
   onTokens(tokens: Tokens): void;
   /** The server no longer honours the session. */
-  onEnded(): Promise<void>;
+  onEnded(ending: SyncEvents["signedOut"]): Promise<void>;
 }
 
-const isUnauthorised = (error: unknown): boolean =>
-  error instanceof ApiError && error.failure === "refused" && error.status === 401;
+const isUnauthorised = (error: unknown): error is RequestError => isRefusal(error) && error.status === 401;
 
 /** Calls the server as one user. */
 export class Connection {
@@ -20,7 +19,7 @@ export class Connection {
 
   constructor(
     route: Route,
-    private tokens: Tokens,
+    public tokens: Tokens,
     private readonly listeners: Listeners,
   ) {
     this.route = { ...route, signal: this.closing.signal };
@@ -29,6 +28,18 @@ export class Connection {
   readonly api: Api = {
     get: (path, params) => this.fetch({ method: "GET", path, params }),
     post: (path, json = {}) => this.fetch({ method: "POST", path, json }),
+    postBytes: (path, params, bytes) => {
+      const file = { type: "application/octet-stream", bytes };
+      return this.fetch({ method: "POST", path, params, file, timeoutMs: 5 * TRANSFER_TIMEOUT_MS });
+    },
+    getText: async (path, params) => {
+      const request = { path, params, timeoutMs: 2 * TRANSFER_TIMEOUT_MS };
+      // Browsers and Node drop a byte-order mark, and Android may not.
+      return (await this.fetch<string>({ method: "GET", wants: "text/csv", ...request })).replace(
+        /^\uFEFF/,
+        "",
+      );
+    },
     patch: (path, json) => this.fetch({ method: "PATCH", path, json }),
     getIfChanged: async (path, params, etag) => {
       const headers = etag ? { "If-None-Match": etag } : undefined;
@@ -39,14 +50,6 @@ export class Connection {
 
   async fetch<Data>(request: Request): Promise<Data> {
     return (await this.call<Data>(request)).data;
-  }
-
-  /** Asks the server to forget the tokens. With no connection they lapse by themselves, so nobody waits for it. */
-  revoke(): void {
-    const json = { refreshToken: this.tokens.refreshToken };
-    send({ ...this.route, signal: undefined }, { method: "POST", path: "/auth/sign-out", json }).catch(
-      () => undefined,
-    );
   }
 
   /** Ends the requests in flight, and refuses later ones. */
@@ -84,8 +87,8 @@ export class Connection {
       this.listeners.onTokens(this.tokens);
     } catch (error) {
       if (!isUnauthorised(error)) throw error;
-      await this.listeners.onEnded();
-      throw new ApiError("signed_out", 401);
+      await this.listeners.onEnded({ reason: error.code === "disabled" ? "disabled" : "ended" });
+      throw new RequestError("signed_out", 401);
     }
   }
 }

@@ -1,29 +1,26 @@
 import { DAY_MS, toInstant, type Instant } from "@field/core";
-import { blanked, isErased } from "./erasure";
-import type { Item } from "./outbox";
+import { blanked, type Item } from "./items";
 import type { KeyValueStorage } from "./ports";
-import { Shelf } from "./shelf";
-import type { DiscardCause } from "./types";
+import { PrefixedStorage } from "./prefixed-storage";
+import type { DiscardDetails } from "./types";
+import { upgradedItem } from "./upgrade";
 
 const LISTED_FOR_MS = 30 * DAY_MS;
 
-export type Refusal = Item & { cause: DiscardCause; field: string | null };
-export type Discard = Refusal & { discardedAt: Instant };
-
-const blankedItem = <Listed extends Item>(item: Listed): Listed => ({
-  ...item,
-  payload: blanked(item.table, item.payload),
-});
+export type Refusal = Item & DiscardDetails;
+export type Discard = Refusal & { discardedAt: Instant; unseen?: boolean };
 
 /** Changes that were refused or lost to a newer one, kept beside the Outbox. */
 export class Discards {
   private readonly byId = new Map<string, Discard>();
 
-  private constructor(private readonly shelf: Shelf<Discard>) {}
+  private constructor(private readonly storage: PrefixedStorage<Discard>) {}
 
   static async open(storage: KeyValueStorage, prefix: string): Promise<Discards> {
-    const discards = new Discards(new Shelf(storage, prefix, ({ id }) => id));
-    for (const discard of await discards.shelf.load()) discards.byId.set(discard.id, discard);
+    const discards = new Discards(
+      new PrefixedStorage<Discard>(storage, prefix, ({ id }) => id, upgradedItem),
+    );
+    for (const discard of await discards.storage.load()) discards.byId.set(discard.id, discard);
     return discards;
   }
 
@@ -31,31 +28,28 @@ export class Discards {
     return [...this.byId.values()];
   }
 
-  async add(refusals: Refusal[], now: number): Promise<void> {
-    // One that is listed already was answered before a kill, and may have been blanked since.
-    const fresh = refusals.filter(({ id }) => !this.byId.has(id));
-    await this.put(
-      fresh.map((refusal) => ({
-        ...(refusal.cause === "student_deleted" ? blankedItem(refusal) : refusal),
-        discardedAt: toInstant(now),
-      })),
-    );
+  /** Gives those that are new. One that is listed already may have been seen or blanked since. */
+  async add(refusals: Refusal[], now: number): Promise<Discard[]> {
+    const added = refusals
+      .filter(({ id }) => !this.byId.has(id))
+      .map((refusal) => (refusal.cause === "student_deleted" ? blanked(refusal) : refusal))
+      .map((refusal) => ({ ...refusal, discardedAt: toInstant(now), unseen: true }));
+    await this.put(added);
+    return added;
   }
 
-  async erase(studentIds: ReadonlySet<string>): Promise<void> {
-    await this.put(
-      this.items.filter((item) => isErased(item.table, item.payload, studentIds)).map(blankedItem),
-    );
+  markSeen(): Promise<void> {
+    return this.put(this.items.flatMap((discard) => (discard.unseen ? { ...discard, unseen: false } : [])));
   }
 
   async expire(now: number): Promise<void> {
     const expired = this.items.filter(({ discardedAt }) => now - Date.parse(discardedAt) > LISTED_FOR_MS);
-    await this.shelf.remove(expired);
+    await this.storage.remove(expired);
     for (const { id } of expired) this.byId.delete(id);
   }
 
-  private async put(discards: Discard[]): Promise<void> {
-    await this.shelf.put(discards);
+  async put(discards: Discard[]): Promise<void> {
+    await this.storage.put(discards);
     for (const discard of discards) this.byId.set(discard.id, discard);
   }
 }

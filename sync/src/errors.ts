@@ -4,6 +4,8 @@ export type Failure =
   /** No connection to the server. */
   | "offline"
   | "timeout"
+  /** The phone does not trust the server's certificate: its clock is wrong, or its Android is too old. */
+  | "certificate"
   /** 429 */
   | "busy"
   /** 5xx */
@@ -16,18 +18,27 @@ export type Failure =
   | "signed_out";
 
 /** Every call to the server fails with this. */
-export class ApiError extends Error {
-  override readonly name = "ApiError";
+export class RequestError extends Error {
+  override readonly name = "RequestError";
   readonly failure: Failure;
   readonly status: number | null;
   /** The server's `{error, ...details}`, where it sent one. */
   readonly reply: ErrorReply | null;
 
-  constructor(failure: Failure, status: number | null = null, reply: ErrorReply | null = null) {
+  /** How long the server asked the phone to wait. */
+  readonly retryAfterMs: number;
+
+  constructor(
+    failure: Failure,
+    status: number | null = null,
+    reply: ErrorReply | null = null,
+    retryAfterMs = 0,
+  ) {
     super(reply ? `${failure}: ${reply.error}` : failure);
     this.failure = failure;
     this.status = status;
     this.reply = reply;
+    this.retryAfterMs = retryAfterMs;
   }
 
   /** Such as `not_invited`. */
@@ -35,6 +46,10 @@ export class ApiError extends Error {
     return this.reply?.error ?? null;
   }
 }
+
+/** The server itself said no, and would say so again. */
+export const isRefusal = (error: unknown): error is RequestError =>
+  error instanceof RequestError && error.failure === "refused";
 
 /** A change broke a rule, so nothing of its action was saved. */
 export class InvalidChange extends Error {

@@ -1,13 +1,14 @@
 // The Outbox and the discarded list as the user reads them.
 import { keyOf, type Mark } from "@field/core";
 import type { Discard } from "./discards";
-import type { Item } from "./outbox";
-import type { Action, DiscardedChange, PendingChange, Said, SyncStatus } from "./types";
+import type { Item } from "./items";
+import type { Action, DiscardedChange, ListedChange, PendingChange, SyncStatus } from "./types";
 
-const saidBy = (item: Item): Said =>
-  item.table === "photos"
-    ? { table: "photos", studentId: item.payload.studentId }
-    : ({ table: item.table, op: item.op, row: item.payload } as Said);
+function listed(item: Item): ListedChange {
+  if (item.table === "photos") return { table: "photos", op: item.op, studentId: item.payload.studentId };
+  const { table, op, payload: row, changed, placeName } = item;
+  return { table, op, row, changed, placeName } as ListedChange;
+}
 
 function byAction<Entry extends Item, Listed>(
   items: readonly Entry[],
@@ -23,7 +24,7 @@ function byAction<Entry extends Item, Listed>(
 }
 
 export function pendingActions(items: readonly Item[]): Action<PendingChange>[] {
-  return byAction(items, (item) => ({ ...saidBy(item), attempts: item.attempts, lastError: item.lastError }));
+  return byAction(items, (item) => ({ ...listed(item), attempts: item.attempts, lastError: item.lastError }));
 }
 
 export function discardedActions(discards: Discard[]): Action<DiscardedChange>[] {
@@ -31,8 +32,8 @@ export function discardedActions(discards: Discard[]): Action<DiscardedChange>[]
     (a, b) => Date.parse(b.savedAt) - Date.parse(a.savedAt) || a.number - b.number,
   );
   return byAction(newestFirst, (discard) => {
-    const { cause, field, discardedAt } = discard;
-    return { ...saidBy(discard), cause, field, discardedAt };
+    const { cause, field, lost, replacedBy, discardedAt } = discard;
+    return { ...listed(discard), cause, field, lost, replacedBy, discardedAt };
   });
 }
 

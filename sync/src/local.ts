@@ -1,17 +1,42 @@
-import { isHeadOffice, ON_DEMAND_TABLES, type Rows, type TableName, type User } from "@field/core";
+import {
+  isHeadOffice,
+  keyOf,
+  ON_DEMAND_TABLES,
+  type HistoryMark,
+  type Rows,
+  type TableName,
+  type User,
+} from "@field/core";
 import { Clock } from "./clock";
 import { Discards, type Refusal } from "./discards";
-import { layOver, type Edit } from "./edits";
-import { isErased } from "./erasure";
-import { ApiError } from "./errors";
+import { RequestError } from "./errors";
 import { Events } from "./events";
 import { matcher, type AnyFilter } from "./filter";
-import { Outbox, type Item } from "./outbox";
+import type { Item } from "./items";
+import { Outbox } from "./outbox";
+import { affectedTables, layOver, type RowEdit } from "./overlay";
 import { PhotoFiles } from "./photo-files";
 import type { Ports } from "./ports";
+import { SentWork } from "./sent";
 import { Slices } from "./slices";
 import { Store } from "./store";
+import { takingTurns } from "./turns";
 import type { Session, SyncEvents } from "./types";
+import { upgradeStore } from "./upgrade";
+
+export type Closing = "keep" | "wipe" | "wipeButSent";
+
+/** What has become of some items of the Outbox. */
+export interface Settlement {
+  /** What the store's rows must become. */
+  edits?: RowEdit[];
+  /** The server stored these, or some of their fields. */
+  sent?: Item[];
+  refused?: Refusal[];
+  /** Later items made these pointless. */
+  superseded?: Item[];
+  history?: HistoryMark;
+}
 
 /** Names the server too, so that unsent work never goes to another. Short, as the web build's file names must be. */
 function accountName({ serverUrl, user }: Session): string {
@@ -31,8 +56,8 @@ export class Local {
   /** Students whose deletion has arrived since the app started. */
   readonly erased = new Set<string>();
   /** Discarded since the user was last told. */
-  readonly untold: Refusal[] = [];
-  private queue: Promise<unknown> = Promise.resolve();
+  readonly newDiscards: Refusal[] = [];
+  private readonly queue = takingTurns();
   private closed = false;
 
   private constructor(
@@ -40,6 +65,7 @@ export class Local {
     readonly clock: Clock,
     readonly store: Store,
     readonly outbox: Outbox,
+    readonly sent: SentWork,
     readonly discards: Discards,
     private readonly deleteFile: () => Promise<void>,
   ) {
@@ -52,14 +78,17 @@ export class Local {
     const db = await ports.openDatabase(`${account}.db`);
     try {
       const store = await Store.open(db);
+      await upgradeStore(store);
       const clock = new Clock(ports.timers, store.notes.clock, session.utcOffsetMinutes);
-      if (session.serverTime && Date.parse(session.serverTime) > clock.setting.serverTime) {
+      if (session.serverTime && session.serverTime !== store.notes.signedInAt) {
         clock.setByServer(session.serverTime);
-        await store.note({ clock: clock.setting });
+        await store.note({ clock: clock.setting, signedInAt: session.serverTime });
       }
       const outbox = await Outbox.open(ports.storage, `outbox/${account}/`, db);
+      const sent = new SentWork(db);
+      outbox.sendFirst(await sent.dueItems());
       const discards = await Discards.open(ports.storage, `discarded/${account}/`);
-      return new Local(session.user, clock, store, outbox, discards, () =>
+      return new Local(session.user, clock, store, outbox, sent, discards, () =>
         ports.deleteDatabase(`${account}.db`),
       );
     } catch (error) {
@@ -73,52 +102,45 @@ export class Local {
    * Once closed it refuses, so a reply that arrives after sign-out is never stored.
    */
   inTurn<Result>(task: () => Promise<Result>): Promise<Result> {
-    if (this.closed) return Promise.reject(new ApiError("signed_out"));
-    const result = this.queue.then(task);
-    this.queue = result.catch(() => undefined);
-    return result;
+    return this.closed ? Promise.reject(new RequestError("signed_out")) : this.queue(task);
   }
 
   async read<Table extends TableName>(table: Table, filter: AnyFilter): Promise<Rows[Table][]> {
-    const rows = await this.store.read(table, filter);
-    return layOver(table, rows, this.outbox.edits.get(table), matcher(filter)) as Rows[Table][];
+    const { store, outbox } = this;
+    const rows = await store.read(table, filter);
+    // An edit may bring a row into the filter, and then needs that row's other fields.
+    const elsewhere = new Set(
+      [...(outbox.edits.get(table) ?? [])].flatMap(([key, { changed }]) => (changed ? [key] : [])),
+    );
+    if (elsewhere.size > 0) for (const row of rows) elsewhere.delete(keyOf(table, row));
+    const others = await store.readByKey(table, [...elsewhere]);
+    return layOver(table, [...rows, ...others.values()], outbox.edits, matcher(filter)) as Rows[Table][];
   }
 
   /** Each step is safe to repeat, and an item leaves the Outbox last: a kill in between only sends it again. */
-  async settle(edits: Edit[], accepted: Item[], refused: Refusal[]): Promise<void> {
-    const held = isHeadOffice(this.user.role)
-      ? edits.filter(({ table }) => !ON_DEMAND_TABLES.includes(table))
-      : edits;
-    await this.store.transaction(async () => {
-      await this.store.apply(held);
-      await this.store.note({ clock: this.clock.setting });
+  async settle({ edits = [], sent = [], refused = [], superseded = [], history }: Settlement): Promise<void> {
+    const { store, outbox, clock } = this;
+    const onDemand = isHeadOffice(this.user.role) ? ON_DEMAND_TABLES : [];
+    await store.transaction(async () => {
+      await store.apply(edits.filter(({ table }) => !onDemand.includes(table)));
+      await this.sent.add(sent, clock.now());
+      await store.note({ clock: clock.setting, ...(history && { history }) });
     });
     this.slices.noteAnswers(edits);
     // These go first to make room, should the phone be too full to list the refusals.
-    await this.outbox.remove(accepted);
-    await this.discards.add(refused, this.clock.now());
-    await this.outbox.remove(refused);
-    this.untold.push(...refused);
-    const answered = [...accepted, ...refused];
-    if (answered.some(({ table }) => table === "photos"))
-      await this.photos.keepUnsent(this.outbox.photoItems);
-    this.announce([...edits, ...answered].map(({ table }) => table));
+    const refusedIds = new Set(refused.map(({ id }) => id));
+    await outbox.remove(sent.filter(({ id }) => !refusedIds.has(id)));
+    await this.discard(refused);
+    const unsent = [...refused, ...superseded];
+    await this.sent.removeDue(unsent);
+    await outbox.remove(unsent);
+    const answered = [...sent, ...unsent];
+    if (answered.some(({ table }) => table === "photos")) await this.photos.keepOwn(outbox.photoItems);
+    this.announce([...edits.map(({ table }) => table), ...answered.flatMap(affectedTables)]);
   }
 
-  /** Takes deleted students' personal fields out of everything but the store's rows, which the server replaces. */
-  async erase(studentIds: string[]): Promise<void> {
-    const ids = new Set(studentIds);
-    for (const id of ids) this.erased.add(id);
-    // The server would refuse these.
-    const doomed = this.outbox.items.filter(({ table, payload }) => isErased(table, payload, ids));
-    if (doomed.length > 0) {
-      await this.settle(
-        [],
-        [],
-        doomed.map((item) => ({ ...item, cause: "student_deleted", field: null })),
-      );
-    }
-    await this.discards.erase(ids);
+  async discard(refusals: Refusal[]): Promise<void> {
+    this.newDiscards.push(...(await this.discards.add(refusals, this.clock.now())));
   }
 
   announce(tables: Iterable<SyncEvents["changed"][number]>): void {
@@ -127,18 +149,25 @@ export class Local {
   }
 
   /** Lets the tasks that are waiting finish first. */
-  close({ wipe }: { wipe: boolean }): Promise<void> {
+  close(how: Closing): Promise<void> {
     const closing = this.inTurn(async () => {
       this.slices.clear();
-      const hasUnsent = this.outbox.items.length > 0;
+      const keepsFile = how !== "wipe" || this.outbox.items.length > 0;
       try {
-        if (wipe && hasUnsent) await this.store.wipe();
+        if (how !== "keep" && keepsFile) await this.store.wipe();
+        if (how === "wipe" && keepsFile) await this.wipeSent();
       } finally {
         await this.store.db.closeAsync();
       }
-      if (wipe && !hasUnsent) await this.deleteFile();
+      if (!keepsFile) await this.deleteFile();
     });
     this.closed = true;
     return closing;
+  }
+
+  private async wipeSent(): Promise<void> {
+    await this.sent.removeSentBefore(Number.MAX_SAFE_INTEGER);
+    await this.photos.keepOwn(this.outbox.photoItems);
+    await this.store.rewrite(["sent", "outbox", "ownPhotos"]);
   }
 }

@@ -1,6 +1,6 @@
 import { unpackMarks, type PullReply } from "@field/core";
 import type { Connection } from "./connection";
-import { ApiError } from "./errors";
+import { RequestError } from "./errors";
 import { isObject, TRANSFER_TIMEOUT_MS } from "./http";
 import type { QueryParams } from "./types";
 
@@ -18,6 +18,6 @@ export async function fetchPage(
   });
   const { changes, removed, user, cursor, serverTime } = page;
   const isPage = [changes, removed, user].every(isObject) && Date.parse(cursor) && Date.parse(serverTime);
-  if (!isPage) throw new ApiError("garbled");
+  if (!isPage) throw new RequestError("garbled");
   return marks ? { ...page, changes: { ...changes, attendance: unpackMarks(marks) } } : page;
 }

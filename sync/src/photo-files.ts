@@ -1,4 +1,5 @@
 import type { SqlDatabase } from "./ports";
+import { deleteWhere } from "./store";
 import { fieldSql } from "./store-schema";
 
 /** The oldest copies go beyond this, or a coordinator's phone would fill. */
@@ -7,23 +8,25 @@ const KEPT_COPIES = 200;
 const isCurrent = (studentId: string, path: string): string =>
   `EXISTS (SELECT 1 FROM students WHERE key = ${studentId} AND ${fieldSql("photoPath")} = ${path})`;
 
-/** Photos' bytes, in the store's file: those that wait to be sent, and copies of the server's. */
+/** Photos' bytes, in the store's file: those taken on this phone, and copies of the server's. */
 export class PhotoFiles {
   constructor(private readonly db: SqlDatabase) {}
 
-  async addUnsent(itemId: string, jpeg: Uint8Array): Promise<void> {
-    await this.db.runAsync("INSERT INTO unsentPhotos VALUES (?, ?)", [itemId, jpeg]);
+  async addOwn(itemId: string, jpeg: Uint8Array): Promise<void> {
+    await this.db.runAsync("INSERT INTO ownPhotos VALUES (?, ?)", [itemId, jpeg]);
   }
 
-  unsent(itemId: string): Promise<Uint8Array | null> {
-    return this.first("SELECT jpeg FROM unsentPhotos WHERE itemId = ?", [itemId]);
+  own(itemId: string): Promise<Uint8Array | null> {
+    return this.first("SELECT jpeg FROM ownPhotos WHERE itemId = ?", [itemId]);
   }
 
-  /** Deletes every other unsent photo. */
-  async keepUnsent(items: { id: string }[]): Promise<void> {
-    await this.db.runAsync("DELETE FROM unsentPhotos WHERE itemId NOT IN (SELECT value FROM json_each(?))", [
-      JSON.stringify(items.map(({ id }) => id)),
-    ]);
+  /** Deletes those that neither these items nor the sent work name. */
+  async keepOwn(items: { id: string }[]): Promise<void> {
+    await this.db.runAsync(
+      `DELETE FROM ownPhotos
+       WHERE itemId NOT IN (SELECT value FROM json_each(?)) AND NOT EXISTS (SELECT 1 FROM sent WHERE id = itemId)`,
+      [JSON.stringify(items.map(({ id }) => id))],
+    );
   }
 
   /** Kept only while the store holds a student with that photo, so it leaves the phone when they do. */
@@ -45,8 +48,9 @@ export class PhotoFiles {
     return this.first("SELECT jpeg FROM photos WHERE studentId = ? AND path = ?", [studentId, path]);
   }
 
-  async dropStaleCopies(): Promise<void> {
-    await this.db.runAsync(`DELETE FROM photos WHERE NOT ${isCurrent("studentId", "path")}`, []);
+  /** Whether there were any. */
+  dropStaleCopies(): Promise<boolean> {
+    return deleteWhere(this.db, "photos", `NOT ${isCurrent("studentId", "path")}`, []);
   }
 
   private async first(sql: string, params: string[]): Promise<Uint8Array | null> {

@@ -1,31 +1,42 @@
 // Photos queue in the Outbox like any change, but go up one by one, after the pull, so that none holds back a mark.
-import { LIMITS, mayWrite, toInstant, type Student } from "@field/core";
+import { LIMITS, mayWrite, toInstant, type HistoryMark, type Instant, type Student } from "@field/core";
 import type { Connection } from "./connection";
-import { ApiError, InvalidChange, StorageError } from "./errors";
+import { InvalidChange, isRefusal, RequestError, StorageError } from "./errors";
 import { TRANSFER_TIMEOUT_MS } from "./http";
+import { itemId, type PhotoItem } from "./items";
 import type { Local } from "./local";
-import { itemId, type PhotoItem } from "./outbox";
-import { isDeleted } from "./save";
+import { isAfterRestore } from "./restore";
 import type { DiscardCause } from "./types";
 
 const FINAL_STATUSES = [400, 403, 404, 413, 415];
 
+interface PhotoReply {
+  photoPath: string | null;
+  /** The server has a later photo, or a later removal. */
+  lost?: true;
+  updatedAt?: Instant;
+  history?: HistoryMark;
+}
+
 const itemsOf = (local: Local, studentId: string): PhotoItem[] =>
   local.outbox.photoItems.filter(({ payload }) => payload.studentId === studentId);
 
+/** Null removes the photo. */
 export async function savePhoto(
   local: Local,
   actionId: string,
   studentId: string,
-  jpeg: Uint8Array,
+  jpeg: Uint8Array | null,
 ): Promise<void> {
   if (!mayWrite(local.user.role, "students")) throw new InvalidChange("students", "role_not_allowed");
-  if (jpeg.length > LIMITS.photoBytes) throw new InvalidChange("students", "too_long", "photo");
-  if (await isDeleted(local, studentId)) throw new InvalidChange("students", "student_deleted");
+  if (jpeg && jpeg.length > LIMITS.photoBytes) throw new InvalidChange("students", "too_long", "photo");
+  const [student] = await local.store.read("students", { id: studentId });
+  if (local.erased.has(studentId) || student?.status === "deleted")
+    throw new InvalidChange("students", "student_deleted");
   try {
-    await local.photos.addUnsent(itemId(actionId, 0), jpeg);
+    if (jpeg) await local.photos.addOwn(itemId(actionId, 0), jpeg);
     await local.outbox.add(actionId, toInstant(local.clock.now()), [
-      { table: "photos", op: "update", payload: { studentId } },
+      { table: "photos", op: jpeg ? "update" : "delete", payload: { studentId } },
     ]);
   } catch (error) {
     throw new StorageError(error);
@@ -38,17 +49,17 @@ export async function readPhoto(
   connection: Connection,
   { id, photoPath }: Pick<Student, "id" | "photoPath">,
 ): Promise<Uint8Array | null> {
-  if (local.erased.has(id)) return null;
-  const held = await local.inTurn(async () => {
-    const unsent = itemsOf(local, id).at(-1);
-    return (unsent && (await local.photos.unsent(unsent.id))) ?? local.photos.copy(id, photoPath ?? "");
-  });
-  if (held || !photoPath) return held;
+  const pending = itemsOf(local, id).at(-1);
+  if (local.erased.has(id) || pending?.op === "delete") return null;
+  const onPhone = await local.inTurn(
+    async () => (pending && (await local.photos.own(pending.id))) ?? local.photos.copy(id, photoPath ?? ""),
+  );
+  if (onPhone || !photoPath) return onPhone;
   const jpeg = new Uint8Array(
     await connection.fetch<ArrayBuffer>({
       method: "GET",
       path: photoPath,
-      wantsJpeg: true,
+      wants: "image/jpeg",
       timeoutMs: TRANSFER_TIMEOUT_MS,
     }),
   );
@@ -62,7 +73,7 @@ export async function uploadPhotos(
   connection: Connection,
   onProgress: () => void,
 ): Promise<void> {
-  let failure: ApiError | undefined;
+  let failure: RequestError | undefined;
   // Those that failed most go last, so that one that always times out cannot starve the rest.
   const waiting = [...local.outbox.photoItems].sort((a, b) => a.attempts - b.attempts);
   for (const studentId of new Set(waiting.map(({ payload }) => payload.studentId))) {
@@ -70,58 +81,55 @@ export async function uploadPhotos(
     if (local.outbox.edits.get("students")?.has(studentId)) continue;
     const items = itemsOf(local, studentId);
     try {
-      await upload(local, connection, studentId, items);
+      await upload(local, connection, items);
       onProgress();
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
+      if (!(error instanceof RequestError)) throw error;
       await local.inTurn(() => local.outbox.noteFailure(items, error.failure));
-      if (error.failure !== "server" && error.failure !== "garbled") throw error;
+      if ((error.failure !== "server" && error.failure !== "garbled") || error.retryAfterMs > 0) throw error;
       failure = error;
     }
   }
   if (failure) throw failure;
 }
 
-/** Sends only the student's latest photo, which settles the earlier ones too. */
-async function upload(
-  local: Local,
-  connection: Connection,
-  studentId: string,
-  items: PhotoItem[],
-): Promise<void> {
+/** Sends only the latest of one student's photos, which settles the earlier ones too. */
+async function upload(local: Local, connection: Connection, items: PhotoItem[]): Promise<void> {
   const latest = items.at(-1);
   if (!latest) return;
+  const { studentId } = latest.payload;
+  const superseded = items.slice(0, -1);
   const discard = (cause: DiscardCause): Promise<void> =>
-    local.inTurn(() => local.settle([], items.slice(0, -1), [{ ...latest, cause, field: null }]));
+    local.inTurn(() => local.settle({ superseded, refused: [{ ...latest, cause, field: null }] }));
 
-  const jpeg = await local.inTurn(() => local.photos.unsent(latest.id));
-  if (!jpeg) return discard("photo_lost");
-  let photoPath: unknown;
+  const jpeg = await local.inTurn(() => local.photos.own(latest.id));
+  if (!jpeg && latest.op !== "delete") return discard("photo_lost");
+  let reply: PhotoReply;
   try {
-    ({ photoPath } = await connection.fetch<{ photoPath: unknown }>({
-      method: "PUT",
+    reply = await connection.fetch({
+      ...(jpeg ? { method: "PUT", file: { type: "image/jpeg", bytes: jpeg } } : { method: "DELETE" }),
       path: `/students/${studentId}/photo`,
-      jpeg,
+      params: { updatedAt: latest.savedAt, history: local.store.notes.history },
       timeoutMs: 2 * TRANSFER_TIMEOUT_MS,
-    }));
+    });
   } catch (error) {
-    if (!isFinalRefusal(error)) throw error;
+    if (!isRefusal(error) || !FINAL_STATUSES.includes(error.status ?? 0)) throw error;
+    // The registration may still be on another phone.
+    if (error.code === "out_of_reach" && isAfterRestore(local)) return;
     return discard(error.code === "student_deleted" ? "student_deleted" : "photo_refused");
   }
-  if (typeof photoPath !== "string") throw new ApiError("garbled");
-  const path = photoPath;
+  const { photoPath, lost, updatedAt: savedAt = latest.savedAt, history } = reply;
+  if (photoPath === undefined) throw new RequestError("garbled");
 
   await local.inTurn(async () => {
     const students = await local.store.read("students", { id: studentId });
-    const edits = students.map((row) => ({
-      table: "students" as const,
-      row: { ...row, photoPath: path },
-      gone: false,
-    }));
-    await local.settle(edits, items, []);
-    await local.photos.addCopy(studentId, path, jpeg);
+    const edits = students.map((row) => ({ table: "students" as const, row: { ...row, photoPath } }));
+    const outcome =
+      lost && !latest.resent
+        ? { refused: [{ ...latest, cause: "conflict" as const, field: null }] }
+        : { sent: [{ ...latest, savedAt }] };
+    await local.settle({ edits, superseded, history, ...outcome });
+    await local.photos.dropStaleCopies();
+    if (jpeg && photoPath && !lost) await local.photos.addCopy(studentId, photoPath, jpeg);
   });
 }
-
-const isFinalRefusal = (error: unknown): error is ApiError =>
-  error instanceof ApiError && error.failure === "refused" && FINAL_STATUSES.includes(error.status ?? 0);

@@ -1,20 +1,12 @@
-import {
-  compareText,
-  LIMITS,
-  placeIdOf,
-  type Mark,
-  type PushItem,
-  type PushReply,
-  type PushResult,
-} from "@field/core";
+import { compareText, LIMITS, placeIdOf, type Mark, type PushReply, type PushResult } from "@field/core";
+import { takeAnswers } from "./answers";
 import type { Connection } from "./connection";
-import type { Refusal } from "./discards";
-import type { Edit } from "./edits";
-import { ApiError } from "./errors";
+import { RequestError } from "./errors";
 import { isObject, TRANSFER_TIMEOUT_MS } from "./http";
+import { wireItem, type RowItem } from "./items";
 import type { Local } from "./local";
-import { editOf, type RowItem } from "./outbox";
 import type { Timers } from "./ports";
+import { isAfterRestore } from "./restore";
 
 /** A UTF-16 unit is at most 3 bytes of UTF-8. */
 const PUSH_LENGTH = LIMITS.pushBytes / 3 - 1000;
@@ -22,6 +14,7 @@ const PUSH_LENGTH = LIMITS.pushBytes / 3 - 1000;
 const QUICK_MS = TRANSFER_TIMEOUT_MS / 4;
 
 const RESULTS: unknown[] = ["ok", "conflict", "forbidden"];
+const isAnswer = (answer: PushResult): boolean => isObject(answer) && RESULTS.includes(answer.result);
 
 /** Sends the Outbox in order, in pushes sized to the link. */
 export class Pusher {
@@ -36,12 +29,15 @@ export class Pusher {
   /** False when a reply left an item out. That item stays, and what was saved after this push waits with it. */
   async pushAll(onProgress: () => void): Promise<boolean> {
     const { local } = this;
-    while (local.outbox.rowItems.length > 0) {
-      const items = this.nextItems();
-      const results = await this.send(items);
-      if (!results) continue;
+    // Those that wait for another phone's work are tried once a sync.
+    const tried = new Set<string>();
+    for (let items; (items = this.nextItems(tried)).length > 0;) {
+      const reply = await this.send(items);
+      if (!reply) continue;
+      const results = new Map(reply.results.map((answer) => [answer.id, answer]));
       const unanswered = items.filter(({ id }) => !results.has(id));
-      await local.inTurn(() => settleAnswers(local, items, results));
+      for (const { id } of items) tried.add(id);
+      await local.inTurn(() => takeAnswers(local, items, results, reply.history));
       if (unanswered.length < items.length) onProgress();
       if (unanswered.length > 0) {
         await local.inTurn(() => local.outbox.noteFailure(unanswered, "garbled"));
@@ -51,39 +47,39 @@ export class Pusher {
     return true;
   }
 
-  private nextItems(): RowItem[] {
+  private nextItems(tried: Set<string>): RowItem[] {
     let length = 0;
     return this.local.outbox.rowItems
+      .filter(({ id }) => !tried.has(id))
       .slice(0, this.size)
       .filter((item) => (length += JSON.stringify(wireItem(item)).length + 1) <= PUSH_LENGTH);
   }
 
   /** Null when the push was too large, and a smaller one can follow at once. */
-  private async send(items: RowItem[]): Promise<Map<string, PushResult> | null> {
+  private async send(items: RowItem[]): Promise<PushReply | null> {
     const startedAt = this.timers.now();
     try {
-      const { serverTime, results } = await this.connection.fetch<PushReply>({
+      const { serverTime, history, results } = await this.connection.fetch<PushReply>({
         method: "POST",
         path: "/sync/push",
-        json: { items: byPlace(items).map(wireItem) },
+        params: { history: this.local.store.notes.history },
+        json: { items: byPlace(items).map(wireItem), afterRestore: isAfterRestore(this.local) || undefined },
         timeoutMs: TRANSFER_TIMEOUT_MS,
       });
-      if (!Array.isArray(results) || !Date.parse(serverTime)) throw new ApiError("garbled");
+      if (!Array.isArray(results) || !Date.parse(serverTime)) throw new RequestError("garbled");
       this.local.clock.setByServer(serverTime);
       if (this.timers.now() - startedAt < QUICK_MS) this.size = Math.min(2 * this.size, LIMITS.pushItems);
-      const answers = results.filter((answer) => isObject(answer) && RESULTS.includes(answer.result));
-      return new Map(answers.map((answer) => [answer.id, answer]));
+      return { serverTime, history, results: results.filter(isAnswer) };
     } catch (error) {
-      if (!(error instanceof ApiError)) throw error;
+      if (!(error instanceof RequestError)) throw error;
       if (error.failure === "timeout" || error.status === 413) this.size = Math.ceil(items.length / 2);
       if (error.status === 413 && items.length > 1) return null;
-      await this.local.inTurn(() => this.local.outbox.noteFailure(items, error.failure));
+      if (error.code !== "restored")
+        await this.local.inTurn(() => this.local.outbox.noteFailure(items, error.failure));
       throw error;
     }
   }
 }
-
-const wireItem = ({ id, table, op, payload }: RowItem): PushItem => ({ id, table, op, payload });
 
 /**
  * Brings each place's rolls together, since gzip looks back only 32 KB for a student's id.
@@ -100,28 +96,3 @@ function byPlace(items: RowItem[]): RowItem[] {
     .sort((a, b) => a.run - b.run || compareText(a.place, b.place))
     .map(({ item }) => item);
 }
-
-function settleAnswers(local: Local, items: RowItem[], results: Map<string, PushResult>): Promise<void> {
-  const edits: Edit[] = [];
-  const accepted: RowItem[] = [];
-  const refused: Refusal[] = [];
-  for (const item of items) {
-    const answer = results.get(item.id);
-    if (!answer) continue;
-    const { result, reason = "invalid", field = null, row, gone } = answer;
-    if (result === "ok") accepted.push(item);
-    else refused.push({ ...item, cause: result === "conflict" ? result : reason, field });
-
-    // A refused change never reached the store's rows, so without the server's row there is nothing to undo.
-    if (row)
-      edits.push({
-        table: item.table,
-        row: item.table === "attendance" ? withoutId(row as Mark) : row,
-        gone: false,
-      });
-    else if (result === "ok") edits.push({ ...editOf(item), ...(gone && { gone }) });
-  }
-  return local.settle(edits, accepted, refused);
-}
-
-const withoutId = ({ id, ...mark }: Mark): Mark => mark;

@@ -1,5 +1,5 @@
 import { MINUTE_MS } from "@field/core";
-import { ApiError } from "./errors";
+import { RequestError } from "./errors";
 import type { Timers } from "./ports";
 import type { SyncStatus } from "./types";
 
@@ -16,6 +16,10 @@ export class Scheduler {
   private wanted = false;
   private stopped = false;
   private retries = 0;
+  /** Until then the server has asked to be left alone, and only `syncNow` calls it. */
+  private busyUntil = 0;
+  /** Bounds that wait, should the phone's clock be put back. */
+  private askedToWaitMs = 0;
   private hintedOnline = true;
   /** NetInfo says so, and no reply since has proved it wrong. */
   private knownOffline = false;
@@ -40,18 +44,17 @@ export class Scheduler {
   }
 
   afterSave(): void {
-    if (this.knownOffline || this.stopped) return;
-    this.clearTimer();
-    this.cancelTimer = this.timers.after(AFTER_SAVE_MS, () => void this.syncNow());
+    if (!this.knownOffline) this.syncAfter(AFTER_SAVE_MS);
   }
 
   setOnline(online: boolean): void {
     if (online === this.hintedOnline) return;
     this.hintedOnline = online;
     this.knownOffline = !online;
-    if (online) return void this.syncNow();
     // Time offline spends no retries: the reconnect will sync.
-    this.clearTimer();
+    if (!online) this.clearTimer();
+    else if (this.busyForMs > 0) this.syncAfter(0);
+    else void this.syncNow();
     this.onChange();
   }
 
@@ -64,6 +67,17 @@ export class Scheduler {
   stop(): void {
     this.stopped = true;
     this.clearTimer();
+  }
+
+  private get busyForMs(): number {
+    return Math.min(this.busyUntil - this.timers.now(), this.askedToWaitMs);
+  }
+
+  private syncAfter(delayMs: number): void {
+    if (this.stopped) return;
+    this.clearTimer();
+    if (this.busyForMs > 0) this.retryAt = this.timers.now() + this.busyForMs;
+    this.cancelTimer = this.timers.after(Math.max(delayMs, this.busyForMs), () => void this.syncNow());
   }
 
   private run(): Promise<void> {
@@ -84,9 +98,12 @@ export class Scheduler {
       try {
         await this.syncOnce();
         this.failure = null;
+        this.askedToWaitMs = 0;
         this.noteProgress();
       } catch (error) {
-        this.failure = error instanceof ApiError ? error.failure : "storage";
+        this.failure = error instanceof RequestError ? error.failure : "storage";
+        this.askedToWaitMs = error instanceof RequestError ? error.retryAfterMs : 0;
+        this.busyUntil = this.timers.now() + this.askedToWaitMs;
       }
     }
     this.running = null;
@@ -96,9 +113,11 @@ export class Scheduler {
   }
 
   private scheduleRetry(): void {
-    const delay = RETRY_DELAYS_MS[this.retries];
-    // A timer that is set belongs to a save made during this sync, and comes sooner.
-    if (delay === undefined || this.knownOffline || this.cancelTimer) return;
+    // A timer that is set belongs to a save made during this sync.
+    if (this.cancelTimer) return this.syncAfter(AFTER_SAVE_MS);
+    const scheduled = RETRY_DELAYS_MS[this.retries];
+    if (scheduled === undefined || this.knownOffline) return;
+    const delay = Math.max(scheduled, this.busyForMs);
     this.retries += 1;
     this.retryAt = this.timers.now() + delay;
     this.cancelTimer = this.timers.after(delay, () => void this.run());

@@ -1,6 +1,6 @@
-// The calls that need no token. Each fails with an ApiError.
+// The calls that need no token. Each fails with a RequestError.
 import type { SessionReply } from "@field/core";
-import { ApiError } from "./errors";
+import { RequestError } from "./errors";
 import { isObject, send, type Route } from "./http";
 import { systemTimers, type HttpPort } from "./ports";
 import type { Session } from "./types";
@@ -10,7 +10,7 @@ export async function requestCode(http: HttpPort, serverUrl: string, email: stri
     { http, timers: systemTimers, serverUrl },
     { method: "POST", path: "/auth/code", json: { email } },
   );
-  if (status !== 204) throw new ApiError("garbled", status);
+  if (status !== 204) throw new RequestError("garbled", status);
 }
 
 export function verifyCode(http: HttpPort, serverUrl: string, email: string, code: string): Promise<Session> {
@@ -19,6 +19,6 @@ export function verifyCode(http: HttpPort, serverUrl: string, email: string, cod
 
 export async function requestSession(route: Route, path: string, json: object): Promise<Session> {
   const { data } = await send<SessionReply | undefined>(route, { method: "POST", path, json });
-  if (typeof data?.token !== "string" || !isObject(data.user)) throw new ApiError("garbled");
+  if (typeof data?.token !== "string" || !isObject(data.user)) throw new RequestError("garbled");
   return { ...data, serverUrl: route.serverUrl };
 }

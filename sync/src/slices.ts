@@ -1,81 +1,81 @@
 // Rows fetched on demand. They stay in memory, so a director's phone stores no child's record.
 import {
+  blanksOf,
   keyOf,
   matchesSearch,
+  personalTo,
   TABLE_NAMES,
-  toInstant,
   type Rows,
   type Student,
   type TableName,
 } from "@field/core";
 import type { Connection } from "./connection";
-import { latestEdits, layOver, type Edit, type Row } from "./edits";
-import { blanked, isErased } from "./erasure";
-import { ApiError } from "./errors";
+import { RequestError } from "./errors";
 import { matcher } from "./filter";
 import type { Local } from "./local";
+import { edited, layOver, type Row, type RowEdit } from "./overlay";
 import { fetchPage } from "./pages";
-import type { Filter, Slice, SliceRequest } from "./types";
+import type { Filter, RowSource, SliceRequest } from "./types";
 
 const KEPT_SLICES = 20;
 
 type Fetched = Map<TableName, Map<string, Row>>;
 
-interface HeldSlice extends Slice {
+interface Slice extends RowSource {
   rowAt(table: TableName, key: string): Row | undefined;
 }
 
 export class Slices {
-  /** By request, the most recently loaded last. */
-  private readonly held = new Map<string, HeldSlice>();
+  /** The most recently loaded last. */
+  private readonly byRequest = new Map<string, Slice>();
   /** What the server has answered since the first slice was asked for. A slice shows those after its own start. */
-  private answers: Edit[] | null = null;
+  private answers: RowEdit[] | null = null;
 
-  constructor(private readonly local: Pick<Local, "outbox" | "clock" | "erased">) {}
+  constructor(private readonly local: Pick<Local, "outbox" | "erased">) {}
 
-  async load(connection: Connection, request: SliceRequest): Promise<Slice> {
+  async load(connection: Connection, request: SliceRequest): Promise<RowSource> {
     const name = JSON.stringify(request, Object.keys(request).sort());
     const answersBefore = (this.answers ??= []).length;
     try {
       const slice = this.sliceOf(request, await fetchPages(connection, request), answersBefore);
-      this.held.delete(name);
-      this.held.set(name, slice);
-      for (const stale of [...this.held.keys()].slice(0, -KEPT_SLICES)) this.held.delete(stale);
+      this.byRequest.delete(name);
+      this.byRequest.set(name, slice);
+      for (const stale of [...this.byRequest.keys()].slice(0, -KEPT_SLICES)) this.byRequest.delete(stale);
       return slice;
     } catch (error) {
-      const unanswered = error instanceof ApiError && !["refused", "signed_out"].includes(error.failure);
-      const earlier = this.held.get(name);
+      const unanswered = error instanceof RequestError && !["refused", "signed_out"].includes(error.failure);
+      const earlier = this.byRequest.get(name);
       if (unanswered && earlier) return earlier;
-      this.held.delete(name);
+      this.byRequest.delete(name);
       throw error;
     }
   }
 
   /** The row as the latest slice that has it shows it. */
   rowAt(table: TableName, key: string): Row | undefined {
-    return [...this.held.values()].reduce<Row | undefined>(
+    return [...this.byRequest.values()].reduce<Row | undefined>(
       (found, slice) => slice.rowAt(table, key) ?? found,
       undefined,
     );
   }
 
-  noteAnswers(edits: Edit[]): void {
+  noteAnswers(edits: RowEdit[]): void {
     this.answers?.push(...edits);
   }
 
   clear(): void {
-    this.held.clear();
+    this.byRequest.clear();
   }
 
-  private sliceOf(request: SliceRequest, fetched: Fetched, answersBefore: number): HeldSlice {
-    const { outbox, clock, erased } = this.local;
+  private sliceOf(request: SliceRequest, fetched: Fetched, answersBefore: number): Slice {
+    const { outbox, erased } = this.local;
     let answersSeen = answersBefore;
     const rowsOf = (table: TableName): Map<string, Row> => {
-      for (const [edited, latest] of latestEdits(this.answers?.slice(answersSeen) ?? [])) {
-        for (const [key, { row, gone }] of latest) {
-          if (gone) fetched.get(edited)?.delete(key);
-          else if (belongs(edited, row)) fetched.get(edited)?.set(key, row);
-        }
+      for (const edit of this.answers?.slice(answersSeen) ?? []) {
+        const [rows, key] = [fetched.get(edit.table), keyOf(edit.table, edit.row)];
+        const row = edited(rows?.get(key), edit);
+        if (!row) rows?.delete(key);
+        else if (belongs(edit.table, row)) rows?.set(key, row);
       }
       answersSeen = this.answers?.length ?? 0;
       return fetched.get(table) ?? new Map();
@@ -84,19 +84,12 @@ export class Slices {
       fetched.get(table)?.has(keyOf(table, row)) || isAskedFor(request, table, row);
 
     return {
-      loadedAt: toInstant(clock.now()),
       rowAt: (table, key) => rowsOf(table).get(key),
       async read<Table extends TableName>(table: Table, filter: Filter<Table> = {}) {
         const matches = matcher(filter);
-        const rows = [...rowsOf(table).values()].filter(matches);
-        const shown = layOver(
-          table,
-          rows,
-          outbox.edits.get(table),
-          (row) => matches(row) && belongs(table, row),
-        );
-        return shown.map((row) =>
-          isErased(table, row, erased) ? blanked(table, row) : row,
+        const wanted = (row: Row): boolean => matches(row) && belongs(table, row);
+        return layOver(table, [...rowsOf(table).values()], outbox.edits, wanted).map((row) =>
+          erased.has(personalTo(table, row) ?? "") ? { ...row, ...blanksOf(table) } : row,
         ) as Rows[Table][];
       },
     };

@@ -8,6 +8,9 @@ const MIGRATIONS = [
    CREATE TABLE outbox (id TEXT PRIMARY KEY, item TEXT NOT NULL);
    CREATE TABLE unsentPhotos (itemId TEXT PRIMARY KEY, jpeg BLOB NOT NULL);
    CREATE TABLE photos (studentId TEXT PRIMARY KEY, path TEXT NOT NULL, jpeg BLOB NOT NULL);`,
+  `ALTER TABLE unsentPhotos RENAME TO ownPhotos;
+   CREATE TABLE sent (number INTEGER PRIMARY KEY, id TEXT NOT NULL UNIQUE, kind TEXT NOT NULL,
+     sentAt INTEGER NOT NULL, due INTEGER NOT NULL, markKey TEXT, item TEXT NOT NULL);`,
 ];
 
 export const fieldSql = (field: string): string => `json_extract(json, '$.${field}')`;

@@ -1,8 +1,15 @@
-import { keyOf, TABLE_NAMES, type Instant, type Rows, type TableName } from "@field/core";
+import {
+  keyOf,
+  TABLE_NAMES,
+  type Day,
+  type HistoryMark,
+  type Instant,
+  type Rows,
+  type TableName,
+} from "@field/core";
 import type { ClockSetting } from "./clock";
-import { latestEdits, type Edit, type Row } from "./edits";
-import { PERSONAL } from "./erasure";
 import { whereSql, type AnyFilter } from "./filter";
+import { edited, mergedEdits, type Row, type RowEdit } from "./overlay";
 import type { SqlDatabase } from "./ports";
 import { migrate } from "./store-schema";
 
@@ -16,11 +23,31 @@ export interface Position {
   /** Rows of earlier copies are still to be swept. */
   sweepDue: boolean;
   lastSyncAt: Instant | null;
+  /** With no `since`: deletions after this are still news to the phone. */
+  erasedSince?: Instant;
+  /** Marks and logs before this day have been dropped, or were never asked for. */
+  firstDay?: Day;
 }
+
+/** The next download replaces everything. Old rows stay on screen until it is whole. */
+export const afresh = (position: Position): Position => ({
+  ...position,
+  since: null,
+  page: null,
+  erasedSince: position.since ?? position.erasedSince,
+});
 
 interface Notes {
   position: Position;
   clock: ClockSetting;
+  /** The `serverTime` of the last sign-in. */
+  signedInAt?: Instant;
+  /** The tables and fields that the app knew when it last opened this file. */
+  signature?: string;
+  /** The furthest point of the server's history that this phone has seen. */
+  history?: HistoryMark;
+  /** When the phone learnt of the server's last restore, in epoch milliseconds. */
+  restoredAt?: number;
 }
 
 const FIRST_NOTES: Notes = {
@@ -84,11 +111,24 @@ export class Store {
     ]);
   }
 
-  async apply(edits: Edit[]): Promise<void> {
-    for (const [table, latest] of latestEdits(edits)) {
-      const kept = [...latest.values()].flatMap(({ row, gone }) => (gone ? [] : [row]));
-      const goneKeys = [...latest].flatMap(([key, { gone }]) => (gone ? [key] : []));
-      await this.put(table, kept);
+  async readByKey(table: TableName, keys: string[]): Promise<Map<string, Row>> {
+    const rows = keys.length > 0 ? await this.read(table, { key: keys }) : [];
+    return new Map(rows.map((row) => [keyOf(table, row), row]));
+  }
+
+  async apply(edits: RowEdit[]): Promise<void> {
+    for (const [table, merged] of mergedEdits(edits)) {
+      const keysWhere = (test: (edit: RowEdit) => unknown): string[] =>
+        [...merged].flatMap(([key, edit]) => (test(edit) ? [key] : []));
+      const stored = await this.readByKey(
+        table,
+        keysWhere(({ changed }) => changed),
+      );
+      await this.put(
+        table,
+        [...merged].flatMap(([key, edit]) => edited(stored.get(key), edit) ?? []),
+      );
+      const goneKeys = keysWhere(({ gone }) => gone);
       if (goneKeys.length > 0) await this.remove(table, { key: goneKeys });
     }
   }
@@ -96,14 +136,14 @@ export class Store {
   /** Whether there was anything to remove. */
   remove(table: TableName, filter: AnyFilter): Promise<boolean> {
     const { where, params } = whereSql(table, filter);
-    return this.deleteWhere(table, where, params);
+    return deleteWhere(this.db, table, where, params);
   }
 
   /** Removes the rows that the latest reset did not bring, and names the tables that had any. */
   async sweep(): Promise<TableName[]> {
     const swept: TableName[] = [];
     for (const table of TABLE_NAMES) {
-      if (await this.deleteWhere(table, "copy < ?", [this.notes.position.copy])) swept.push(table);
+      if (await deleteWhere(this.db, table, "copy < ?", [this.notes.position.copy])) swept.push(table);
     }
     return swept;
   }
@@ -112,27 +152,33 @@ export class Store {
    * SQLite zeroes a deleted row, but not the copies left behind where it once moved rows between pages.
    * Emptying a table zeroes its pages whole, and this is far quicker than a VACUUM of every mark.
    */
-  async rewritePersonalTables(): Promise<void> {
+  async rewrite(tables: readonly string[]): Promise<void> {
     const rewrite = (
       table: string,
     ): string => `CREATE TEMP TABLE kept AS SELECT * FROM ${table} ORDER BY rowid;
       DELETE FROM ${table}; INSERT INTO ${table} SELECT * FROM kept; DROP TABLE kept;`;
-    await this.db.execAsync([...PERSONAL, "outbox", "unsentPhotos"].map(rewrite).join("\n"));
+    await this.db.execAsync(tables.map(rewrite).join("\n"));
   }
 
-  /** Leaves only unsent work and the clock. */
+  /** Leaves only the user's own work, the clock and the server's history. */
   async wipe(): Promise<void> {
     await this.transaction(async () => {
       await this.db.execAsync(
         [...TABLE_NAMES, "photos"].map((table) => `DELETE FROM "${table}";`).join("\n"),
       );
-      await this.note({ position: FIRST_NOTES.position });
+      await this.note({ position: { ...afresh(this.notes.position), lastSyncAt: null } });
     });
   }
+}
 
-  private async deleteWhere(table: TableName, where: string, params: (string | number)[]): Promise<boolean> {
-    await this.db.runAsync(`DELETE FROM "${table}" WHERE ${where}`, params);
-    const [deleted] = await this.db.getAllAsync<{ count: number }>("SELECT changes() AS count", []);
-    return Boolean(deleted?.count);
-  }
+/** Whether there was anything to delete. */
+export async function deleteWhere(
+  db: SqlDatabase,
+  table: string,
+  where: string,
+  params: (string | number)[],
+): Promise<boolean> {
+  await db.runAsync(`DELETE FROM "${table}" WHERE ${where}`, params);
+  const [deleted] = await db.getAllAsync<{ count: number }>("SELECT changes() AS count", []);
+  return Boolean(deleted?.count);
 }

@@ -1,5 +1,5 @@
 // A real engine on real SQLite, with a link, a clock and storage that a test controls.
-import { keyOf, TABLE_NAMES } from "@field/core";
+import { isHeadOffice, keyOf, ON_DEMAND_TABLES, TABLE_NAMES } from "@field/core";
 import { openEngine, type Ports, type RowSource, type Session, type SyncEngine } from "@field/sync";
 import { randomUUID } from "node:crypto";
 import { setImmediate } from "node:timers/promises";
@@ -139,10 +139,16 @@ export class Phone {
 /** Every row, by table and key. */
 export async function shownBy(source: RowSource) {
   const shown: Record<string, any> = {};
-  for (const table of TABLE_NAMES) {
+  for (const table of tablesOn(source)) {
     for (const row of await source.read(table)) shown[`${table}/${keyOf(table, row)}`] = row;
   }
   return shown;
 }
 
 export const jpegOf = (text: string) => new Uint8Array(Buffer.from(`\xff\xd8\xff${text}`, "latin1"));
+
+function tablesOn({ user }: RowSource & Partial<SyncEngine>) {
+  return TABLE_NAMES.filter(
+    (table) => !(user && isHeadOffice(user.role) && ON_DEMAND_TABLES.includes(table)),
+  );
+}

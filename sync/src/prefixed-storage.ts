@@ -1,14 +1,15 @@
 import type { KeyValueStorage } from "./ports";
 
-/** Raise it when a stored value changes shape, and upgrade older values in `decode`. */
-const VERSION = 1;
+/** Raise it when a stored value changes shape, and give the new shape in `upgrade`. */
+const VERSION = 2;
 
 /** JSON values in AsyncStorage, one key each under a prefix. */
-export class Shelf<Value extends object> {
+export class PrefixedStorage<Value extends object> {
   constructor(
     private readonly storage: KeyValueStorage,
     private readonly prefix: string,
     private readonly nameOf: (value: Value) => string,
+    private readonly upgrade = (value: Value, _version: number): Value => value,
   ) {}
 
   async load(): Promise<Value[]> {
@@ -33,7 +34,7 @@ export class Shelf<Value extends object> {
   decode(text: string): Value {
     const { version, ...value } = JSON.parse(text);
     if (version > VERSION) throw new Error("This phone's Outbox was written by a newer app");
-    return value;
+    return version < VERSION ? this.upgrade(value, version) : value;
   }
 
   private keyOf(value: Value): string {
