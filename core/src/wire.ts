@@ -1,6 +1,7 @@
 // What phones and the server say to each other.
 import type { Day, Instant } from "./dates";
 import type { PackedMarks } from "./packed-marks";
+import type { PackedPage } from "./packed-page";
 import type { Reason } from "./reasons";
 import type { Rows, RowSets, TableName, WritableTable } from "./rows";
 import type { User } from "./users";
@@ -62,10 +63,22 @@ export interface PushReply {
   results: PushResult[];
 }
 
-export interface PullQuery {
-  since?: Instant;
+/** The photo that stands after a PUT or DELETE. `lost` and `updatedAt` are as in a push's result. */
+export interface PhotoReply {
+  photoPath: string | null;
+  lost?: true;
+  updatedAt?: Instant;
+  history?: HistoryMark;
+}
+
+export interface PageQuery {
   page?: string;
   compact?: boolean;
+  columns?: boolean;
+}
+
+export interface PullQuery extends PageQuery {
+  since?: Instant;
   /** Items left in the Outbox. With 0, a finished pull counts as "this phone is up to date". */
   pending?: number;
   history?: HistoryMark;
@@ -82,6 +95,10 @@ export interface PullReply {
   changes: Partial<RowSets>;
   /** With `packed=true`, in place of `changes.attendance`. */
   marks?: PackedMarks[];
+  /** With `columns=true`, in place of all `changes`. */
+  columns?: PackedPage;
+  /** In a whole download: this page and those before it hold all that today's rolls need. */
+  todayReady?: true;
   /** Ids; with `compact=true`, marks are named by their keys. */
   removed: Partial<Record<TableName, string[]>>;
   /**
@@ -106,8 +123,6 @@ export interface SliceQuery {
   to?: Day;
   /** Only these tables, separated by commas. */
   tables?: string;
-  page?: string;
-  compact?: boolean;
 }
 
 /** When a member of staff's phone last finished a sync, and last did so with nothing left to send. */

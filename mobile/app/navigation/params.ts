@@ -7,7 +7,6 @@ import {
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
 import type { MetadataTable } from "@/components/admin/metadataKinds";
-import type { StudentDraft } from "@/stores/studentDraft";
 
 export type TabParams = { Home: undefined; Literacy: undefined; Skills: undefined; More: undefined };
 
@@ -26,7 +25,7 @@ export type StackParams = {
   EngagementCenter: { centerId: string };
   EngagementBatch: { centerId: string; batchId: string };
 
-  Slipping: { centerId?: string } | undefined;
+  Slipping: { centerId?: string; classId?: string } | undefined;
   FunderReport: undefined;
   Register: GroupOrBatch;
 
@@ -40,7 +39,7 @@ export type StackParams = {
   SessionLog: GroupOrBatch & { date?: string; logId?: string };
 
   Students: undefined;
-  StudentForm: { studentId?: string; batchId?: string; schoolId?: string; draft?: StudentDraft } | undefined;
+  StudentForm: { studentId?: string; batchId?: string; enrolledOn?: string; schoolId?: string } | undefined;
   ImportStudents: { schoolId?: string } | undefined;
   MergeStudent: { studentId: string };
   StudentReport: { studentId: string };

@@ -11,7 +11,7 @@ const TEACHING = ["tutor", "coordinator"];
 const FIELD = ["volunteer", ...TEACHING];
 const JPEG = Buffer.from([0xff, 0xd8, 0xff, 0xe0, 1, 2, 3]);
 
-/** For each kind of row: who writes it, and which field staff read it when it is in their reach. */
+/** For each kind of row: who writes it, and which field staff read it when it is in their reach. `own`: only a coordinator changes another's. */
 const KINDS = {
   programs: { writers: HEAD_OFFICE, shared: true },
   levels: { writers: HEAD_OFFICE, shared: true },
@@ -22,15 +22,16 @@ const KINDS = {
   skillClasses: { writers: ["coordinator"], shared: true },
   users: { writers: [], shared: true },
   groups: { writers: ["coordinator"], readers: FIELD, heldByHeadOffice: true },
-  batches: { writers: ["coordinator"], readers: TEACHING, heldByHeadOffice: true },
+  batches: { writers: ["coordinator"], readers: TEACHING, heldByHeadOffice: true, deletable: true },
   students: { writers: TEACHING, readers: FIELD },
-  assessments: { writers: TEACHING, readers: TEACHING },
+  assessments: { writers: TEACHING, readers: TEACHING, deletable: true, own: true },
+  followUps: { writers: TEACHING, readers: TEACHING, deletable: true, own: true },
   groupMembers: { writers: ["coordinator"], readers: FIELD },
-  enrolments: { writers: TEACHING, readers: TEACHING },
-  "attendance of a group": { writers: FIELD, readers: FIELD },
-  "attendance of a batch": { writers: TEACHING, readers: TEACHING },
-  "sessionLogs of a group": { writers: FIELD, readers: FIELD },
-  "sessionLogs of a batch": { writers: TEACHING, readers: TEACHING },
+  enrolments: { writers: TEACHING, readers: TEACHING, deletable: true },
+  "attendance of a group": { writers: FIELD, readers: FIELD, deletable: true },
+  "attendance of a batch": { writers: TEACHING, readers: TEACHING, deletable: true },
+  "sessionLogs of a group": { writers: FIELD, readers: FIELD, deletable: true, own: true },
+  "sessionLogs of a batch": { writers: TEACHING, readers: TEACHING, deletable: true, own: true },
 };
 const tableOf = (kind) => kind.split(" ")[0];
 
@@ -66,6 +67,7 @@ async function newRows(place) {
       levelId: level(1).id,
       assessedAt: day(),
     },
+    followUps: { studentId: member.id, batchId: batch.id, date: day(), outcome: "called" },
     groupMembers: { groupId: group.id, studentId: newcomer.id, joinedAt: day() },
     enrolments: { batchId: batch.id, studentId: newcomer.id, completion: "enrolled" },
     "attendance of a group": { groupId: group.id, ...mark },
@@ -132,7 +134,8 @@ describe.each(
     for (const kind of Object.keys(KINDS))
       results[kind] = await staff[role].attempt(tableOf(kind), rows[kind], op);
     const allowed = (kind, rule) => {
-      if (op === "delete") return kind === "enrolments" && mayWrite(rule);
+      if (op === "delete" && !rule.deletable) return false;
+      if (op !== "insert" && rule.own && role !== "coordinator") return false;
       // Center staff may name any school when they register a child.
       return mayWrite(op === "insert" && kind === "students" ? { ...rule, shared: true } : rule);
     };
@@ -199,6 +202,17 @@ describe.each(
     expect([got.status, got.body]).toEqual(
       maySee(KINDS.students) ? [200, JPEG] : [403, { error: "out_of_reach" }],
     );
+    const removal = await staff[role].request("DELETE", `/students/${member.id}/photo`);
+    expect(removal.status).toBe(mayWrite(KINDS.students) ? 200 : 403);
+  });
+
+  test("merge", async () => {
+    const [one] = await districts[side].addStudents(1);
+    const [other, another] = await districts.in.addStudents(2);
+    const merge = async (from, into) =>
+      (await staff[role].request("POST", `/students/${from.id}/merge`, { into: into.id })).status;
+    const status = role === "admin" || (role === "coordinator" && near) ? 200 : 403;
+    expect([await merge(other, one), await merge(one, another)]).toEqual([status, status]);
   });
 
   test("deletion requests", async () => {
@@ -236,13 +250,14 @@ describe.each(
     const id = randomUUID();
     const calls = [
       ["POST", "/admin/users"],
+      ["POST", "/admin/erasures"],
       ["PATCH", `/admin/users/${id}`],
       ["POST", `/admin/deletion-requests/${id}/approve`],
       ["POST", `/admin/deletion-requests/${id}/reject`],
     ];
     const replies = await Promise.all(calls.map(([method, path]) => staff[role].request(method, path, {})));
     expect(replies.map(({ status }) => status)).toEqual(
-      role === "admin" ? [400, 404, 404, 404] : [403, 403, 403, 403],
+      role === "admin" ? [400, 400, 404, 404, 404] : Array(5).fill(403),
     );
   });
 });

@@ -10,13 +10,22 @@ let server;
 beforeAll(async () => void (server = await startTestServer()));
 afterAll(() => server.close());
 
-const CHECKED = ["groups", "batches", "students", "assessments", "groupMembers", "enrolments", "attendance"];
+const CHECKED = [
+  "groups",
+  "batches",
+  "students",
+  "assessments",
+  "groupMembers",
+  "enrolments",
+  "followUps",
+  "attendance",
+];
 const sortedIds = (rows) => rows.map(({ id }) => id).sort();
 
 /** What core says a user sees, worked out from the raw tables. */
 function expectedFor(user, raw) {
   const reach = reachOf(user, raw.groups, raw.batches);
-  const enrolments = raw.enrolments;
+  const { enrolments } = raw;
   const of = (rows, student) => rows.filter(({ studentId }) => studentId === student.id);
   const students = raw.students.filter((student) =>
     seesStudent(reach, student, of(raw.groupMembers, student), of(enrolments, student)),
@@ -32,6 +41,7 @@ function expectedFor(user, raw) {
       : [],
     groupMembers: sortedIds(raw.groupMembers.filter(inPlace)),
     enrolments: sortedIds(enrolments.filter(inPlace)),
+    followUps: sortedIds(raw.followUps.filter(inPlace)),
     attendance: sortedIds(raw.attendance.filter(inPlace)),
   };
 }
@@ -53,7 +63,7 @@ async function twoDistricts() {
   for (const place of places) {
     groups.push(await place.addGroup({ volunteerIds: [volunteer.id] }), await place.addGroup());
     batches.push(await place.addBatch(), await place.addBatch({ tutorIds: [] }));
-    students.push(...(await place.addStudents(1)), await place.tutor.save("students", place.studentFields()));
+    students.push(...(await place.addStudents(2)), await place.tutor.save("students", place.studentFields()));
   }
   return { places, scopes, boss, staff, groups, batches, students };
 }
@@ -104,6 +114,16 @@ function actionsOn({ places, scopes, boss, staff, groups, batches, students }) {
         date: day(),
         status: "present",
       }),
+    (a, b) => anyWriter("attendance", { ...enrolment(a, b), date: day(), status: "present" }),
+    (a, b) => anyWriter("followUps", { ...enrolment(a, b), date: day(), outcome: "called" }),
+    async (a, b) => {
+      const table = pick(["batches", "assessments", "attendance", "enrolments"], b);
+      await pick(staff, a).attempt(table, { id: pick(await boss.synced(table), a)?.id }, "delete");
+    },
+    (a) => anyWriter("batches", { id: pick(batches, a).id }, "delete"),
+    (a, b) => anyWriter("batches", { id: pick(batches, a).id, centerId: pick(places, b).centers[0].id }),
+    (a, b) =>
+      server.admin.request("POST", `/students/${pick(students, a).id}/merge`, { into: pick(students, b).id }),
     (a, b) => anyWriter("batches", { ...pick(batches, a), tutorIds: [pick(staff, b).id] }),
     (a, b) => anyWriter("groups", { ...pick(groups, a), volunteerIds: [pick(staff, b % 2).id] }),
     (a, b) =>
@@ -114,8 +134,8 @@ function actionsOn({ places, scopes, boss, staff, groups, batches, students }) {
 }
 
 test("after any writes, each phone's pulls add up to what core says it may see", async () => {
-  const step = fc.tuple(fc.nat(10), fc.nat(63), fc.nat(63), fc.nat(3));
-  const scenario = fc.asyncProperty(fc.array(step, { minLength: 40, maxLength: 40 }), async (steps) => {
+  const step = fc.tuple(fc.nat(16), fc.nat(63), fc.nat(63), fc.nat(3));
+  const scenario = fc.asyncProperty(fc.array(step, { minLength: 60, maxLength: 60 }), async (steps) => {
     const world = await twoDistricts();
     const actions = actionsOn(world);
     for (const [action, a, b, checks] of steps) {

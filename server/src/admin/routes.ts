@@ -1,8 +1,8 @@
-import { fields, invitationSchema, userChangeSchema, type HistoryMark } from "@field/core";
+import { fields, invitationSchema, userChangeSchema } from "@field/core";
 import { z } from "zod";
 import type { Context } from "../context";
 import { ApiError, type Api } from "../http/api";
-import { historyMark, historyQuery as querystring, isLost, readClock, restored } from "../sync/history";
+import { historyQuery as querystring, joinHistory } from "../sync/history";
 import { decideRequest, repeatErasure } from "./deletion";
 import { changeUser, inviteUser, requireUser } from "./users";
 
@@ -14,15 +14,7 @@ export function adminRoutes(parent: Api, context: Context): void {
     api.addHook("onRequest", async ({ user }) => {
       if (user.role !== "admin") throw new ApiError(403, "role_not_allowed");
     });
-    // The admin's phone sends these again after a restore, so they take part in the history as a push does.
-    api.addHook("preHandler", async ({ query }) => {
-      const clock = await readClock(context.db);
-      if (await isLost(context.db, clock, (query as { history?: HistoryMark }).history))
-        throw restored(clock);
-    });
-    api.addHook("preSerialization", async (_request, { statusCode }, reply: object) =>
-      statusCode === 200 ? { ...reply, history: historyMark(await readClock(context.db)) } : reply,
-    );
+    joinHistory(api, context);
     userRoutes(api, context);
     api.post(
       "/admin/erasures",

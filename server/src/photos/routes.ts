@@ -1,4 +1,4 @@
-import { fields, LIMITS, mayWrite, toInstant, type Instant, type Student, type User } from "@field/core";
+import { fields, LIMITS, mayWrite, toInstant, type Instant, type PhotoReply, type User } from "@field/core";
 import { and, eq } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 import { z } from "zod";
@@ -10,10 +10,11 @@ import type { Db } from "../db/database";
 import { merges, photos, students } from "../db/schema";
 import { snapshot, writeTransaction } from "../db/transactions";
 import { ApiError, type Api } from "../http/api";
+import { historyQuery, joinHistory } from "../sync/history";
 
 const params = z.object({ id: fields.id });
 const JPEG_START = Buffer.from([0xff, 0xd8, 0xff]);
-const querystring = z.object({
+const querystring = historyQuery.extend({
   updatedAt: fields.instant.optional().describe("When the photo was taken or removed"),
 });
 
@@ -35,7 +36,7 @@ function setPhoto(
   named: string,
   jpeg: Buffer | null,
   madeAt?: Instant,
-): Promise<Pick<Student, "photoPath">> {
+): Promise<PhotoReply> {
   return writeTransaction(context.db, context.now(), async (tx, stamp) => {
     const [merge] = await tx.select().from(merges).where(eq(merges.id, named));
     const { id, status, ...stored } = await requireSeenStudent(tx, user.id, merge?.intoId ?? named);
@@ -43,14 +44,15 @@ function setPhoto(
     const now = toInstant(context.now());
     const photoAt = madeAt && madeAt < now ? madeAt : now;
     const outdated = stored.photoAt !== null && stored.photoAt > photoAt && stored.photoAt <= now;
+    // The path changes with the picture, which tells phones that their copy is old.
+    const photoPath = jpeg && `/students/${id}/photo?v=${hashOf(jpeg).slice(0, 12)}`;
+    if (outdated && photoPath !== stored.photoPath) return { photoPath: stored.photoPath, lost: true };
     // The photo of a merged record went with it.
     if (outdated || (merge && !jpeg)) return { photoPath: stored.photoPath };
     await tx.delete(photos).where(eq(photos.studentId, id));
     if (jpeg) await tx.insert(photos).values({ studentId: id, jpeg });
-    // The path changes with the picture, which tells phones that their copy is old.
-    const photoPath = jpeg && `/students/${id}/photo?v=${hashOf(jpeg).slice(0, 12)}`;
     await tx.update(students).set({ photoPath, photoAt, stamp }).where(eq(students.id, id));
-    return { photoPath };
+    return { photoPath, ...(madeAt && madeAt !== photoAt && { updatedAt: photoAt }) };
   });
 }
 
@@ -58,7 +60,8 @@ async function onRequest({ user }: FastifyRequest): Promise<void> {
   if (!mayWrite(user.role, "students")) throw new ApiError(403, "role_not_allowed");
 }
 
-export function photoRoutes(api: Api, context: Context): void {
+function writeRoutes(api: Api, context: Context): void {
+  joinHistory(api, context);
   api.addContentTypeParser(
     "image/jpeg",
     { parseAs: "buffer", bodyLimit: LIMITS.photoBytes },
@@ -84,6 +87,10 @@ export function photoRoutes(api: Api, context: Context): void {
     { onRequest, schema: { summary: "Remove a student's photo", params, querystring } },
     ({ user, params: { id }, query }) => setPhoto(context, user, id, null, query.updatedAt),
   );
+}
+
+export function photoRoutes(api: Api, context: Context): void {
+  api.register(async (writes: Api) => writeRoutes(writes, context));
 
   api.get(
     "/students/:id/photo",

@@ -8,7 +8,7 @@ import type { Db } from "../db/database";
 import { readTogether } from "../db/json";
 import { changeClock, histories } from "../db/schema";
 import { writeTransaction } from "../db/transactions";
-import { ApiError } from "../http/api";
+import { ApiError, type Api } from "../http/api";
 
 export const historyQuery = z.object({
   history: z
@@ -48,4 +48,15 @@ export async function liesInHistory(db: Db, clock: Clock, since: number, now: nu
   if (since >= clock.historyFirst)
     return since <= (clock.interrupted ? clock.value : Math.max(clock.value, now));
   return (await db.$count(histories, and(lte(histories.first, since), gte(histories.last, since)))) > 0;
+}
+
+/** For routes whose writes a phone sends again after a restore: they take and give `history`, as a push does. */
+export function joinHistory(api: Api, { db }: Context): void {
+  api.addHook("preHandler", async ({ query }) => {
+    const clock = await readClock(db);
+    if (await isLost(db, clock, (query as { history?: HistoryMark }).history)) throw restored(clock);
+  });
+  api.addHook("preSerialization", async (_request, { statusCode }, reply: object) =>
+    statusCode === 200 ? { ...reply, history: historyMark(await readClock(db)) } : reply,
+  );
 }

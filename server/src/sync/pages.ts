@@ -1,44 +1,55 @@
-// Cuts a selection of rows into pages, table by table and in key order. That order is stable while others
-// write, and follows the indexes.
+// Cuts selections of rows into pages. The order is stable while others write, and follows the indexes.
 import {
   compareText,
+  fields,
   keyOf,
-  LIMITS,
   placeIdOf,
+  TABLE_NAMES,
+  type KeyFields,
   type Mark,
   type PullReply,
-  TABLE_NAMES,
-  type Reach,
-  type Rows,
   type RowSets,
   type TableName,
 } from "@field/core";
-import { and, sql, type SQL } from "drizzle-orm";
+import { and, lte, sql, type SQL } from "drizzle-orm";
+import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod";
-import { hiddenFields, visibleTo } from "../access/visibility";
+import { hiddenFields, visibleTo, type Sight } from "../access/visibility";
 import type { Db } from "../db/database";
 import { asList, readList } from "../db/json";
 import { hasKeyAfter, isKeyOf, keyColumns, SQL_TABLES, wireList } from "../db/synced";
 import { ApiError } from "../http/api";
+import { PageBudget, type PageForm } from "./page-budget";
 
-const positionSchema = z
-  .object({
-    /** The change clock's value before the first page. */
-    cursor: z.int().min(0).max(Date.UTC(9999, 0)),
-    reset: z.boolean(),
-    table: z.enum(TABLE_NAMES),
-    after: z.string().nullable(),
-  })
-  .refine(({ table, after }) => after === null || isKeyOf(table, after));
+/** These go student by student, so that a page names each student once. Other tables go one by one, in key order. */
+const BY_STUDENT: TableName[] = ["students", "groupMembers", "enrolments", "assessments"];
+const SECTIONS = TABLE_NAMES.flatMap((table) =>
+  table === "students" ? [BY_STUDENT] : BY_STUDENT.includes(table) ? [] : [[table]],
+);
+/** Each of those tables is read this far ahead, since nothing says how far the others will let it go. */
+const READ_AHEAD = 1200;
+
+const rowPlaceSchema = z
+  .object({ table: z.enum(TABLE_NAMES), key: z.string(), studentId: fields.id.nullable() })
+  .refine(
+    ({ table, key, studentId }) => isKeyOf(table, key) && BY_STUDENT.includes(table) === (studentId !== null),
+  );
+
+const positionSchema = z.object({
+  /** The change clock's value and the date before the first page. */
+  cursor: z.int().min(0).max(Date.UTC(9999, 0)),
+  today: fields.day,
+  reset: z.boolean(),
+  /** Which selection is being sent, and the last row that was. */
+  pass: z.int().min(0).max(1),
+  after: rowPlaceSchema.nullable(),
+});
 
 export type Position = z.output<typeof positionSchema>;
+type RowPlace = z.output<typeof rowPlaceSchema>;
 
 /** Which rows of each table are wanted; a table left out is skipped. `visibleTo` always applies as well. */
 export type Selection = Partial<Record<TableName, SQL>>;
-
-export function firstPosition(cursor: number, reset: boolean): Position {
-  return { cursor, reset, table: "programs", after: null };
-}
 
 export function positionOf(token: string): Position {
   try {
@@ -50,61 +61,118 @@ export function positionOf(token: string): Position {
 
 const tokenOf = (position: Position): string => Buffer.from(JSON.stringify(position)).toString("base64url");
 
-// About 64 KB once compressed: a page must get through a bad link well inside a time-out.
-const PAGE_BYTES = 64_000;
-const COMPACT_MARK_BYTES = 12;
-const MARK_BYTES = 36;
-const LEAST_ROW_BYTES = 40;
-const JSON_COMPRESSION = 4;
-
-function leastBytes(table: TableName, compact: boolean): number {
-  if (table !== "attendance") return LEAST_ROW_BYTES;
-  return compact ? COMPACT_MARK_BYTES : MARK_BYTES;
+function studentColumn(table: TableName): PgColumn {
+  const columns = SQL_TABLES[table];
+  return "studentId" in columns ? columns.studentId : columns.id;
 }
 
-type Page = Pick<PullReply, "changes" | "nextPage">;
-
-/** A student's marks go side by side: gzip looks back only 32 KB, less than one large roll. */
-function pageOf(changes: Partial<RowSets>, nextPage: string | null): Page {
-  const runOf = (mark: Mark): string => placeIdOf(mark) + mark.studentId;
-  changes.attendance?.sort((a, b) => compareText(runOf(a), runOf(b)));
-  return { changes, nextPage };
+function placeOf(table: TableName, row: KeyFields): RowPlace {
+  return {
+    table,
+    key: keyOf(table, row),
+    studentId: BY_STUDENT.includes(table) ? (row.studentId ?? row.id ?? null) : null,
+  };
 }
 
+const inOrder = (a: RowPlace, b: RowPlace): number =>
+  compareText(a.studentId ?? "", b.studentId ?? "") ||
+  BY_STUDENT.indexOf(a.table) - BY_STUDENT.indexOf(b.table) ||
+  compareText(a.key, b.key);
+
+function isAfter(table: TableName, { table: lastTable, key, studentId }: RowPlace): SQL {
+  if (!studentId) return hasKeyAfter(table, key);
+  const student = studentColumn(table);
+  const ofSameStudent =
+    table === lastTable ? hasKeyAfter(table, key) : BY_STUDENT.indexOf(table) > BY_STUDENT.indexOf(lastTable);
+  return sql`${student} >= ${studentId} and (${student} > ${studentId} or ${ofSameStudent})`;
+}
+
+interface Reading {
+  tx: Db;
+  sight: Sight;
+  form: PageForm;
+  budget: PageBudget;
+}
+
+/** A section's rows in order. It reads one more than can fit, which shows whether another page follows. */
+async function* rowsOf(
+  { tx, sight, form, budget }: Reading,
+  selection: Selection,
+  section: TableName[],
+  after: RowPlace | null,
+): AsyncIterable<{ place: RowPlace; row: KeyFields }[]> {
+  for (;;) {
+    const found = [];
+    /** Past this row, some table has rows that are still unread. */
+    let horizon: RowPlace | undefined;
+    for (const table of section.filter((name) => selection[name]).reverse()) {
+      const byStudent = section === BY_STUDENT;
+      const limit = Math.min(budget.roomFor(table) + 1, byStudent ? READ_AHEAD : Infinity);
+      const without = table === "attendance" && form !== "plain" ? ["id"] : hiddenFields(sight, table);
+      const order = [...(byStudent ? [studentColumn(table)] : []), ...keyColumns(table)];
+      const where = and(
+        selection[table],
+        visibleTo(sight, table),
+        after ? isAfter(table, after) : undefined,
+        horizon && lte(studentColumn(table), horizon.studentId),
+      );
+      const rows = await readList<KeyFields>(
+        tx,
+        asList(sql`select ${wireList(table, without)} from ${SQL_TABLES[table]} where ${where}
+          order by ${sql.join(order, sql`, `)} limit ${limit}`),
+      );
+      const placed = rows.map((row) => ({ place: placeOf(table, row), row }));
+      const last = placed[limit - 1]?.place;
+      if (last && (!horizon || inOrder(last, horizon) < 0)) horizon = last;
+      found.push(placed);
+    }
+    yield found
+      .flat()
+      .filter(({ place }) => !horizon || inOrder(place, horizon) <= 0)
+      .sort((a, b) => inOrder(a.place, b.place));
+    if (!horizon) return;
+    after = horizon;
+  }
+}
+
+type Page = Pick<PullReply, "changes" | "nextPage" | "todayReady">;
+
+/** Sends the selections one after the other. Of two, the first is what today's rolls need. */
 export async function readPage(
   tx: Db,
-  reach: Reach,
-  selection: Selection,
+  sight: Sight,
+  passes: Selection[],
   start: Position,
-  compact: boolean,
+  form: PageForm,
 ): Promise<Page> {
-  const changes: Partial<Record<TableName, Rows[TableName][]>> = {};
-  const page = (nextPage: string | null): Page => pageOf(changes as Partial<RowSets>, nextPage);
-  let rowsLeft: number = LIMITS.pageRows;
-  let bytesLeft = PAGE_BYTES;
+  const changes: Partial<Record<TableName, KeyFields[]>> = {};
+  const budget = new PageBudget(form);
+  let { pass, after } = start;
 
-  for (const table of TABLE_NAMES.slice(TABLE_NAMES.indexOf(start.table))) {
-    if (!selection[table]) continue;
-    let after = table === start.table ? start.after : null;
-    const least = leastBytes(table, compact);
-    const without = table === "attendance" && compact ? ["id"] : hiddenFields(reach, table);
-    // One more than can fit shows whether another page follows.
-    const limit = Math.min(rowsLeft, Math.ceil(Math.max(0, bytesLeft) / least)) + 1;
-    const rows = await readList<Rows[TableName]>(
-      tx,
-      asList(sql`select ${wireList(table, without)} from ${SQL_TABLES[table]}
-        where ${and(selection[table], visibleTo(reach, table), after ? hasKeyAfter(table, after) : undefined)}
-        order by ${sql.join(keyColumns(table), sql`, `)} limit ${limit}`),
-    );
-    for (const row of rows) {
-      if (rowsLeft === 0 || bytesLeft <= 0) return page(tokenOf({ ...start, table, after }));
-      (changes[table] ??= []).push(row);
-      after = keyOf(table, row);
-      rowsLeft -= 1;
-      bytesLeft -=
-        table === "attendance"
-          ? least
-          : Math.max(least, Buffer.byteLength(JSON.stringify(row)) / JSON_COMPRESSION);
+  function page(nextPage: string | null): Page {
+    // A student's marks go side by side: gzip looks back only 32 KB, less than one large roll.
+    const runOf = (mark: KeyFields): string => placeIdOf(mark) + (mark as Mark).studentId;
+    if (form !== "columns") changes.attendance?.sort((a, b) => compareText(runOf(a), runOf(b)));
+    return {
+      changes: changes as Partial<RowSets>,
+      nextPage,
+      ...(passes.length > 1 && pass > 0 && { todayReady: true }),
+    };
+  }
+
+  for (; pass < passes.length; pass += 1, after = null) {
+    const resumed = after;
+    const first = resumed ? SECTIONS.findIndex((section) => section.includes(resumed.table)) : 0;
+    for (const section of SECTIONS.slice(first)) {
+      const from = section === SECTIONS[first] ? resumed : null;
+      for await (const rows of rowsOf({ tx, sight, form, budget }, passes[pass] ?? {}, section, from)) {
+        for (const { place, row } of rows) {
+          if (budget.roomFor(place.table) === 0) return page(tokenOf({ ...start, pass, after }));
+          (changes[place.table] ??= []).push(row);
+          budget.spend(place.table, row);
+          after = place;
+        }
+      }
     }
   }
   return page(null);

@@ -15,9 +15,11 @@ import { todayOf, type Context } from "../context";
 import { SQL_TABLES } from "../db/synced";
 import { snapshot } from "../db/transactions";
 import { historyMark, isLost, liesInHistory, restored } from "./history";
-import { firstPosition, positionOf, readPage, type Selection } from "./pages";
+import { formOf } from "./page-budget";
+import { positionOf, readPage, type Position, type Selection } from "./pages";
 import { readErased, readRemovals } from "./removals";
 import { recordSync } from "./staff-syncs";
+import { todayFirst } from "./today-first";
 
 /** What a phone keeps, among the rows that its user may see. */
 function heldRows(reach: Reach, today: Day, isNew: (stamp: SQLWrapper) => SQL): Selection {
@@ -48,13 +50,17 @@ export function replyHeader(
   };
 }
 
+export function firstPosition(context: Context, { clock }: Viewer, reset: boolean): Position {
+  return { cursor: clock.value, today: todayOf(context), reset, pass: 0, after: null };
+}
+
 export async function pull(
   context: Context,
   { userId, signIn }: { userId: string; signIn: string },
   query: PullQuery,
 ): Promise<PullReply> {
   const since = query.since ? Date.parse(query.since) : null;
-  const { compact = false } = query;
+  const form = formOf(query);
   const resumed = query.page ? positionOf(query.page) : null;
 
   const reply = await snapshot(context.db, async (tx): Promise<PullReply> => {
@@ -63,7 +69,7 @@ export async function pull(
     if (await isLost(tx, clock, query.history)) throw restored(clock);
     const continues = async (): Promise<boolean> =>
       since !== null && since >= resetStamp && liesInHistory(tx, clock, since, context.now());
-    const start = resumed ?? firstPosition(clock.value, !(await continues()));
+    const start = resumed ?? firstPosition(context, viewer, !(await continues()));
     const floor = start.reset ? null : since;
     const isNew = (stamp: SQLWrapper): SQL =>
       floor === null
@@ -71,10 +77,11 @@ export async function pull(
         : sql`${stamp} between ${floor + 1} and ${start.cursor}`;
 
     const idle = floor === start.cursor;
-    const selection = idle ? {} : heldRows(reach, todayOf(context), isNew);
-    const page = await readPage(tx, reach, selection, start, compact);
+    const selection = idle ? {} : heldRows(reach, start.today, isNew);
+    const passes = start.reset && !reach.everything ? todayFirst(selection, reach, start) : [selection];
+    const page = await readPage(tx, reach, passes, start, form);
     const ends = !idle && !page.nextPage;
-    const removed = ends && floor !== null ? await readRemovals(tx, viewer, isNew, compact) : {};
+    const removed = ends && floor !== null ? await readRemovals(tx, viewer, isNew, form !== "plain") : {};
     const erasedSince = query.since ?? query.erasedSince;
     const erased = ends && erasedSince ? await readErased(tx, Date.parse(erasedSince)) : [];
     return {

@@ -5,6 +5,7 @@ import {
   isHeadOffice,
   LIMITS,
   packMarks,
+  packPage,
   TABLE_NAMES,
   type PullReply,
 } from "@field/core";
@@ -35,9 +36,10 @@ const pushBody = z.object({
 });
 
 const paging = {
-  page: z.string().max(500).optional(),
+  page: z.string().max(600).optional(),
   compact: z.stringbool().optional(),
   packed: z.stringbool().optional().describe("Send marks by roll, in `marks`"),
+  columns: z.stringbool().optional().describe("Send all rows by column, in `columns`, and marks without ids"),
 };
 
 const pullQuery = historyQuery.extend({
@@ -68,7 +70,9 @@ const sliceQuery = z
   )
   .refine(({ from, to }) => inOrder(from, to), endingAt("to"));
 
-function asAsked({ packed }: { packed?: boolean }, page: PullReply): PullReply {
+function asAsked({ packed, columns }: { packed?: boolean; columns?: boolean }, page: PullReply): PullReply {
+  if (columns && Object.keys(page.changes).length > 0)
+    return { ...page, changes: {}, columns: packPage(page.changes) };
   const { attendance, ...changes } = page.changes;
   return packed && attendance ? { ...page, changes, marks: packMarks(attendance) } : page;
 }

@@ -1,4 +1,4 @@
-import { toInstant, type PullReply, type Reach, type SliceQuery } from "@field/core";
+import { toInstant, type PageQuery, type PullReply, type Reach, type SliceQuery } from "@field/core";
 import { and, eq, gte, lte, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { loadViewer } from "../access/viewer";
@@ -17,8 +17,9 @@ import {
 } from "../db/schema";
 import { snapshot } from "../db/transactions";
 import { ApiError } from "../http/api";
-import { firstPosition, positionOf, readPage, type Selection } from "./pages";
-import { replyHeader } from "./pull";
+import { formOf } from "./page-budget";
+import { positionOf, readPage, type Selection } from "./pages";
+import { firstPosition, replyHeader } from "./pull";
 import { matching } from "./search";
 
 /** `ids` is a query for student ids. */
@@ -98,7 +99,7 @@ async function isInReach(
   return (await tx.$count(students, and(eq(students.id, studentId), visibleTo(reach, "students")))) > 0;
 }
 
-export function slice(context: Context, userId: string, query: SliceQuery): Promise<PullReply> {
+export function slice(context: Context, userId: string, query: SliceQuery & PageQuery): Promise<PullReply> {
   const resumed = query.page ? positionOf(query.page) : null;
   const tables = query.tables?.split(",");
   return snapshot(context.db, async (tx) => {
@@ -108,8 +109,8 @@ export function slice(context: Context, userId: string, query: SliceQuery): Prom
     const selection = Object.fromEntries(
       Object.entries(selectionOf(sight, query)).filter(([table]) => tables?.includes(table) ?? true),
     );
-    const start = resumed ?? firstPosition(viewer.clock.value, false);
-    const page = await readPage(tx, sight, selection, start, query.compact ?? false);
+    const start = resumed ?? firstPosition(context, viewer, false);
+    const page = await readPage(tx, sight, [selection], start, formOf(query));
     return {
       ...replyHeader(context, viewer),
       reset: false,

@@ -4,3 +4,4 @@ export * from "./fieldwork";
 export * from "./organisation";
 export * from "./sign-in";
 export * from "./staff";
+export * from "./steps";

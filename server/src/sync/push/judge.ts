@@ -143,6 +143,8 @@ function judgeWrite<Table extends WritableTable>(
   const touched = stored && enrolsAgain(target, stored) ? [] : withCompanions(table, changed ?? given);
   const counted = given.filter((field) => !stored || touched.includes(field));
   const meant = checkFields(table, pickFields(payload, counted), stored);
+  if (!stored && changed && meant.fault?.reason === "required")
+    return refuse({ reason: "unknown_reference" });
   if (meant.fault) return refuse(meant.fault);
   const missing = referencesOf(table, meant.fields).find(
     ({ table: target, id }) =>

@@ -181,7 +181,9 @@ test("a membership without an id is known by its group, student and joining day"
     [day(-30), day(-10)],
     [day(-5), null],
   ]);
-  expect(await coordinator.attempt("groupMembers", { ...membership, updatedAt: ago(1) })).toMatchObject({
+  expect(
+    await coordinator.attempt("groupMembers", { ...membership, leftAt: null, updatedAt: ago(1) }),
+  ).toMatchObject({
     result: "conflict",
     row: { leftAt: day(-10) },
   });

@@ -27,6 +27,8 @@ export interface PushOptions {
   asCoordinator?: boolean;
   /** Judges, and stores nothing. */
   dryRun?: boolean;
+  /** Stores nothing if any item is forbidden. */
+  allOrNothing?: boolean;
 }
 
 /** Refusals that another phone's work may cure, once it has been sent again. */
@@ -97,7 +99,8 @@ export async function push(
       if (!fresh.retry) known.set(item.id, fresh.receipt);
       return fresh;
     });
-    if (options.dryRun) return judged;
+    const refused = judged.some(({ receipt }) => receipt.result === "forbidden");
+    if (options.dryRun || (options.allOrNothing && refused)) return judged;
 
     const issued = [...known.values()].slice(earlier.length);
     await storeSet(tx, set, clock.value, now, [
