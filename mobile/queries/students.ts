@@ -13,7 +13,11 @@ import {
 } from "@field/core";
 import type { RowSource } from "@field/sync";
 import { fromByteArray } from "base64-js";
+import { useTranslation } from "react-i18next";
+import { toast } from "@/components/modals/toast";
+import { useServices } from "@/contexts/services";
 import { useToday } from "./clock";
+import { ROWS, SLICE } from "./freshness";
 import { useRows, type RowsQuery } from "./rows";
 
 export async function readCohorts(source: RowSource, code: ProgramCode): Promise<Cohort[]> {
@@ -57,6 +61,21 @@ export function useStudentRecord(studentId: string): RowsQuery<StudentRecord | n
     },
     { slice: { studentId, ...range, tables: ["students", "groupMembers", "assessments", "attendance"] } },
   );
+}
+
+/** Only the server can merge. Either record may still be in the Outbox, so the phone syncs first. */
+export function useMergeStudents(): (id: string, intoId: string) => Promise<void> {
+  const { t } = useTranslation();
+  const { engine, queryClient } = useServices();
+  return async (id, into) => {
+    await engine.sync();
+    await engine.api.post(`/students/${id}/merge`, { into });
+    await engine.sync();
+    // A sync does not bring head office its students.
+    queryClient.removeQueries({ queryKey: [SLICE] });
+    void queryClient.invalidateQueries({ queryKey: [ROWS] });
+    toast(t("literacy.merge.done"));
+  };
 }
 
 export const jpegUri = (jpeg: Uint8Array): string => `data:image/jpeg;base64,${fromByteArray(jpeg)}`;

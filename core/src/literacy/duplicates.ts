@@ -1,4 +1,5 @@
 import type { Student } from "../rows";
+import type { Role } from "../users";
 import { wordsOf, type NameWord } from "./names";
 import { outlineOf } from "./sounds";
 
@@ -27,4 +28,8 @@ export function looksLikeSameChild(a: Identity, b: Identity): boolean {
   if (a.schoolId !== b.schoolId || a.dob !== b.dob) return false;
   const keys = duplicateKeysOf(a);
   return duplicateKeysOf(b).some((key) => keys.includes(key));
+}
+
+export function mayMerge(role: Role): boolean {
+  return role === "coordinator" || role === "admin";
 }

@@ -17,17 +17,22 @@ export function StudentPicker(props: {
   return studentId ? (
     <Chosen studentId={studentId} onClear={() => onChange(null)} />
   ) : (
-    <Search onPick={onChange} />
+    <StudentSearchPicker onPick={onChange} />
   );
 }
 
-function Search({ onPick }: { onPick: (id: string) => void }): ReactElement {
+export function StudentSearchPicker(props: {
+  onPick: (id: string) => void;
+  firstText?: string;
+  exceptId?: string;
+}): ReactElement {
+  const { onPick, firstText = "", exceptId } = props;
   const { t } = useTranslation();
-  const [text, setText] = useState("");
+  const [text, setText] = useState(firstText);
   const search = useStudentSearch(text);
   const note = (message: string): ReactElement => <Text tone="muted">{message}</Text>;
   function results(students: Student[]): ReactElement {
-    const found = students.filter(({ status }) => status !== "deleted");
+    const found = students.filter(({ id, status }) => status !== "deleted" && id !== exceptId);
     return (
       <>
         <RowGroup>

@@ -35,6 +35,7 @@ export const literacy = {
     grade: "Grade",
     cohort: "Cohort",
     guardian: "Guardian's name",
+    guardianPhone: "Guardian's phone",
     status: "Status",
     deletedHelp: "This student's personal details and photo were deleted. Their figures still count.",
     requestDeletion: "Request data deletion",
@@ -56,6 +57,23 @@ export const literacy = {
     message:
       "This school already has a student with this name and date of birth: {{name}}, ID {{id}}, guardian {{guardian}}.",
     save: "Save anyway",
+  },
+  merge: {
+    open: "Merge with another record",
+    title: "Merge records",
+    needsConnection: "Merging needs a connection.",
+    find: "Find the other record",
+    findHelp: "{{name}}, ID {{id}}, is the one that stays.",
+    kept: "This record stays",
+    erased: "This one is erased",
+    change: "Change",
+    outcome:
+      "The record that stays gets the attendance, assessments, groups and batches of both. Where they clash, the later attendance and group count. The other record's name, guardian, phone, date of birth and photo are erased.",
+    action: "Merge",
+    question: "Are they the same child?",
+    questionHelp: "ID {{other}} will be merged into {{name}}, ID {{kept}}. This cannot be undone.",
+    confirm: "Merge for good",
+    done: "The records are merged",
   },
   photo: {
     label: "Photo (optional)",

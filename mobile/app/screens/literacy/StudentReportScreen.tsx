@@ -1,29 +1,14 @@
-import { ageOn, mayWrite, shortId, type Assessment, type Student } from "@field/core";
+import { mayMerge, mayWrite, type Assessment } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { View } from "react-native";
 import { useNav, type ScreenProps } from "@/app/navigation/params";
 import { AttendanceCard } from "@/components/literacy/AttendanceCard";
-import { Avatar } from "@/components/literacy/Avatar";
-import { Facts } from "@/components/literacy/Facts";
 import { AssessmentList, LevelTimeline } from "@/components/literacy/Progression";
-import {
-  Button,
-  Card,
-  Notice,
-  Row,
-  RowGroup,
-  Screen,
-  SectionTitle,
-  Tag,
-  Text,
-  WithRecord,
-} from "@/components/ui";
+import { StudentProfile } from "@/components/literacy/StudentProfile";
+import { Button, Notice, Row, RowGroup, Screen, SectionTitle, WithRecord } from "@/components/ui";
 import { useUser } from "@/contexts/services";
-import { useFormat } from "@/locales/format";
-import { useToday } from "@/queries/clock";
 import { useReach } from "@/queries/reach";
-import { useStudentPhoto, useStudentRecord, type StudentRecord } from "@/queries/students";
+import { useStudentRecord, type StudentRecord } from "@/queries/students";
 
 export function StudentReportScreen({ route }: ScreenProps<"StudentReport">): ReactElement {
   const { t } = useTranslation();
@@ -40,7 +25,7 @@ function Report({ record, onRefresh }: { record: StudentRecord; onRefresh: () =>
   const navigation = useNav();
   const { role } = useUser();
   const { seesAssessments } = useReach();
-  const { student, school, cohort, groups, attendance, timelines, assessments, deletionRequested } = record;
+  const { student, groups, attendance, timelines, assessments, deletionRequested } = record;
   const studentId = student.id;
   const deleted = student.status === "deleted";
   const edit = (): void => navigation.navigate("StudentForm", { studentId });
@@ -57,7 +42,7 @@ function Report({ record, onRefresh }: { record: StudentRecord; onRefresh: () =>
       }
       onRefresh={onRefresh}
     >
-      <Profile student={student} school={school?.name} cohort={cohort?.name} />
+      <StudentProfile {...record} />
       {deleted && <Notice tone="muted" message={t("literacy.student.deletedHelp")} />}
       <AttendanceCard title={t("literacy.report.attendance")} attendance={attendance} />
       {seesAssessments && (
@@ -93,6 +78,14 @@ function Report({ record, onRefresh }: { record: StudentRecord; onRefresh: () =>
               />
             ))}
           </RowGroup>
+          {mayMerge(role) && (
+            <Button
+              variant="quiet"
+              icon="git-merge-outline"
+              label={t("literacy.merge.open")}
+              onPress={() => navigation.navigate("MergeStudent", { studentId })}
+            />
+          )}
           {deletionRequested ? (
             <Notice tone="watch" message={t("literacy.student.deletionRequested")} />
           ) : (
@@ -106,45 +99,5 @@ function Report({ record, onRefresh }: { record: StudentRecord; onRefresh: () =>
         </>
       )}
     </Screen>
-  );
-}
-
-function Profile(props: { student: Student; school?: string; cohort?: string }): ReactElement {
-  const { student, school, cohort } = props;
-  const { dob, gender, grade, guardianName, status } = student;
-  const { t } = useTranslation();
-  const format = useFormat();
-  const today = useToday();
-  const photo = useStudentPhoto(student);
-  const facts = [
-    [t("literacy.student.gender"), t(`common.genders.${gender}`)],
-    [t("literacy.student.grade"), String(grade)],
-    [t("literacy.student.dob"), dob && format.fullDate(dob)],
-    [t("literacy.student.age"), dob && String(ageOn(dob, today))],
-    [t("literacy.student.guardian"), guardianName],
-    [t("common.school"), school],
-    [t("literacy.student.cohort"), cohort],
-  ] as const;
-  return (
-    <Card compact className="gap-3">
-      <View className="flex-row items-center gap-4">
-        <Avatar uri={photo.data} />
-        <View className="flex-1">
-          <Text variant="heading" weight="bold" role="heading" aria-level={2}>
-            {format.studentName(student)}
-          </Text>
-          <Text variant="label" tone="accent" selectable>
-            {t("literacy.student.id", { id: shortId(student.id) })}
-          </Text>
-          {status === "dropped" && <Tag tone="watch" label={t("literacy.statuses.dropped")} />}
-          {photo.error ? (
-            <Text variant="caption" tone="muted">
-              {t("literacy.photo.notLoaded")}
-            </Text>
-          ) : null}
-        </View>
-      </View>
-      <Facts facts={facts} />
-    </Card>
   );
 }
