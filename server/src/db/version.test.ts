@@ -19,9 +19,9 @@ function scratchFolder() {
   return folder;
 }
 
-/** Loads a dump, and gives a way to open it. */
-async function restore(name) {
-  const dump = readFileSync(join(FIXTURES, name), "utf8");
+/** Loads a dump, runs any SQL on it, and gives a way to open it. */
+async function restore(name, then = "") {
+  const dump = readFileSync(join(FIXTURES, name), "utf8") + then;
   if (process.env.TEST_DATABASE_URL) {
     const url = await createDatabase(process.env.TEST_DATABASE_URL);
     const client = new pg.Client(url);
@@ -76,4 +76,32 @@ test.each(dumps)("%s opens whole, through every later migration", async (name) =
   await database.close();
 
   await expect(open(MIGRATIONS)).rejects.toThrow("Install a newer release");
+});
+
+test("of the enrolments that schema 4 holds as deleted, one with a late mark returns and the other can", async () => {
+  const open = await restore(
+    "schema-4.sql",
+    `set search_path = public;
+     update enrolments set deleted = true where completion = 'completed';
+     delete from attendance where student_id = (select student_id from enrolments where deleted order by id limit 1);`,
+  );
+  const database = await open(MIGRATIONS);
+  const server = await startTestServer({ context: { db: database.db, now: () => DUMPED_AT } });
+  const coordinator = await signIn(server, "coordinator@example.org");
+  const enrolled = (await coordinator.synced("enrolments")).map(({ studentId }) => studentId);
+  expect(enrolled).toHaveLength(3);
+
+  const { id: studentId } = coordinator.rows("students").find(({ id }) => !enrolled.includes(id));
+  await coordinator.save("attendance", {
+    ...coordinator.rows("attendance")[0],
+    id: null,
+    updatedAt: null,
+    studentId,
+  });
+  const programId = coordinator.rows("programs").find(({ code }) => code === "skills").id;
+  expect(await coordinator.get("/engagement", { programId })).toMatchObject([
+    { enrolled: 4, completionPct: 66.7 },
+  ]);
+  await server.close();
+  await database.close();
 });
