@@ -60,13 +60,17 @@ export function catalogueOf(rows: {
   centers: readonly Center[];
   staff: readonly StaffMember[];
 }): ListedClass[] {
-  const names = new Map([...rows.centers, ...rows.staff].map(({ id, name }) => [id, name]));
+  const centerNames = new Map(rows.centers.map(({ id, name }) => [id, name]));
+  const staff = new Map(rows.staff.map((member) => [member.id, member]));
   const listed = [...rows.batches]
     .sort((a, b) => compareText(b.startDate, a.startDate))
     .map((batch) => ({
       batch,
-      centerName: names.get(batch.centerId) ?? "",
-      tutorNames: batch.tutorIds.flatMap((id) => names.get(id) || []),
+      centerName: centerNames.get(batch.centerId) ?? "",
+      tutorNames: tutorNamesOf(
+        batch,
+        batch.tutorIds.flatMap((id) => staff.get(id) ?? []),
+      ),
     }));
   const ofClass = new Map(rows.classes.map(({ id }) => [id, [] as ListedBatch[]]));
   for (const entry of sortedByName(listed, ({ centerName }) => centerName))
@@ -80,7 +84,7 @@ export function catalogueOf(rows: {
 interface Wanted {
   view: CatalogueView;
   today: Day;
-  /** Part of a class's title, or of a center's or tutor's name. */
+  /** Part of a class's title, or of a batch's, center's or tutor's name. */
   search: string;
   /** Also lists the classes that have no batch in this view. */
   withEmpty: boolean;
@@ -97,11 +101,20 @@ export function filterCatalogue(catalogue: readonly ListedClass[], wanted: Wante
     const batches = all.filter(
       ({ batch, centerName, tutorNames }) =>
         (view === "archived" ? archived : batch.endDate < today === (view === "ended")) &&
-        (titleMatches || [centerName, ...tutorNames].some(matches)),
+        (titleMatches || [batch.name ?? "", centerName, ...tutorNames].some(matches)),
     );
     const listedAlone = withEmpty && titleMatches && view === (archived ? "archived" : "current");
     return batches.length > 0 || listedAlone ? [{ skillClass, batches }] : [];
   });
+}
+
+export function teachesAt({ role, status, scopes }: StaffMember, centerId: string): boolean {
+  return worksAtCenters(role) && status !== "disabled" && scopes.some((scope) => scope.centerId === centerId);
+}
+
+/** Of the staff whom a batch names. One who is disabled or has moved is no longer its tutor. */
+export function tutorNamesOf(batch: Pick<Batch, "centerId">, named: readonly StaffMember[]): string[] {
+  return named.filter((member) => teachesAt(member, batch.centerId)).map(({ name }) => name);
 }
 
 /** Those who can be given a batch at a center, and any who have it already. */
@@ -110,10 +123,8 @@ export function tutorChoices(
   centerId: string,
   assignedIds: readonly string[],
 ): StaffMember[] {
-  const teachesThere = ({ role, status, scopes }: StaffMember): boolean =>
-    worksAtCenters(role) && status !== "disabled" && scopes.some((scope) => scope.centerId === centerId);
   return sortedByName(
-    staff.filter((member) => assignedIds.includes(member.id) || teachesThere(member)),
+    staff.filter((member) => assignedIds.includes(member.id) || teachesAt(member, centerId)),
     ({ name }) => name,
   );
 }

@@ -41,6 +41,19 @@ export interface PlaceRows {
   marks: readonly Mark[];
 }
 
+/** The ids of those who belonged on `day`. `statusOf` may answer undefined for an active student. */
+export function expectedOn(
+  day: Day,
+  { members, enrolments }: Pick<PlaceRows, "members" | "enrolments">,
+  statusOf: (studentId: string) => Student["status"] | undefined,
+): Set<string> {
+  // A child who has left school may still be in a batch, whose enrolment has a status of its own.
+  const inGroup = members.filter((row) => isMemberOn(row, day) && statusOf(row.studentId) !== "dropped");
+  const inBatch = enrolments.filter((row) => isEnrolledOn(row, day));
+  const ids = [...inGroup, ...inBatch].map(({ studentId }) => studentId);
+  return new Set(ids.filter((id) => statusOf(id) !== "deleted"));
+}
+
 /** Those who belonged on `day` and anyone marked on it, by name. Deleted students are on no roster. */
 export function rosterOn(day: Day, { students, members, enrolments, marks }: PlaceRows): RosterLine[] {
   const latest = new Map<string, Mark>();
@@ -48,12 +61,10 @@ export function rosterOn(day: Day, { students, members, enrolments, marks }: Pla
     const isNewest = mark.updatedAt >= (latest.get(mark.studentId)?.updatedAt ?? "");
     if (mark.date === day && isNewest) latest.set(mark.studentId, mark);
   }
-  const inGroup = new Set(members.filter((row) => isMemberOn(row, day)).map((row) => row.studentId));
-  const inBatch = new Set(enrolments.filter((row) => isEnrolledOn(row, day)).map((row) => row.studentId));
-  // A child who has left school may still be in a batch, whose enrolment has a status of its own.
+  const statuses = new Map(students.map(({ id, status }) => [id, status]));
+  const expected = expectedOn(day, { members, enrolments }, (id) => statuses.get(id));
   const listed = students.filter(
-    ({ id, status }) =>
-      status !== "deleted" && (latest.has(id) || inBatch.has(id) || (status === "active" && inGroup.has(id))),
+    ({ id, status }) => expected.has(id) || (latest.has(id) && status !== "deleted"),
   );
   // Namesakes keep their order from one day to the next.
   const sorted = sortedByName(listed, ({ name, id }) => `${name} !${id}`);
@@ -65,28 +76,27 @@ export function rosterOn(day: Day, { students, members, enrolments, marks }: Pla
   }));
 }
 
-/** The marks that a person has set and not yet saved, by student id. */
-export type Choices = ReadonlyMap<string, MarkStatus>;
+/** The marks that a person has set and not yet saved, by student id. Null takes a mark back. */
+export type Choices = Readonly<Record<string, MarkStatus | null>>;
 
-/** The choices that differ from the roster. Only these are saved, so nobody else's correction is undone. */
+/** Less those that the roster already shows. Only the rest are saved, so nobody else's correction is undone. */
 export function unsavedChoices(roster: readonly RosterLine[], choices: Choices): Choices {
-  return new Map(
-    roster.flatMap(({ student, status }) => {
-      const chosen = choices.get(student.id);
-      return chosen && chosen !== status ? [[student.id, chosen] as const] : [];
-    }),
-  );
+  const saved = new Map(roster.map(({ student, status }) => [student.id, status]));
+  return Object.fromEntries(Object.entries(choices).filter(([id, chosen]) => saved.get(id) !== chosen));
 }
 
 export function withChoices(roster: readonly RosterLine[], choices: Choices): RosterLine[] {
-  return roster.map((line) => ({ ...line, status: choices.get(line.student.id) ?? line.status }));
+  return roster.map((line) => {
+    const chosen = choices[line.student.id];
+    return chosen === undefined ? line : { ...line, status: chosen };
+  });
 }
 
-export interface Tally extends MarkCounts {
+export interface RollTally extends MarkCounts {
   unmarked: number;
 }
 
-export function tallyOf(roster: readonly RosterLine[]): Tally {
+export function tallyOf(roster: readonly RosterLine[]): RollTally {
   const marks = roster.flatMap(({ status }) => (status ? [{ status }] : []));
   return { ...countMarks(marks), unmarked: roster.length - marks.length };
 }

@@ -1,4 +1,12 @@
-import { firstHeldDay, isHeadOffice, rosterOn, type Day, type PlaceRows, type RosterLine } from "@field/core";
+import {
+  firstHeldDay,
+  isHeadOffice,
+  rosterOn,
+  type Day,
+  type Mark,
+  type PlaceRows,
+  type RosterLine,
+} from "@field/core";
 import { useMemo } from "react";
 import type { GroupOrBatch } from "@/app/navigation/params";
 import { useUser } from "@/contexts/services";
@@ -7,7 +15,9 @@ import { useRows, type RowsQuery } from "./rows";
 
 export interface RosterQuery extends RowsQuery<RosterLine[]> {
   /** Until a day older than the phone holds is loaded, a blank line may have a mark on the server. */
-  marks: "loaded" | "loading" | "unavailable";
+  marksState: "loaded" | "loading" | "unavailable";
+  /** As saved, with those of deleted students, who are on no roster. */
+  marks: Mark[];
 }
 
 export function useRoster(place: GroupOrBatch, date: Day): RosterQuery {
@@ -16,7 +26,7 @@ export function useRoster(place: GroupOrBatch, date: Day): RosterQuery {
   const isOld = date < firstHeldDay(useToday()) && !headOffice;
   const day = { ...place, from: date, to: date };
 
-  const held = useRows(
+  const stored = useRows(
     ["roster", place, date],
     async (source): Promise<PlaceRows> => {
       const members = groupId ? await source.read("groupMembers", { groupId }) : [];
@@ -37,7 +47,7 @@ export function useRoster(place: GroupOrBatch, date: Day): RosterQuery {
     enabled: isOld,
   });
 
-  const rows = held.data;
+  const rows = stored.data;
   const oldMarks = old.data;
   const data = useMemo(
     () => rows && rosterOn(date, { ...rows, marks: [...(oldMarks ?? []), ...rows.marks] }),
@@ -45,8 +55,9 @@ export function useRoster(place: GroupOrBatch, date: Day): RosterQuery {
   );
   return {
     data,
-    error: held.error,
-    refetch: isOld ? old.refetch : held.refetch,
-    marks: !isOld || oldMarks ? "loaded" : old.error ? "unavailable" : "loading",
+    error: stored.error,
+    refetch: isOld ? old.refetch : stored.refetch,
+    marks: oldMarks ?? rows?.marks ?? [],
+    marksState: !isOld || oldMarks ? "loaded" : old.error ? "unavailable" : "loading",
   };
 }

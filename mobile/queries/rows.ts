@@ -1,12 +1,17 @@
-import { firstHeldDay, isHeadOffice, ON_DEMAND_TABLES, type Rows, type TableName } from "@field/core";
+import {
+  firstHeldDay,
+  HISTORY_TABLES,
+  isHeadOffice,
+  ON_DEMAND_TABLES,
+  type Rows,
+  type TableName,
+} from "@field/core";
 import type { Filter, RowSource, SliceRequest, SyncEngine } from "@field/sync";
 import { hashKey, keepPreviousData, useQuery, type QueryKey } from "@tanstack/react-query";
-import type { Loadable } from "@/components/ui";
 import { useServices, useUser } from "@/contexts/services";
 import { useToday } from "./clock";
 import { ROWS, SLICE, tablesRead } from "./freshness";
 
-const HISTORY: TableName[] = ["attendance", "sessionLogs"];
 const SLICE_FRESH_MS = 30_000;
 
 interface Options {
@@ -17,7 +22,9 @@ interface Options {
   keepPrevious?: boolean;
 }
 
-export interface RowsQuery<Data> extends Loadable<Data> {
+export interface RowsQuery<Data> {
+  data: Data | undefined;
+  error: unknown;
   refetch: () => Promise<unknown>;
 }
 
@@ -79,7 +86,7 @@ function useTablesNotHeld(slice: SliceRequest | undefined): TableName[] {
   const today = useToday();
   if (!slice) return [];
   const reachesBack = slice.from !== undefined && slice.from < firstHeldDay(today);
-  const tables = isHeadOffice(role) ? ON_DEMAND_TABLES : reachesBack ? HISTORY : [];
+  const tables = isHeadOffice(role) ? ON_DEMAND_TABLES : reachesBack ? HISTORY_TABLES : [];
   return tables.filter((table) => slice.tables?.includes(table) ?? true);
 }
 

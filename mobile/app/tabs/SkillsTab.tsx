@@ -5,6 +5,7 @@ import { BatchFacts } from "@/components/skills/BatchFacts";
 import { ClassHeading } from "@/components/skills/ClassHeading";
 import { Card, EmptyState, Icon, ListScreen, Row, SearchBox, Segmented } from "@/components/ui";
 import { useEngine, useUser } from "@/contexts/services";
+import { inOneLine } from "@/locales/format";
 import { useToday } from "@/queries/clock";
 import { useRows } from "@/queries/rows";
 import { useNav } from "../navigation/params";
@@ -76,7 +77,11 @@ export function SkillsTab(): ReactElement {
             onPress={() => navigation.navigate("Batch", { batchId: item.batch.id })}
             className="flex-row items-center gap-2"
           >
-            <BatchFacts batch={item.batch} heading={item.centerName} tutorNames={item.tutorNames} />
+            <BatchFacts
+              batch={item.batch}
+              heading={inOneLine([item.centerName, item.batch.name])}
+              tutorNames={item.tutorNames}
+            />
             <Icon name="chevron-forward" size={18} tone="muted" />
           </Card>
         ) : (

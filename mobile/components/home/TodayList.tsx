@@ -3,46 +3,54 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useNav } from "@/app/navigation/params";
 import { Button, ErrorState, Notice, Row, RowGroup, SectionTitle, Text } from "@/components/ui";
-import { useUser } from "@/contexts/services";
+import { useSyncStatus, useUser } from "@/contexts/services";
 import { inOneLine } from "@/locales/format";
 import { useToday } from "@/queries/clock";
-import { useMarkedPlaceIds, usePlacesMeetingOn } from "@/queries/places";
 import { useTable } from "@/queries/rows";
+import { useBatchesToClose, useRollProgress } from "@/queries/today";
 
 // A coordinator may have a hundred, and the program tiles must stay within reach.
 const FIRST_SHOWN = 4;
 const MORE_SHOWN = 20;
 
-/** Today's groups and batches whose attendance is not marked yet. */
-export function TodayList(): ReactElement | null {
-  return mayWrite(useUser().role, "attendance") ? <UnmarkedPlaces /> : null;
+/** Today's rolls that have students still unmarked, then the ended batches that are still to close. */
+export function TodayList(): ReactElement {
+  const { role } = useUser();
+  return (
+    <>
+      {mayWrite(role, "attendance") && <RollsToMark />}
+      {mayWrite(role, "enrolments") && <BatchesToClose />}
+    </>
+  );
 }
 
-function UnmarkedPlaces(): ReactElement | null {
+function RollsToMark(): ReactElement | null {
   const { t } = useTranslation();
   const navigation = useNav();
   const user = useUser();
-  const today = useToday();
-  const meeting = usePlacesMeetingOn(today);
-  const marked = useMarkedPlaceIds(today);
-  const staff = useTable("users").data;
-  const [shown, setShown] = useState(FIRST_SHOWN);
-  const failed = [meeting, marked].find(({ error }) => error);
-  if (failed) return <ErrorState error={failed.error} onRetry={failed.refetch} />;
-  if (!meeting.data?.length || !marked.data) return null;
+  const { downloaded } = useSyncStatus();
+  const { data: rolls, error, refetch } = useRollProgress(useToday());
+  const staff = useTable("users").data ?? [];
+  if (error) return <ErrorState error={error} onRetry={refetch} />;
+  if (!rolls?.length) return null;
 
-  const markedIds = new Set(marked.data);
-  const unmarked = meeting.data.filter(({ place }) => !markedIds.has(placeIdOf(place)));
-  if (unmarked.length === 0) return <Notice tone="good" message={t("roll.today.done")} />;
+  const unfinished = rolls.filter(({ marked, total }) => marked < total);
+  if (unfinished.length === 0)
+    return downloaded ? <Notice tone="good" message={t("roll.today.done")} /> : null;
   const namesOf = (ids: string[]): string =>
     ids.includes(user.id)
       ? ""
-      : (staff ?? []).flatMap(({ id, name }) => (ids.includes(id) ? name : [])).join(", ");
+      : staff
+          .flatMap(({ id, name, status }) => (ids.includes(id) && status !== "disabled" ? name : []))
+          .join(", ");
   return (
     <>
-      <SectionTitle title={t("roll.today.title")} detail={t("roll.today.left", { count: unmarked.length })} />
-      <RowGroup>
-        {unmarked.slice(0, shown).map(({ place, name, site, batch, staffIds }) => (
+      <SectionTitle
+        title={t("roll.today.title")}
+        detail={t("roll.today.left", { count: unfinished.length })}
+      />
+      <FirstFew
+        rows={unfinished.map(({ place, name, site, batch, staffIds, marked, total }) => (
           <Row
             key={placeIdOf(place)}
             icon={batch ? "construct" : "book"}
@@ -52,13 +60,52 @@ function UnmarkedPlaces(): ReactElement | null {
             <Text variant="label" tone="accent">
               {inOneLine([site, namesOf(staffIds)])}
             </Text>
+            {marked > 0 && (
+              <Text variant="label" tone="watch">
+                {t("roll.today.progress", { marked, total })}
+              </Text>
+            )}
           </Row>
         ))}
-      </RowGroup>
-      {unmarked.length > shown && (
+      />
+    </>
+  );
+}
+
+function BatchesToClose(): ReactElement | null {
+  const { t } = useTranslation();
+  const navigation = useNav();
+  const batches = useBatchesToClose(useToday()).data;
+  if (!batches?.length) return null;
+  return (
+    <>
+      <SectionTitle title={t("skills.close.prompt")} />
+      <FirstFew
+        rows={batches.map(({ batch, name, site, open }) => (
+          <Row
+            key={batch.id}
+            icon="flag"
+            tone="watch"
+            title={name}
+            detail={inOneLine([site, t("skills.close.open", { count: open })])}
+            onPress={() => navigation.navigate("CloseBatch", { batchId: batch.id })}
+          />
+        ))}
+      />
+    </>
+  );
+}
+
+function FirstFew({ rows }: { rows: ReactElement[] }): ReactElement {
+  const { t } = useTranslation();
+  const [shown, setShown] = useState(FIRST_SHOWN);
+  return (
+    <>
+      <RowGroup>{rows.slice(0, shown)}</RowGroup>
+      {rows.length > shown && (
         <Button
           variant="quiet"
-          label={t("skills.showMore", { count: Math.min(MORE_SHOWN, unmarked.length - shown) })}
+          label={t("skills.showMore", { count: Math.min(MORE_SHOWN, rows.length - shown) })}
           onPress={() => setShown(shown + MORE_SHOWN)}
         />
       )}

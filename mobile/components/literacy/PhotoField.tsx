@@ -1,43 +1,54 @@
 import type { Student } from "@field/core";
-import { useCallback, useEffect, useMemo, useState, type ReactElement } from "react";
+import { fromByteArray } from "base64-js";
+import { useCallback, useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, Field, Notice } from "@/components/ui";
-import { jpegUri, useStudentPhoto } from "@/queries/students";
+import { useDraft } from "@/components/ui/form/useDraft";
+import { useStudentPhoto } from "@/queries/students";
 import { recoverPhoto, takePhoto, type Shot } from "@/utils/camera";
 import { Avatar } from "./Avatar";
+
+/** What saving will do to the photo. Null leaves it as it is. */
+export type PhotoChoice = { base64: string } | "remove" | null;
 
 interface Props {
   /** Whose saved photo shows until a new one is taken. */
   student: Student | null;
-  /** Taken and not yet saved. */
-  jpeg: Uint8Array | null;
-  onChange: (jpeg: Uint8Array | null) => void;
-  beforeCamera: () => Promise<unknown>;
-  /** The app was killed while the camera was open. */
-  resumed: boolean;
+  value: PhotoChoice;
+  onChange: (choice: PhotoChoice) => void;
 }
 
-export function PhotoField({ student, jpeg, onChange, beforeCamera, resumed }: Props): ReactElement {
+export function PhotoField({ student, value, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const [trouble, setTrouble] = useState<"skipped" | "failed" | null>(null);
+  // Android may kill the app while the camera is in front.
+  const [cameraOpen, setCameraOpen] = useDraft("cameraOpen", false);
+  const [killedAtCamera] = useState(cameraOpen);
   const saved = useStudentPhoto(student).data;
-  const uri = useMemo(() => (jpeg ? jpegUri(jpeg) : saved), [jpeg, saved]);
+  const uri = value === "remove" ? null : value ? `data:image/jpeg;base64,${value.base64}` : saved;
 
   const receive = useCallback(
     (taking: Promise<Shot>) =>
-      taking.then(
-        (shot) => {
-          setTrouble(shot === "denied" ? "skipped" : null);
-          if (shot instanceof Uint8Array) onChange(shot);
-        },
-        () => setTrouble("failed"),
-      ),
-    [onChange],
+      taking
+        .then(
+          (shot) => {
+            setTrouble(shot === "denied" ? "skipped" : null);
+            if (shot instanceof Uint8Array) onChange({ base64: fromByteArray(shot) });
+          },
+          () => setTrouble("failed"),
+        )
+        .finally(() => setCameraOpen(false)),
+    [onChange, setCameraOpen],
   );
   useEffect(() => {
-    if (resumed) void receive(recoverPhoto());
-  }, [resumed, receive]);
+    if (killedAtCamera) void receive(recoverPhoto());
+  }, [killedAtCamera, receive]);
+
+  function take(): Promise<void> {
+    setCameraOpen(true);
+    return receive(takePhoto());
+  }
 
   return (
     <Field label={t("literacy.photo.label")}>
@@ -48,10 +59,18 @@ export function PhotoField({ student, jpeg, onChange, beforeCamera, resumed }: P
             variant="secondary"
             icon="camera-outline"
             label={t(uri ? "literacy.photo.retake" : "literacy.photo.take")}
-            onPress={() => receive(beforeCamera().then(takePhoto))}
+            onPress={take}
           />
-          {jpeg && (
-            <Button variant="quiet" label={t("literacy.photo.discard")} onPress={() => onChange(null)} />
+          {value ? (
+            <Button
+              variant="quiet"
+              label={t(value === "remove" ? "common.keepPhoto" : "literacy.photo.discard")}
+              onPress={() => onChange(null)}
+            />
+          ) : (
+            Boolean(saved || student?.photoPath) && (
+              <Button variant="quiet" label={t("common.removePhoto")} onPress={() => onChange("remove")} />
+            )
           )}
         </View>
       </View>

@@ -1,5 +1,6 @@
-import { joiningDay, looksLikeSameChild, shortId, type Fields } from "@field/core";
+import { joiningDay, looksLikeSameChild, shortId, type Day, type Fields } from "@field/core";
 import type { Change } from "@field/sync";
+import { toByteArray } from "base64-js";
 import { useTranslation } from "react-i18next";
 import { confirm } from "@/components/modals/confirm";
 import { toast } from "@/components/modals/toast";
@@ -7,20 +8,24 @@ import { useEngine } from "@/contexts/services";
 import { errorText } from "@/locales/errors";
 import { useSave } from "@/queries/save";
 import type { StudentFormRows } from "@/queries/studentForm";
-import { dropStudentDraft } from "@/stores/studentDraft";
+import type { PhotoChoice } from "./PhotoField";
 
-type SaveStudent = (row: Fields<"students"> & { id: string }, jpeg: Uint8Array | null) => Promise<boolean>;
+type Values = Fields<"students">;
+type SaveStudent = (values: Values, touched: Partial<Values>, photo: PhotoChoice) => Promise<boolean>;
 
 /** Saves a student with their enrolment and photo. False when the user heeded the duplicate warning. */
-export function useSaveStudent({ student, batch }: StudentFormRows): SaveStudent {
+export function useSaveStudent(
+  id: string,
+  { student, batch }: StudentFormRows,
+  enrolledOn?: Day,
+): SaveStudent {
   const { t } = useTranslation();
   const engine = useEngine();
   const save = useSave();
 
-  async function isWanted(row: Parameters<SaveStudent>[0]): Promise<boolean> {
-    if (student && looksLikeSameChild(student, row)) return true;
+  async function isWanted(row: Values): Promise<boolean> {
     const schoolmates = await engine.read("students", { schoolId: row.schoolId });
-    const twin = schoolmates.find((other) => other.id !== row.id && looksLikeSameChild(other, row));
+    const twin = schoolmates.find((other) => other.id !== id && looksLikeSameChild(other, row));
     if (!twin) return true;
     return confirm({
       title: t("literacy.duplicate.title"),
@@ -33,24 +38,29 @@ export function useSaveStudent({ student, batch }: StudentFormRows): SaveStudent
     });
   }
 
-  return async (row, jpeg) => {
-    if (!(await isWanted(row))) return false;
-    const changes: Change[] = [{ table: "students", row }];
+  return async (values, touched, photo) => {
+    const identityChanged = !student || touched.name || touched.dob || touched.schoolId;
+    if (identityChanged && !(await isWanted(values))) return false;
+    const changes: Change[] = [
+      student
+        ? { table: "students", edit: { id, ...touched } }
+        : { table: "students", row: { ...values, id } },
+    ];
     if (batch) {
-      const enrolledOn = joiningDay(batch, engine.today());
+      const joined = enrolledOn ?? joiningDay(batch, engine.today());
       changes.push({
         table: "enrolments",
-        row: { batchId: batch.id, studentId: row.id, completion: "enrolled", enrolledOn },
+        row: { batchId: batch.id, studentId: id, completion: "enrolled", enrolledOn: joined },
       });
     }
     await save(changes);
     try {
-      if (jpeg) await engine.savePhoto(row.id, jpeg);
+      if (photo === "remove") await engine.removePhoto(id);
+      else if (photo) await engine.savePhoto(id, toByteArray(photo.base64));
     } catch (error) {
       // The student is saved, so the form must not say otherwise.
       toast(t("literacy.photo.notSaved", { cause: errorText(error) }), "low");
     }
-    await dropStudentDraft();
     return true;
   };
 }

@@ -7,7 +7,8 @@ interface Toast {
 
 export const useToast = create<{ current: Toast | null }>(() => ({ current: null }));
 
-/** A short message over any screen. It goes by itself. */
+/** A short message over any screen. It goes by itself, and good news never covers bad. */
 export function toast(message: string, tone: Toast["tone"] = "good"): void {
+  if (tone === "good" && useToast.getState().current?.tone === "low") return;
   useToast.setState({ current: { message, tone } });
 }

@@ -1,4 +1,4 @@
-import { compareText, firstHeldDay, HELD_DAYS, mayWrite, type SessionLog } from "@field/core";
+import { compareText, firstHeldDay, HELD_DAYS, mayChange, mayWrite, type SessionLog } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -19,7 +19,7 @@ export function RecentLogs({ place }: { place: GroupOrBatch }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNav();
-  const writes = mayWrite(useUser().role, "sessionLogs");
+  const user = useUser();
   const from = firstHeldDay(useToday());
   const [all, setAll] = useState(false);
   const activities = useTable("activities").data;
@@ -43,7 +43,11 @@ export function RecentLogs({ place }: { place: GroupOrBatch }): ReactElement {
         t("settings.changes.minutes", { count: log.minutes }),
         staff?.find(({ id }) => id === log.loggedBy)?.name,
       ])}
-      onPress={writes ? () => navigation.navigate("SessionLog", { ...place, logId: log.id }) : undefined}
+      onPress={
+        mayChange(user, "sessionLogs", log)
+          ? () => navigation.navigate("SessionLog", { ...place, logId: log.id })
+          : undefined
+      }
     >
       {activities && log.activities.length > 0 && (
         <Text variant="label" tone="accent">
@@ -57,7 +61,7 @@ export function RecentLogs({ place }: { place: GroupOrBatch }): ReactElement {
   return (
     <View className="gap-3">
       <SectionTitle title={t("roll.log.recent")} />
-      {writes && (
+      {mayWrite(user.role, "sessionLogs") && (
         <Button
           variant="secondary"
           icon="document-text-outline"

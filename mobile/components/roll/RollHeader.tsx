@@ -5,6 +5,7 @@ import { View } from "react-native";
 import { Button, DateInput, Notice } from "@/components/ui";
 import { useUser } from "@/contexts/services";
 import type { NamedPlace } from "@/queries/places";
+import { MarkedBy } from "./MarkedBy";
 import type { Roll } from "./useRoll";
 
 /** Above the names: the date, anything unusual about it, and the shortcuts. */
@@ -42,7 +43,7 @@ export function RollHeader({ roll, named }: { roll: Roll; named: NamedPlace }): 
       ) : (
         date > today && <Notice tone="watch" message={t("roll.future.notice")} />
       )}
-      {roster.marks === "unavailable" && (
+      {roster.marksState === "unavailable" && (
         <Notice tone="watch" icon="cloud-offline-outline" message={t("roll.notLoaded.notice")}>
           <Button variant="secondary" label={t("common.retry")} onPress={roster.refetch} />
         </Notice>
@@ -66,6 +67,7 @@ export function RollHeader({ roll, named }: { roll: Roll; named: NamedPlace }): 
           />
         </View>
       )}
+      <MarkedBy roll={roll} />
     </>
   );
 }

@@ -8,21 +8,21 @@ import {
   type Day,
   type MarkStatus,
   type Reason,
+  type RollTally,
   type RosterLine,
-  type Tally,
 } from "@field/core";
+import type { Change } from "@field/sync";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { GroupOrBatch } from "@/app/navigation/params";
 import { confirm } from "@/components/modals/confirm";
 import { confirmLeaving, useLeaveGuard } from "@/components/ui";
+import { useKept, useRestored } from "@/components/ui/form/useDraft";
 import { useUser } from "@/contexts/services";
 import { useFormat } from "@/locales/format";
 import { useToday } from "@/queries/clock";
 import { useRoster, type RosterQuery } from "@/queries/roster";
 import { useSave } from "@/queries/save";
-
-const NO_CHOICES: Choices = new Map();
 
 export interface Roll {
   date: Day;
@@ -31,16 +31,21 @@ export interface Roll {
   roster: RosterQuery;
   /** As shown: with the unsaved choices. */
   lines: RosterLine[];
-  tally: Tally;
+  tally: RollTally;
   hasUnsaved: boolean;
   /** Why this user cannot mark this date. */
   locked: Reason | null;
   goTo(date: Day): Promise<void>;
-  mark(studentId: string, status: MarkStatus): void;
+  /** Null takes the mark back. */
+  mark(studentId: string, status: MarkStatus | null): void;
   allPresent(): Promise<void>;
   noClass(): Promise<void>;
   save(): Promise<void>;
+  /** Leaves the whole day unmarked, at once. */
+  takeBack(): Promise<void>;
 }
+
+const countOf = (choices: Choices): number => Object.keys(choices).length;
 
 /** One day's roll as it is being marked. Choices lie over the saved marks, so a pull shows through the rest. */
 export function useRoll(place: GroupOrBatch, firstDate: Day | undefined): Roll {
@@ -49,30 +54,32 @@ export function useRoll(place: GroupOrBatch, firstDate: Day | undefined): Roll {
   const { role } = useUser();
   const today = useToday();
   const saveChanges = useSave();
+  const draft = useRestored<{ date: Day; choices: Choices }>("roll");
   // The date follows today, as when a wrong clock is corrected, until one is picked or a mark is set.
-  const [picked, setPicked] = useState(firstDate);
+  const [picked, setPicked] = useState(draft?.date ?? firstDate);
   const date = picked ?? today;
   const roster = useRoster(place, date);
-  const [choices, setChoices] = useState(NO_CHOICES);
-  const unsaved = roster.data ? unsavedChoices(roster.data, choices) : choices;
+  const savedLines = roster.data ?? [];
+  const [choices, setChoices] = useState(draft?.choices ?? {});
+  const unsaved = unsavedChoices(savedLines, choices);
   // Once saved, a choice is forgotten: it must not hide a later correction.
-  if (unsaved.size < choices.size) setChoices(unsaved);
-  const hasUnsaved = unsaved.size > 0;
-  useLeaveGuard(hasUnsaved);
-  const lines = withChoices(roster.data ?? [], unsaved);
+  if (countOf(unsaved) < countOf(choices)) setChoices(unsaved);
+  const lines = withChoices(savedLines, unsaved);
   const tally = tallyOf(lines);
+  // A draft may name students who are still downloading, or who have left the roll.
+  const changedLines = lines.filter(({ student }) => student.id in unsaved);
+  const hasUnsaved = changedLines.length > 0;
+  useLeaveGuard(hasUnsaved);
+  useKept("roll", countOf(unsaved) > 0 ? { date, choices: unsaved } : undefined);
 
   const markAll = useCallback(
-    (studentIds: string[], status: MarkStatus) => {
+    (studentIds: string[], status: MarkStatus | null) => {
       setPicked(date);
-      setChoices((before) => new Map([...before, ...studentIds.map((id) => [id, status] as const)]));
+      setChoices((before) => ({ ...before, ...Object.fromEntries(studentIds.map((id) => [id, status])) }));
     },
     [date],
   );
-  const mark = useCallback(
-    (studentId: string, status: MarkStatus) => markAll([studentId], status),
-    [markAll],
-  );
+  const mark = useCallback<Roll["mark"]>((studentId, status) => markAll([studentId], status), [markAll]);
 
   async function fill(targets: RosterLine[], status: "present" | "excused"): Promise<void> {
     const count = targets.filter((line) => line.status && line.status !== status).length;
@@ -95,6 +102,11 @@ export function useRoll(place: GroupOrBatch, firstDate: Day | undefined): Roll {
       confirmLabel: t("roll.saveAnyway"),
     });
 
+  const changeOf = (studentId: string, status: MarkStatus | null): Change =>
+    status
+      ? { table: "attendance", row: { ...place, studentId, date, status } }
+      : { table: "attendance", remove: { ...place, studentId, date } };
+
   return {
     date,
     today,
@@ -108,19 +120,32 @@ export function useRoll(place: GroupOrBatch, firstDate: Day | undefined): Roll {
     noClass: () => fill(lines, "excused"),
     async goTo(next) {
       if (next === date || (hasUnsaved && !(await confirmLeaving()))) return;
-      setChoices(NO_CHOICES);
+      setChoices({});
       setPicked(next);
     },
     async save() {
       if (date > today && !(await saveAnyway("future"))) return;
-      if (roster.marks !== "loaded" && !(await saveAnyway("notLoaded"))) return;
+      if (roster.marksState !== "loaded" && !(await saveAnyway("notLoaded"))) return;
       await saveChanges(
-        [...unsaved].map(([studentId, status]) => ({
-          table: "attendance",
-          row: { ...place, studentId, date, status },
-        })),
+        changedLines.map(({ student, status }) => changeOf(student.id, status)),
         tally.unmarked > 0 ? t("roll.savedPartly", { count: tally.unmarked }) : undefined,
       );
+      // A student who was listed only for their mark leaves the roster with it.
+      setChoices((before) => Object.fromEntries(Object.entries(before).filter(([, status]) => status)));
+    },
+    async takeBack() {
+      const sure = await confirm({
+        title: t("roll.takeBack.title", { date: format.weekdayDate(date) }),
+        message: t("roll.takeBack.message", { count: roster.marks.length }),
+        confirmLabel: t("roll.takeBack.confirm"),
+        destructive: true,
+      });
+      if (!sure) return;
+      await saveChanges(
+        roster.marks.map(({ studentId }) => changeOf(studentId, null)),
+        t("roll.takeBack.done"),
+      );
+      setChoices({});
     },
   };
 }

@@ -6,8 +6,6 @@ import { StatusDot, Tag, Text } from "@/components/ui";
 import { useFormat } from "@/locales/format";
 import { useToday } from "@/queries/clock";
 
-export const WEEKDAYS = [1, 2, 3, 4, 5, 6, 7];
-
 /** What a batch's card says: whether it is running, its dates, its class days and its tutors. */
 export function BatchFacts(props: { batch: Batch; heading?: string; tutorNames: string[] }): ReactElement {
   const { batch, heading, tutorNames } = props;

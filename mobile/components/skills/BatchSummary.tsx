@@ -1,12 +1,13 @@
-import { completionPct, mayWrite } from "@field/core";
+import { completionPct, mayWrite, tutorNamesOf } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useNav } from "@/app/navigation/params";
 import { Button, Card, Notice, Ring, Text } from "@/components/ui";
 import { useUser } from "@/contexts/services";
-import type { Enrolled, NamedBatch } from "@/queries/batch";
+import type { Enrolled } from "@/queries/batch";
 import { useToday } from "@/queries/clock";
+import type { NamedBatch } from "@/queries/places";
 import { useTable } from "@/queries/rows";
 import { BatchFacts } from "./BatchFacts";
 
@@ -19,7 +20,7 @@ export function BatchSummary({
 }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNav();
-  const marks = mayWrite(useUser().role, "attendance");
+  const { role } = useUser();
   const today = useToday();
   const { batch, place } = named;
   const tutors = useTable("users", { id: batch.tutorIds }).data;
@@ -35,7 +36,7 @@ export function BatchSummary({
     <>
       <Card compact className="gap-2">
         <View className="flex-row items-center gap-3">
-          {tutors && <BatchFacts batch={batch} tutorNames={tutors.flatMap(({ name }) => name || [])} />}
+          {tutors && <BatchFacts batch={batch} tutorNames={tutorNamesOf(batch, tutors)} />}
           {enrolled && (
             <View className="items-center gap-1">
               <Ring percent={completionPct(counts)} label={t("skills.batch.completion")} />
@@ -51,13 +52,27 @@ export function BatchSummary({
           </Text>
         )}
       </Card>
-      {batch.endDate < today && open > 0 && (
-        <Notice tone="watch" message={t("skills.batch.stillOpen", { count: open })} />
+      {batch.endDate <= today && open > 0 && (
+        <Notice tone="watch" message={t("skills.batch.stillOpen", { count: open })}>
+          {mayWrite(role, "enrolments") && (
+            <Button
+              variant="secondary"
+              label={t("skills.close.title")}
+              onPress={() => navigation.navigate("CloseBatch", { batchId: batch.id })}
+            />
+          )}
+        </Notice>
       )}
       <Button
         icon="checkmark-done"
-        label={t(marks ? "roll.open" : "roll.title")}
+        label={t(mayWrite(role, "attendance") ? "roll.open" : "roll.title")}
         onPress={() => navigation.navigate("Attendance", place)}
+      />
+      <Button
+        variant="secondary"
+        icon="grid-outline"
+        label={t("reports.register.title")}
+        onPress={() => navigation.navigate("Register", place)}
       />
     </>
   );

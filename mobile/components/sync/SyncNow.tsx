@@ -15,7 +15,9 @@ export function SyncNow(): ReactElement {
   async function sync(): Promise<void> {
     await engine.sync();
     // A sync that ended the session never gets back to idle.
-    if (engine.status.phase === "idle" && engine.status.pending === 0) toast(t("settings.sync.finished"));
+    const after = engine.status;
+    if (after.phase === "idle" && after.pending === 0 && !after.unseenDiscards)
+      toast(t("settings.sync.finished"));
   }
 
   function nextTry(): string {

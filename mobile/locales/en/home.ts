@@ -17,6 +17,8 @@ export const home = {
   },
   stuck:
     "Some changes have been waiting since {{date}}. They are safe on this phone: find a signal and sync.",
+  discarded_one: "{{count}} of your changes was not kept.",
+  discarded_other: "{{count}} of your changes were not kept.",
   seeChanges: "See changes",
   more: {
     reports: "Reports",
@@ -38,6 +40,12 @@ export const home = {
     message:
       "This phone's clock says {{date}}, which may be wrong. Attendance is saved under the date you give.",
     label: "Today's date",
+    change: "Change today's date",
+    beforeSync: "This phone synced on {{synced}}, so today cannot be earlier.",
+    farTitle: "Is today really {{date}}?",
+    farMessage:
+      "That is {{days}} days after this phone last synced, on {{synced}}. Rolls saved under a wrong date are discarded.",
+    farConfirm: "Yes, it is",
     confirm: "This is today's date",
   },
   crashed: "The app hit a problem",

@@ -29,6 +29,16 @@ export const roll = {
   saved: "Saved",
   savedPartly_one: "Saved. {{count}} student is left to mark.",
   savedPartly_other: "Saved. {{count}} students are left to mark.",
+  markedBy: "Marked by {{names}}",
+  tapAgain: "Tap a mark again to take it back.",
+  takeBack: {
+    open: "Take back",
+    title: "Take back the roll of {{date}}?",
+    message_one: "Its {{count}} mark leaves every figure, and the day is unmarked again.",
+    message_other: "Its {{count}} marks leave every figure, and the day is unmarked again.",
+    confirm: "Take back the roll",
+    done: "The roll was taken back",
+  },
   readOnly: "You can view this roll. Tutors and coordinators mark it.",
   notClassDay: "This is not one of the batch's class days.",
   future: {
@@ -49,7 +59,8 @@ export const roll = {
   },
   today: {
     title: "Attendance to mark",
-    left: "{{count}} not marked today",
+    progress: "{{marked}} of {{total}} marked",
+    left: "{{count}} left today",
     done: "Today's attendance is marked.",
   },
   log: {
@@ -59,7 +70,10 @@ export const roll = {
     minutesHint: "From 1 to 240",
     activities: "Activities",
     notes: "Notes (optional)",
-    notesHint: "Leave children's names out: a deletion request cannot remove them from here.",
+    notesHint: "Leave children's names out.",
+    remove: "Remove this log",
+    removeTitle: "Remove this session log?",
+    removed: "Session log removed",
     recent: "Recent sessions",
     none: "No session logged in the last {{count}} days.",
   },

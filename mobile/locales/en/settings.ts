@@ -14,7 +14,7 @@ export const settings = {
     retryOnline: "Changes will be sent when the connection is back.",
     retryManual: "Tap Sync now to try again.",
     refused: "Not allowed: change discarded",
-    conflicts: "A newer change replaced yours. See Settings.",
+    conflicts: "A newer change replaced yours. See Home.",
   },
   changes: {
     title: "Pending and discarded",
@@ -61,9 +61,9 @@ export const settings = {
     student: "A student",
     myAccount: "My account",
     aboutStudent:
-      "If an admin approves, the name, guardian, date of birth and photo are erased for good. Attendance counts stay, without the name.",
+      "If an admin approves, the name, guardian, phone, date of birth and photo are erased for good. Attendance counts stay, without the name.",
     aboutAccount:
-      "If an admin approves, your account is closed and your name and email are erased. The attendance you marked stays.",
+      "If an admin approves, your account is closed and your name, email and phone are erased. The attendance you marked stays.",
     search: "Search by name or ID",
     typeMore: "Type at least {{letters}} letters.",
     more: "And {{count}} more. Type more of the name.",

@@ -3,6 +3,7 @@ import { SessionLogScreen } from "../../screens/roll/SessionLogScreen";
 import { BatchFormScreen } from "../../screens/skills/BatchFormScreen";
 import { BatchScreen } from "../../screens/skills/BatchScreen";
 import { ClassFormScreen } from "../../screens/skills/ClassFormScreen";
+import { CloseBatchScreen } from "../../screens/skills/CloseBatchScreen";
 import { EnrolmentScreen } from "../../screens/skills/EnrolmentScreen";
 import { EnrolScreen } from "../../screens/skills/EnrolScreen";
 import type { Routes } from "../params";
@@ -13,6 +14,7 @@ export const skillsRoutes: Routes = {
   ClassForm: ClassFormScreen,
   Batch: BatchScreen,
   BatchForm: BatchFormScreen,
+  CloseBatch: CloseBatchScreen,
   Enrol: EnrolScreen,
   Enrolment: EnrolmentScreen,
 };

@@ -1,9 +1,9 @@
-import { ageFault, GENDERS, studentSchema } from "@field/core";
-import { useEffect, useState, type ReactElement } from "react";
+import { ageFault, GENDERS, studentSchema, type Day } from "@field/core";
+import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { navigationRef, useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/app/navigation/params";
 import { namedOption, schoolOptions } from "@/components/literacy/Filters";
-import { PhotoField } from "@/components/literacy/PhotoField";
+import { PhotoField, type PhotoChoice } from "@/components/literacy/PhotoField";
 import { useSaveStudent } from "@/components/literacy/useSaveStudent";
 import {
   CheckboxField,
@@ -16,49 +16,47 @@ import {
   useZodForm,
   WithRecord,
 } from "@/components/ui";
-import { useServices } from "@/contexts/services";
+import { PhoneField } from "@/components/ui/form/fields";
+import { useDraft } from "@/components/ui/form/useDraft";
+import { useEngine } from "@/contexts/services";
 import { useToday } from "@/queries/clock";
 import { useReach } from "@/queries/reach";
 import { useStudentFormRows, type StudentFormRows } from "@/queries/studentForm";
-import { dropStudentDraft, keepStudentDraft, type StudentDraft } from "@/stores/studentDraft";
 
 const NAME_INPUT = { autoCapitalize: "words", autoCorrect: false, autoComplete: "off" } as const;
 const EDITABLE_STATUSES = ["active", "dropped"] as const;
 
 export function StudentFormScreen({ route: { params = {} } }: ScreenProps<"StudentForm">): ReactElement {
   const { t } = useTranslation();
-  const query = useStudentFormRows(useReach(), params.draft ?? params);
-  const title = t((params.draft ?? params).studentId ? "literacy.form.edit" : "literacy.form.register");
-  useEffect(
-    () => () => {
-      // Android also unmounts the whole app behind the camera, navigator and all. The draft is for that.
-      if (navigationRef.isReady()) void dropStudentDraft();
-    },
-    [],
-  );
+  const query = useStudentFormRows(useReach(), params);
+  const title = t(params.studentId ? "literacy.form.edit" : "literacy.form.register");
   return (
     <WithRecord title={title} query={query}>
-      {(rows) => <StudentForm title={title} rows={rows} draft={params.draft} />}
+      {(rows) => <StudentForm title={title} rows={rows} enrolledOn={params.enrolledOn} />}
     </WithRecord>
   );
 }
 
-function StudentForm(props: { title: string; rows: StudentFormRows; draft?: StudentDraft }): ReactElement {
-  const { title, rows, draft } = props;
+function StudentForm({
+  title,
+  rows,
+  enrolledOn,
+}: {
+  title: string;
+  rows: StudentFormRows;
+  enrolledOn?: Day;
+}): ReactElement {
   const { student, batch, schools, cohorts } = rows;
   const { t } = useTranslation();
   const navigation = useNav();
-  const services = useServices();
+  const engine = useEngine();
   const today = useToday();
-  const saveStudent = useSaveStudent(rows);
   // Chosen now, so that saving twice cannot make two students.
-  const [id] = useState(() => student?.id ?? draft?.id ?? services.engine.newId());
-  const [jpeg, setJpeg] = useState<Uint8Array | null>(null);
-  const dob = studentSchema.shape.dob.refine(
-    (day) => day === student?.dob || !ageFault(day, today),
-    "age_range",
-  );
-  const form = useZodForm(studentSchema.extend({ dob }), draft?.values ?? rows.defaults);
+  const [id] = useState(() => student?.id ?? engine.newId());
+  const saveStudent = useSaveStudent(id, rows, enrolledOn);
+  const [photo, setPhoto] = useDraft<PhotoChoice>("photo", null);
+  const dob = studentSchema.shape.dob.refine((day) => !ageFault(day, today), "age_range");
+  const form = useZodForm(studentSchema.extend({ dob }), rows.defaults, { editing: student !== null });
   const { control } = form;
 
   return (
@@ -66,9 +64,9 @@ function StudentForm(props: { title: string; rows: StudentFormRows; draft?: Stud
       title={title}
       subtitle={batch ? t("literacy.form.alsoEnrols") : undefined}
       form={form}
-      unsaved={jpeg !== null || draft !== undefined}
-      onSave={async (fields) => {
-        if (!(await saveStudent({ ...fields, id }, jpeg))) return false;
+      unsaved={photo !== null}
+      onSave={async (values, touched) => {
+        if (!(await saveStudent(values, touched, photo))) return false;
         if (student) navigation.goBack();
         else navigation.replace("Assessment", { studentId: id, type: "baseline" });
         return true;
@@ -117,6 +115,7 @@ function StudentForm(props: { title: string; rows: StudentFormRows; draft?: Stud
         label={t("literacy.student.guardian")}
         {...NAME_INPUT}
       />
+      <PhoneField control={control} name="guardianPhone" label={t("common.guardianPhone")} />
       {student && (
         <ChoiceField
           control={control}
@@ -126,20 +125,7 @@ function StudentForm(props: { title: string; rows: StudentFormRows; draft?: Stud
           options={EDITABLE_STATUSES.map((value) => ({ value, label: t(`literacy.statuses.${value}`) }))}
         />
       )}
-      <PhotoField
-        student={student}
-        jpeg={jpeg}
-        onChange={setJpeg}
-        resumed={draft !== undefined}
-        beforeCamera={() =>
-          keepStudentDraft(services, {
-            id,
-            studentId: student?.id,
-            batchId: batch?.id,
-            values: form.getValues(),
-          })
-        }
-      />
+      <PhotoField student={student} value={photo} onChange={setPhoto} />
       <CheckboxField
         control={control}
         name="consent"

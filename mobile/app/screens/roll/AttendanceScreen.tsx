@@ -1,26 +1,22 @@
 import { mayWrite, tallyOf, type Day } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useWindowDimensions } from "react-native";
 import { useNav, type ScreenProps } from "@/app/navigation/params";
 import { RollFooter } from "@/components/roll/RollFooter";
 import { RollHeader } from "@/components/roll/RollHeader";
 import { RollLine } from "@/components/roll/RollLine";
 import { useRoll } from "@/components/roll/useRoll";
-import { Button, EmptyState, ListScreen, Span, WithRecord } from "@/components/ui";
+import { Button, EmptyState, ListScreen, Span, Text, WithRecord } from "@/components/ui";
 import { useUser } from "@/contexts/services";
 import { useFormat } from "@/locales/format";
 import { usePlace, type NamedPlace } from "@/queries/places";
 import type { RosterQuery } from "@/queries/roster";
 
-/** Under this width, at the usual text size, a name has no room beside its toggles. */
-const SIDE_BY_SIDE_FROM = 340;
-
 const STATE_TONES = { unmarked: "watch", partial: "watch", marked: "good", unknown: "muted" } as const;
 
-function stateOf({ data, marks }: RosterQuery): keyof typeof STATE_TONES | null {
+function stateOf({ data, marksState }: RosterQuery): keyof typeof STATE_TONES | null {
   if (!data?.length) return null;
-  if (marks !== "loaded") return "unknown";
+  if (marksState !== "loaded") return "unknown";
   const { unmarked } = tallyOf(data);
   return unmarked === 0 ? "marked" : unmarked < data.length ? "partial" : "unmarked";
 }
@@ -39,7 +35,6 @@ function DayRoll({ named, firstDate }: { named: NamedPlace; firstDate?: Day }): 
   const format = useFormat();
   const navigation = useNav();
   const { role } = useUser();
-  const { width, fontScale } = useWindowDimensions();
   const roll = useRoll(named.place, firstDate);
   const { date, lines, locked } = roll;
   const state = stateOf(roll.roster);
@@ -74,13 +69,7 @@ function DayRoll({ named, firstDate }: { named: NamedPlace; firstDate?: Day }): 
       query={roll.roster}
       items={lines}
       keyOf={({ student }) => student.id}
-      renderItem={(line) => (
-        <RollLine
-          {...line}
-          stacked={width / fontScale < SIDE_BY_SIDE_FROM}
-          onMark={locked ? undefined : roll.mark}
-        />
-      )}
+      renderItem={(line) => <RollLine {...line} onMark={locked ? undefined : roll.mark} />}
       empty={
         <EmptyState
           icon="people-outline"
@@ -92,6 +81,14 @@ function DayRoll({ named, firstDate }: { named: NamedPlace; firstDate?: Day }): 
               : undefined
           }
         />
+      }
+      after={
+        !locked &&
+        roll.tally.unmarked < lines.length && (
+          <Text variant="caption" tone="muted" className="text-center">
+            {t("roll.tapAgain")}
+          </Text>
+        )
       }
       footer={lines.length > 0 && <RollFooter roll={roll} />}
     />

@@ -1,4 +1,13 @@
-import { sessionLogSchema, sortedByName, type Activity, type Day, type SessionLog } from "@field/core";
+import {
+  fields,
+  markDateFault,
+  mayChange,
+  sessionLogSchema,
+  sortedByName,
+  type Activity,
+  type Day,
+  type SessionLog,
+} from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useNav, type ScreenProps } from "@/app/navigation/params";
@@ -11,7 +20,7 @@ import {
   useZodForm,
   WithRecord,
 } from "@/components/ui";
-import { useEngine } from "@/contexts/services";
+import { useEngine, useUser } from "@/contexts/services";
 import { useFormat } from "@/locales/format";
 import { useToday } from "@/queries/clock";
 import { usePlace, type NamedPlace } from "@/queries/places";
@@ -21,9 +30,11 @@ import { useSave } from "@/queries/save";
 export function SessionLogScreen({ route }: ScreenProps<"SessionLog">): ReactElement {
   const { t } = useTranslation();
   const { logId, date } = route.params;
-  const query = useRows(["sessionLog", logId], async (source) => {
+  const user = useUser();
+  const query = useRows(["sessionLog", logId, user.role], async (source) => {
     const [log] = logId ? await source.read("sessionLogs", { id: logId }) : [];
-    return logId && !log ? null : { log, activities: await source.read("activities") };
+    if (logId && !(log && mayChange(user, "sessionLogs", log))) return null;
+    return { log, activities: await source.read("activities") };
   });
   return (
     <WithRecord title={t("roll.log.title")} query={usePlace(route.params)}>
@@ -47,12 +58,17 @@ function SessionLogForm(props: {
   const format = useFormat();
   const navigation = useNav();
   const engine = useEngine();
+  const { role } = useUser();
   const today = useToday();
   const save = useSave();
   const [id] = useState(() => log?.id ?? engine.newId());
+  const day = fields.day
+    .refine((value) => value <= today, "date_in_future")
+    .refine((value) => markDateFault(role, value, today) !== "date_too_old", "date_too_old");
   const form = useZodForm(
-    sessionLogSchema.refine((fields) => fields.date <= today, { error: "date_in_future", path: ["date"] }),
+    sessionLogSchema.safeExtend({ date: day }),
     log ?? { ...named.place, date: date ?? today, activities: [] },
+    { editing: Boolean(log) },
   );
   const { control } = form;
   const options = activities
@@ -63,10 +79,24 @@ function SessionLogForm(props: {
       title={t("roll.log.title")}
       subtitle={`${named.name} · ${named.site}`}
       form={form}
-      onSave={async (fields) => {
-        await save([{ table: "sessionLogs", row: { ...fields, id } }]);
+      onSave={async (values, touched) => {
+        await save([
+          log
+            ? { table: "sessionLogs", edit: { id, ...touched } }
+            : { table: "sessionLogs", row: { ...values, id } },
+        ]);
         navigation.goBack();
       }}
+      removal={
+        Boolean(log) && {
+          label: t("roll.log.remove"),
+          title: t("roll.log.removeTitle"),
+          async onRemove() {
+            await save([{ table: "sessionLogs", remove: { id } }], t("roll.log.removed"));
+            navigation.goBack();
+          },
+        }
+      }
     >
       <DateField control={control} name="date" label={t("common.date")} max={today} />
       <NumberField

@@ -8,7 +8,8 @@ import { BatchSummary } from "@/components/skills/BatchSummary";
 import { Button, EmptyState, ListScreen, Row, Segmented, Tag, Text, WithRecord } from "@/components/ui";
 import { useEngine, useUser } from "@/contexts/services";
 import { useFormat } from "@/locales/format";
-import { useBatch, useEnrolled, type NamedBatch } from "@/queries/batch";
+import { useBatch, useEnrolled } from "@/queries/batch";
+import type { NamedBatch } from "@/queries/places";
 
 const PARTS = ["students", "sessions"] as const;
 const COMPLETION_TONES = {

@@ -2,7 +2,15 @@ import { skillClassSchema, type Program, type SkillClass } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useNav, type ScreenProps } from "@/app/navigation/params";
-import { CheckboxField, FormScreen, SelectField, TextField, useZodForm, WithRecord } from "@/components/ui";
+import {
+  CheckboxField,
+  FormScreen,
+  Notice,
+  SelectField,
+  TextField,
+  useZodForm,
+  WithRecord,
+} from "@/components/ui";
 import { useEngine } from "@/contexts/services";
 import { useFormat } from "@/locales/format";
 import { useRows } from "@/queries/rows";
@@ -14,10 +22,10 @@ export function ClassFormScreen({ route }: ScreenProps<"ClassForm">): ReactEleme
   const title = t(classId ? "skills.classForm.edit" : "skills.classForm.new");
   const query = useRows(["classForm", classId], async (source) => {
     const programs = (await source.read("programs")).filter(({ code }) => code === "skills");
-    const [held] = classId ? await source.read("skillClasses", { id: classId }) : [];
-    return classId && !held
+    const [stored] = classId ? await source.read("skillClasses", { id: classId }) : [];
+    return classId && !stored
       ? null
-      : { held, programs: programs.filter(({ id, active }) => active || id === held?.programId) };
+      : { stored, programs: programs.filter(({ id, active }) => active || id === stored?.programId) };
   });
   return (
     <WithRecord title={title} query={query}>
@@ -29,30 +37,38 @@ export function ClassFormScreen({ route }: ScreenProps<"ClassForm">): ReactEleme
 function ClassForm({
   title,
   programs,
-  held,
+  stored,
 }: {
   title: string;
   programs: Program[];
-  held?: SkillClass;
+  stored?: SkillClass;
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNav();
   const engine = useEngine();
   const save = useSave();
-  const [id] = useState(() => held?.id ?? engine.newId());
+  const [id] = useState(() => stored?.id ?? engine.newId());
   const programId = programs.length === 1 ? programs[0]?.id : undefined;
-  const form = useZodForm(skillClassSchema, held ?? { programId, title: "", description: "" });
+  const form = useZodForm(skillClassSchema, stored ?? { programId, title: "", description: "" }, {
+    editing: Boolean(stored),
+  });
   const { control } = form;
   return (
     <FormScreen
       title={title}
       form={form}
-      onSave={async (fields) => {
-        await save([{ table: "skillClasses", row: { ...fields, id } }]);
+      onSave={async (values, touched) => {
+        await save([
+          stored
+            ? { table: "skillClasses", edit: { id, ...touched } }
+            : { table: "skillClasses", row: { ...values, id } },
+        ]);
         navigation.goBack();
       }}
     >
+      {/* A coordinator's phone does not hold other districts' batches, so any class may be in use there. */}
+      {stored && <Notice tone="watch" message={t("skills.classForm.shared")} />}
       {!programId && (
         <SelectField
           control={control}
@@ -63,7 +79,7 @@ function ClassForm({
       )}
       <TextField control={control} name="title" label={t("skills.classForm.title")} />
       <TextField control={control} name="description" label={t("skills.classForm.description")} multiline />
-      {held && (
+      {stored && (
         <CheckboxField
           control={control}
           name="archived"

@@ -1,24 +1,41 @@
-import { COMPLETIONS, enrolmentDates, enrolmentSchema, type Completion } from "@field/core";
-import type { ReactElement } from "react";
+import {
+  COMPLETIONS,
+  enrolmentDates,
+  laterDay,
+  markDateFault,
+  pickFields,
+  writtenFields,
+  type Completion,
+} from "@field/core";
+import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { useNav, type ScreenProps } from "@/app/navigation/params";
-import { confirm } from "@/components/modals/confirm";
+import { Breaks } from "@/components/skills/Breaks";
 import {
-  Button,
+  enrolmentFormSchema,
+  newBreakOf,
+  RETURN_KINDS,
+  type EnrolmentValues,
+} from "@/components/skills/enrolmentForm";
+import {
+  CheckboxField,
   Chips,
   DateField,
   Field,
   FormScreen,
+  Notice,
   Row,
   Text,
   useZodForm,
   WithRecord,
 } from "@/components/ui";
+import { useUser } from "@/contexts/services";
+import { reasonText } from "@/locales/errors";
 import { useFormat } from "@/locales/format";
-import { useBatch, useEnrolled, type Enrolled, type NamedBatch } from "@/queries/batch";
+import { useBatch, useBatchMarks, useEnrolled, type Enrolled } from "@/queries/batch";
 import { useToday } from "@/queries/clock";
-import { useRows } from "@/queries/rows";
+import type { NamedBatch } from "@/queries/places";
 import { useSave } from "@/queries/save";
 
 export function EnrolmentScreen({ route }: ScreenProps<"Enrolment">): ReactElement {
@@ -41,52 +58,77 @@ export function EnrolmentScreen({ route }: ScreenProps<"Enrolment">): ReactEleme
   );
 }
 
-/** Marks older than the phone holds are asked for. Offline it goes by the phone, and the server has the last word. */
-function useHasMarks({ batch }: NamedBatch, studentId: string): boolean | undefined {
-  const filter = { batchId: batch.id, studentId };
-  const held = useRows(["marks", filter], (source) => source.read("attendance", filter));
-  const older = useRows(["olderMarks", filter], (source) => source.read("attendance", filter), {
-    slice: { studentId, from: batch.startDate, tables: ["attendance"] },
-    enabled: held.data?.length === 0,
-  });
-  if (held.data?.length || older.data?.length) return true;
-  return older.data || older.error ? false : undefined;
-}
-
 function CompletionEditor({ named, enrolment, student }: Enrolled & { named: NamedBatch }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNav();
+  const { role } = useUser();
   const today = useToday();
   const save = useSave();
-  const hasMarks = useHasMarks(named, student.id);
-  const form = useZodForm(enrolmentSchema, enrolment);
-  const { control } = form;
-  const [completion, enrolledOn] = useWatch({ control, name: ["completion", "enrolledOn"] });
+  const marks = useBatchMarks(named.batch, { studentId: student.id });
+  const [loaded] = useState(enrolment);
+  const form = useZodForm(
+    enrolmentFormSchema(loaded),
+    {
+      ...loaded,
+      returnKind: null,
+      returnedOn: laterDay(today, loaded.endedOn ?? today),
+      clearAbsences: false,
+    },
+    { editing: true },
+  );
+  const {
+    control,
+    formState: { errors },
+  } = form;
+  const [completion, endedOn, returnKind] = useWatch({
+    control,
+    name: ["completion", "endedOn", "returnKind"],
+  });
   const name = format.studentName(student);
+  const key = { batchId: named.batch.id, studentId: student.id };
+  const lateAbsences = marks.known.filter(
+    ({ status, date }) => completion === "dropped" && endedOn && status === "absent" && date >= endedOn,
+  );
+  const clearable = lateAbsences.filter(({ date }) => !markDateFault(role, date, today));
+  const hasMarks = marks.known.length > 0;
 
   function choose(next: Completion): void {
     if (next === completion) return;
-    const { endedOn } = enrolmentDates(
-      { completion: next, enrolledOn: enrolledOn ?? null, endedOn: null },
+    const { enrolledOn = null, breaks, returnedOn } = form.getValues();
+    const suggested = enrolmentDates(
+      { completion: next, enrolledOn, endedOn: null },
       named.batch,
       today,
-      enrolment,
-    );
-    form.setValue("completion", next, { shouldDirty: true });
-    form.setValue("endedOn", endedOn, { shouldDirty: true, shouldValidate: true });
+      loaded,
+    ).endedOn;
+    const returning = loaded.completion === "dropped" && next !== "dropped";
+    const lastReturn =
+      returning && form.getValues("returnKind") === "came_back" ? returnedOn : breaks?.at(-1)?.returnedOn;
+    if (!returning) form.setValue("returnKind", null);
+    form.setValue("completion", next);
+    form.setValue("endedOn", suggested && laterDay(suggested, lastReturn ?? suggested), {
+      shouldValidate: true,
+    });
   }
 
-  async function remove(): Promise<void> {
-    const sure = await confirm({
-      title: t("skills.enrolment.removeTitle", { name }),
-      message: t("skills.enrolment.removeMessage"),
-      confirmLabel: t("skills.enrolment.removeConfirm"),
-      destructive: true,
-    });
-    if (!sure) return;
-    form.reset();
-    await save([{ table: "enrolments", remove: enrolment }], t("skills.enrolment.removed"));
+  function chooseReturn(kind: (typeof RETURN_KINDS)[number]): void {
+    if (completion === "dropped") choose("in_progress");
+    form.setValue("returnKind", kind, { shouldValidate: true });
+  }
+
+  async function store(values: EnrolmentValues, touched: Partial<EnrolmentValues>): Promise<void> {
+    const added = newBreakOf(loaded, values);
+    const edit = {
+      ...pickFields(touched, writtenFields("enrolments")),
+      ...(added && { breaks: [...values.breaks, added] }),
+      ...key,
+    };
+    const cleared = values.clearAbsences ? clearable : [];
+    await save([
+      { table: "enrolments", edit },
+      ...cleared.map(({ date }) => ({ table: "attendance" as const, remove: { ...key, date } })),
+    ]);
     navigation.goBack();
   }
 
@@ -95,10 +137,20 @@ function CompletionEditor({ named, enrolment, student }: Enrolled & { named: Nam
       title={name}
       subtitle={`${named.name} · ${named.site}`}
       form={form}
-      onSave={async (fields) => {
-        await save([{ table: "enrolments", row: fields }]);
-        navigation.goBack();
-      }}
+      onSave={store}
+      removal={
+        (role === "coordinator" || marks.all?.length === 0) && {
+          label: t("skills.enrolment.remove"),
+          title: t("skills.enrolment.removeTitle", { name }),
+          message: t(
+            role === "coordinator" ? "skills.enrolment.removeWithMarks" : "skills.enrolment.removeMessage",
+          ),
+          async onRemove() {
+            await save([{ table: "enrolments", remove: key }], t("skills.enrolment.removed"));
+            navigation.goBack();
+          },
+        }
+      }
     >
       <Field label={t("skills.enrolment.status")}>
         <Chips
@@ -108,14 +160,47 @@ function CompletionEditor({ named, enrolment, student }: Enrolled & { named: Nam
           onChange={choose}
         />
       </Field>
+      {loaded.completion === "dropped" && (
+        <Field
+          label={t("skills.enrolment.return")}
+          hint={returnKind ? t(`skills.enrolment.returnHints.${returnKind}`) : undefined}
+          error={errors.returnKind && reasonText(errors.returnKind.message)}
+        >
+          <Chips
+            label={t("skills.enrolment.return")}
+            options={RETURN_KINDS.map((value) => ({
+              value,
+              label: t(`skills.enrolment.returnKinds.${value}`),
+            }))}
+            value={returnKind}
+            onChange={chooseReturn}
+          />
+        </Field>
+      )}
+      {returnKind === "came_back" && (
+        <DateField control={control} name="returnedOn" label={t("skills.enrolment.returnedOn")} />
+      )}
       <DateField
         control={control}
         name="enrolledOn"
         label={t("skills.enrolment.enrolledOn")}
         hint={t("skills.enrolment.enrolledOnHint")}
       />
+      <Breaks control={control} />
       {(completion === "completed" || completion === "dropped") && (
         <DateField control={control} name="endedOn" label={t(`skills.enrolment.endedOn.${completion}`)} />
+      )}
+      {lateAbsences.length > 0 && (
+        <Notice tone="watch" message={t("skills.enrolment.lateAbsences", { count: lateAbsences.length })}>
+          {clearable.length > 0 && (
+            <CheckboxField
+              control={control}
+              name="clearAbsences"
+              label={t("skills.enrolment.clearAbsences", { count: clearable.length })}
+            />
+          )}
+          {clearable.length < lateAbsences.length && <Text variant="label">{t("errors.date_too_old")}</Text>}
+        </Notice>
       )}
       <Row
         standalone
@@ -123,18 +208,10 @@ function CompletionEditor({ named, enrolment, student }: Enrolled & { named: Nam
         title={t("skills.enrolment.report")}
         onPress={() => navigation.navigate("StudentReport", { studentId: student.id })}
       />
-      {hasMarks && (
+      {hasMarks && role !== "coordinator" && (
         <Text variant="caption" tone="muted">
           {t("skills.enrolment.hasMarks")}
         </Text>
-      )}
-      {hasMarks === false && (
-        <Button
-          variant="secondary"
-          icon="trash-outline"
-          label={t("skills.enrolment.remove")}
-          onPress={remove}
-        />
       )}
     </FormScreen>
   );

@@ -43,7 +43,7 @@ export function useZodForm<Input extends FieldValues, Output extends FieldValues
       const judge = editing
         ? judgingOnly(touchedFields(loaded, values), schema as z.ZodType as z.ZodObject)
         : schema;
-      return standardSchemaResolver(judge as typeof schema)(values, context, options);
+      return standardSchemaResolver<Input, unknown, Output>(judge as typeof schema)(values, context, options);
     },
   });
   return { ...form, loaded, editing };
