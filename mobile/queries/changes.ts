@@ -1,22 +1,30 @@
-import type { Batch, Group, Level, SkillClass, Student } from "@field/core";
-import type { Action, DiscardedChange, PendingChange, Said } from "@field/sync";
+import {
+  isHeadOffice,
+  type Group,
+  type Level,
+  type SkillClass,
+  type StaffMember,
+  type Student,
+} from "@field/core";
+import type { Action, DiscardedChange, PendingChange, ListedChange } from "@field/sync";
 import { useMemo } from "react";
-import { useEngine, useSyncStatus } from "@/contexts/services";
+import { useEngine, useSyncStatus, useUser } from "@/contexts/services";
+import { useFormat } from "@/locales/format";
+import { readBatchNames } from "./batchNames";
+import { byId } from "./places";
 import { useRows, type RowsQuery } from "./rows";
 
 /** The rows that put a change into words, by id. One that has left the phone is missing. */
 export interface Names {
   students: Map<string, Student>;
   groups: Map<string, Group>;
-  batches: Map<string, Batch>;
+  batchNames: Map<string, string>;
+  staff: Map<string, StaffMember>;
   classes: Map<string, SkillClass>;
   levels: Map<string, Level>;
 }
 
-const byId = <Row extends { id: string }>(rows: Row[]): Map<string, Row> =>
-  new Map(rows.map((row) => [row.id, row]));
-
-function studentIdOf(change: Said): string | null {
+function studentIdOf(change: ListedChange): string | null {
   if (change.table === "photos") return change.studentId;
   return "studentId" in change.row ? change.row.studentId : null;
 }
@@ -27,6 +35,8 @@ export function useUnsettledChanges(): {
   names: RowsQuery<Names>;
 } {
   const engine = useEngine();
+  const format = useFormat();
+  const holdsStudents = !isHeadOffice(useUser().role);
   // The engine gives a new status whenever either list changes.
   const status = useSyncStatus();
   const { pending, discarded } = useMemo(
@@ -41,11 +51,12 @@ export function useUnsettledChanges(): {
     ),
   ];
   const names = useRows(
-    ["changeNames", studentIds],
+    ["changeNames", studentIds, format.language],
     async (source) => ({
-      students: byId(await source.read("students", { id: studentIds })),
+      students: byId(holdsStudents ? await source.read("students", { id: studentIds }) : []),
       groups: byId(await source.read("groups")),
-      batches: byId(await source.read("batches")),
+      batchNames: await readBatchNames(source, format),
+      staff: byId(await source.read("users")),
       classes: byId(await source.read("skillClasses")),
       levels: byId(await source.read("levels")),
     }),

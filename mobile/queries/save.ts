@@ -1,9 +1,9 @@
-import type { Change, Saved } from "@field/sync";
+import type { RowChange, Saved } from "@field/sync";
 import { useTranslation } from "react-i18next";
-import { toast } from "@/components/modals/toast";
+import { toast } from "@/stores/toast";
 import { useEngine } from "@/contexts/services";
 
-type Save = <const Changes extends readonly Change[]>(
+type Save = <const Changes extends readonly RowChange[]>(
   changes: Changes,
   message?: string,
 ) => Promise<Saved<Changes>>;

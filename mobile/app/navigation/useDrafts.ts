@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import type { Services } from "@/contexts/openServices";
+import type { Services } from "@/contexts/services";
 import { Drafts } from "@/stores/drafts";
 
 /** The signed-in user's drafts, or null while they are being read. */

@@ -1,23 +1,26 @@
 import type { Instant } from "@field/core";
-import type { Said } from "@field/sync";
-import { useState, type ReactElement } from "react";
+import { useIsFocused } from "@react-navigation/native";
+import { useEffect, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Sheet } from "@/components/modals/Sheet";
-import { detailLines, summaryLines } from "@/components/sync/changeWords";
+import { detailLine, lossLine, summaryLines, type ShownChange } from "@/components/sync/changeWords";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { SyncNow } from "@/components/sync/SyncNow";
 import { EmptyState, ListScreen, Row, StatusDot, Text } from "@/components/ui";
-import { useEngine } from "@/contexts/services";
+import { useEngine, useSyncStatus } from "@/contexts/services";
 import { reasonText } from "@/locales/errors";
 import { useFormat } from "@/locales/format";
 import { useUnsettledChanges } from "@/queries/changes";
 import { useWhen } from "@/queries/clock";
+import { bestEffort } from "@/utils/storage";
+
+const LOSSES_SHOWN = 5;
 
 interface Entry {
   key: string;
   state: "pending" | "discarded";
   savedAt: Instant;
-  changes: Said[];
+  changes: ShownChange[];
   causes: (string | null)[];
 }
 
@@ -29,6 +32,11 @@ export function ChangesScreen(): ReactElement {
   const { pending, discarded, names } = useUnsettledChanges();
   const [openKey, setOpenKey] = useState<string | null>(null);
   const wording = names.data && { t, format, names: names.data };
+  const { unseenDiscards } = useSyncStatus();
+  const inView = useIsFocused();
+  useEffect(() => {
+    if (inView && unseenDiscards > 0) void bestEffort(engine.markDiscardsSeen());
+  }, [engine, inView, unseenDiscards]);
 
   const entries: Entry[] = [
     ...pending.map((action): Entry => ({
@@ -50,6 +58,7 @@ export function ChangesScreen(): ReactElement {
     if (!wording) return null;
     const why = [...new Set(causes)].flatMap((cause) => (cause ? reasonText(cause) : [])).join(" ");
     const label = t(`settings.changes.${state}`);
+    const losses = changes.flatMap((change) => lossLine(change, wording) ?? []);
     return (
       <Row
         standalone
@@ -58,6 +67,16 @@ export function ChangesScreen(): ReactElement {
         onPress={changes.length > 1 ? () => setOpenKey(key) : undefined}
       >
         <StatusDot tone={state === "pending" ? "watch" : "low"} label={why ? `${label}: ${why}` : label} />
+        {losses.slice(0, LOSSES_SHOWN).map((line, at) => (
+          <Text key={at} variant="label">
+            {line}
+          </Text>
+        ))}
+        {losses.length > LOSSES_SHOWN && (
+          <Text variant="label" tone="accent">
+            {t("skills.showMore", { count: losses.length - LOSSES_SHOWN })}
+          </Text>
+        )}
       </Row>
     );
   }
@@ -96,7 +115,7 @@ export function ChangesScreen(): ReactElement {
       {open && wording && (
         <Sheet visible title={t(`settings.changes.${open.state}`)} onClose={() => setOpenKey(null)}>
           <Text weight="semibold">{summaryLines(open.changes, wording).join("\n")}</Text>
-          <Text>{detailLines(open.changes, wording).join("\n")}</Text>
+          <Text>{open.changes.map((change) => detailLine(change, wording)).join("\n")}</Text>
         </Sheet>
       )}
     </>

@@ -1,15 +1,12 @@
 import Constants from "expo-constants";
-import { useState, type ReactElement } from "react";
+import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { confirm } from "@/components/modals/confirm";
-import { DateQuestion } from "@/components/modals/DatePrompt";
+import { confirm } from "@/stores/confirm";
 import { LanguageSwitch } from "@/components/settings/LanguageToggle";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { SyncNow } from "@/components/sync/SyncNow";
 import { Row, RowGroup, Screen, SectionTitle, Text } from "@/components/ui";
 import { useServices, useSyncStatus, useUser } from "@/contexts/services";
-import { useFormat } from "@/locales/format";
-import { useToday } from "@/queries/clock";
 import { signOut } from "@/stores/session";
 import type { ScreenProps } from "../navigation/params";
 
@@ -17,9 +14,7 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
   const { t } = useTranslation();
   const { serverUrl } = useServices();
   const user = useUser();
-  const { phase, pending, discarded } = useSyncStatus();
-  const today = useFormat().fullDate(useToday());
-  const [askingDate, setAskingDate] = useState(false);
+  const { pending, discarded } = useSyncStatus();
 
   async function askToSignOut(): Promise<void> {
     const unsent = pending > 0;
@@ -46,17 +41,6 @@ export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactEl
         detail={t("settings.changes.summary", { pending, discarded })}
         onPress={() => navigation.navigate("Changes")}
       />
-      {/* A sync sets the date, so it can be wrong only while the server is out of reach. */}
-      {(phase === "offline" || phase === "failed") && (
-        <Row
-          standalone
-          icon="calendar"
-          title={t("home.clock.change")}
-          detail={today}
-          onPress={() => setAskingDate(true)}
-        />
-      )}
-      {askingDate && <DateQuestion onClose={() => setAskingDate(false)} />}
       <RowGroup title={t("settings.account")}>
         <Row icon="person" title={user.name} detail={user.email} />
         <Row

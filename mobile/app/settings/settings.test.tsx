@@ -2,7 +2,7 @@ import AsyncStorage from "@react-native-async-storage/async-storage";
 import dayjs from "dayjs";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { navigationRef } from "@/app/navigation/params";
-import { useToast } from "@/components/modals/toast";
+import { useToast } from "@/stores/toast";
 import {
   createRunningBatch,
   engine,

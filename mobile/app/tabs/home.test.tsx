@@ -1,7 +1,7 @@
 import { DAY_MS } from "@field/core";
 import { act, fireEvent, render, screen } from "@testing-library/react-native";
 import { Text } from "@/components/ui";
-import { useSyncBadge } from "@/stores/syncBadge";
+import { useSyncBadge } from "@/contexts/syncBadge";
 import {
   createDistrict,
   createRunningBatch,

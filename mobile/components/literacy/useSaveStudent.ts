@@ -1,9 +1,9 @@
 import { joiningDay, looksLikeSameChild, shortId, type Day, type Fields } from "@field/core";
-import type { Change } from "@field/sync";
+import type { RowChange } from "@field/sync";
 import { toByteArray } from "base64-js";
 import { useTranslation } from "react-i18next";
-import { confirm } from "@/components/modals/confirm";
-import { toast } from "@/components/modals/toast";
+import { confirm } from "@/stores/confirm";
+import { toast } from "@/stores/toast";
 import { useEngine } from "@/contexts/services";
 import { errorText } from "@/locales/errors";
 import { useSave } from "@/queries/save";
@@ -41,7 +41,7 @@ export function useSaveStudent(
   return async (values, touched, photo) => {
     const identityChanged = !student || touched.name || touched.dob || touched.schoolId;
     if (identityChanged && !(await isWanted(values))) return false;
-    const changes: Change[] = [
+    const changes: RowChange[] = [
       student
         ? { table: "students", edit: { id, ...touched } }
         : { table: "students", row: { ...values, id } },

@@ -1,4 +1,4 @@
-import { dayAt, daysBetween, MARKING_WINDOW_DAYS, type Day } from "@field/core";
+import { daysBetween, type Day } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, DateInput, Field, Notice, Text } from "@/components/ui";
@@ -6,7 +6,7 @@ import { useEngine, useSyncStatus } from "@/contexts/services";
 import { errorText } from "@/locales/errors";
 import { useFormat } from "@/locales/format";
 import { useToday } from "@/queries/clock";
-import { confirm } from "./confirm";
+import { confirm } from "@/stores/confirm";
 import { Sheet } from "./Sheet";
 
 /** Asks for today's date when the phone's clock cannot be trusted and no sync has corrected it. */
@@ -23,21 +23,22 @@ export function DateQuestion({ onClose }: { onClose?: () => void }): ReactElemen
   // It starts empty: a prefilled wrong date would be confirmed by habit.
   const [answer, setAnswer] = useState<Day | null>(null);
   const [failure, setFailure] = useState<unknown>(null);
-  const { lastSyncAt } = useSyncStatus();
-  const syncedOn = lastSyncAt ? dayAt(Date.parse(lastSyncAt), engine.utcOffsetMinutes) : today;
-  const synced = format.fullDate(syncedOn);
-  const daysSinceSync = answer && lastSyncAt ? daysBetween(syncedOn, answer) : 0;
+  const doubt = answer ? engine.doubtAbout(answer) : null;
 
-  async function submit(): Promise<void> {
-    if (!answer) return;
-    // A browser's date field may put the month first, and turn 6 January into 1 June.
-    const question = {
-      title: t("home.clock.farTitle", { date: format.fullDate(answer) }),
-      message: t("home.clock.farMessage", { days: daysSinceSync, synced }),
+  // A browser's date field may put the month first, and turn 6 January into 1 June.
+  const insistsOn = (day: Day, lastSyncOn: Day): Promise<boolean> =>
+    confirm({
+      title: t("home.clock.farTitle", { date: format.fullDate(day) }),
+      message: t("home.clock.farMessage", {
+        days: daysBetween(lastSyncOn, day),
+        synced: format.fullDate(lastSyncOn),
+      }),
       confirmLabel: t("home.clock.farConfirm"),
       cancelLabel: t("home.clock.change"),
-    };
-    if (daysSinceSync > MARKING_WINDOW_DAYS && !(await confirm(question))) return;
+    });
+
+  async function submit(): Promise<void> {
+    if (!answer || (doubt && !(await insistsOn(answer, doubt.lastSyncOn)))) return;
     await engine.confirmToday(answer).then(onClose, setFailure);
   }
 
@@ -47,13 +48,21 @@ export function DateQuestion({ onClose }: { onClose?: () => void }): ReactElemen
       title={t("home.clock.title")}
       onClose={onClose}
       footer={
-        <Button label={t("home.clock.confirm")} disabled={!answer || daysSinceSync < 0} onPress={submit} />
+        <Button
+          label={t("home.clock.confirm")}
+          disabled={!answer || doubt?.reason === "too_early"}
+          onPress={submit}
+        />
       }
     >
       <Text>{t("home.clock.message", { date: format.fullDate(today) })}</Text>
       <Field
         label={t("home.clock.label")}
-        error={daysSinceSync < 0 ? t("home.clock.beforeSync", { synced }) : undefined}
+        error={
+          doubt?.reason === "too_early"
+            ? t("home.clock.beforeSync", { synced: format.fullDate(doubt.lastSyncOn) })
+            : undefined
+        }
         hint={answer ? format.weekdayDate(answer) : undefined}
       >
         <DateInput label={t("home.clock.label")} value={answer} onChange={setAnswer} />

@@ -2,7 +2,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, View } from "react-native";
 import { Button, Text } from "@/components/ui";
-import { useQuestion } from "./confirm";
+import { useQuestion } from "@/stores/confirm";
 import { Layer } from "./Layer";
 import { AppToasts } from "./Toasts";
 

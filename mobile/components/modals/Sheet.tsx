@@ -23,7 +23,7 @@ export function Sheet({ visible, title, onClose, footer, children }: Props): Rea
   if (!visible) return null;
   return (
     <Layer aria-label={title} onRequestClose={() => onClose?.()}>
-      <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={-insets.bottom} style={{ flex: 1 }}>
         <View className="flex-1 justify-end bg-scrim" style={{ paddingTop: insets.top + 24 }}>
           <Pressable aria-hidden tabIndex={-1} onPress={onClose} className="absolute inset-0" />
           <View

@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { create } from "zustand";
 import { Icon } from "@/components/ui/Icon";
 import { Text } from "@/components/ui/Text";
-import { useToast } from "./toast";
+import { useToast } from "@/stores/toast";
 
 const TOAST_MS = { good: 3000, low: 7000 };
 const ABOVE_FOOTER = 84;
@@ -36,7 +36,12 @@ function ToastView({ covered }: { covered: boolean }): ReactElement {
   const insets = useSafeAreaInsets();
   return (
     // Always mounted, or it would miss a keyboard that opened before the toast.
-    <KeyboardAvoidingView behavior="padding" pointerEvents="none" style={StyleSheet.absoluteFill}>
+    <KeyboardAvoidingView
+      behavior="padding"
+      keyboardVerticalOffset={-insets.bottom}
+      pointerEvents="none"
+      style={StyleSheet.absoluteFill}
+    >
       {current && !covered && (
         <View
           className="flex-1 items-center justify-end px-5"

@@ -11,11 +11,11 @@ import {
   type RollTally,
   type RosterLine,
 } from "@field/core";
-import type { Change } from "@field/sync";
+import type { RowChange } from "@field/sync";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
 import type { GroupOrBatch } from "@/app/navigation/params";
-import { confirm } from "@/components/modals/confirm";
+import { confirm } from "@/stores/confirm";
 import { confirmLeaving, useLeaveGuard } from "@/components/ui";
 import { useKept, useRestored } from "@/components/ui/form/useDraft";
 import { useUser } from "@/contexts/services";
@@ -102,7 +102,7 @@ export function useRoll(place: GroupOrBatch, firstDate: Day | undefined): Roll {
       confirmLabel: t("roll.saveAnyway"),
     });
 
-  const changeOf = (studentId: string, status: MarkStatus | null): Change =>
+  const changeOf = (studentId: string, status: MarkStatus | null): RowChange =>
     status
       ? { table: "attendance", row: { ...place, studentId, date, status } }
       : { table: "attendance", remove: { ...place, studentId, date } };

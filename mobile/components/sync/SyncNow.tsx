@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "@/components/modals/toast";
+import { toast } from "@/stores/toast";
 import { Button, Notice } from "@/components/ui";
 import { useEngine, useSyncStatus } from "@/contexts/services";
 import { useWhen } from "@/queries/clock";

@@ -41,6 +41,7 @@ export const home = {
       "This phone's clock says {{date}}, which may be wrong. Attendance is saved under the date you give.",
     label: "Today's date",
     change: "Change today's date",
+    answered: "By the date you gave, today is {{date}}. The next sync will check it.",
     beforeSync: "This phone synced on {{synced}}, so today cannot be earlier.",
     farTitle: "Is today really {{date}}?",
     farMessage:

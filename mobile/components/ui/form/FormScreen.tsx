@@ -2,7 +2,7 @@ import { pickFields } from "@field/core";
 import { useRef, useState, type ReactElement, type ReactNode } from "react";
 import { useFormState, useWatch, type FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { confirm, type Question } from "@/components/modals/confirm";
+import { confirm, type Question } from "@/stores/confirm";
 import { errorText } from "@/locales/errors";
 import { Button } from "../Button";
 import { Screen } from "../Screen";

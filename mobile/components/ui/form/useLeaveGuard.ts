@@ -1,6 +1,6 @@
 import { useNavigation, usePreventRemove } from "@react-navigation/native";
 import { useRef } from "react";
-import { confirm } from "@/components/modals/confirm";
+import { confirm } from "@/stores/confirm";
 import { i18n } from "@/locales/i18n";
 
 /** Whether unsaved work may be lost. */
