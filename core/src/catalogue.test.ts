@@ -1,5 +1,5 @@
 import { expect, it } from "vitest";
-import { catalogueOf, filterCatalogue, tutorChoices } from "./catalogue";
+import { batchTags, catalogueOf, filterCatalogue, tutorChoices, tutorNamesOf } from "./catalogue";
 
 const today = "2026-10-12";
 const batch = (id, classId, centerId, endDate, tutorIds = []) => ({
@@ -26,7 +26,7 @@ const catalogue = catalogueOf({
     { id: "s", name: "Sitapur" },
     { id: "r", name: "Rampur" },
   ],
-  staff: [{ id: "zoya", name: "ज़ोया" }],
+  staff: [{ id: "zoya", name: "ज़ोया", role: "tutor", status: "active", scopes: [{ centerId: "s" }] }],
 } as any);
 const shown = (wanted) =>
   filterCatalogue(catalogue, { view: "current", today, search: "", withEmpty: true, ...wanted }).map(
@@ -83,4 +83,19 @@ it("offers a batch to the center's tutors and coordinators, and to those who hav
     "moved away",
     "tutor",
   ]);
+  expect(tutorNamesOf({ centerId: "r" }, staff as any)).toEqual(["tutor", "invited", "coordinator"]);
+});
+
+it("tells a batch from its twins by name, then dates, then days, then a number", () => {
+  const first = { ...batch("a", "pc", "r", today), name: null, weekdays: [1, 2] };
+  const tagsBeside = (fields) => [...batchTags([first, { ...first, id: "b", ...fields }] as any).values()];
+  expect(tagsBeside({ centerId: "s" })).toEqual([null, null]);
+  expect(tagsBeside({ startDate: "2026-11-01", endDate: "2026-12-01" })).toEqual([null, null]);
+  expect(tagsBeside({ name: "Morning" })).toEqual([null, { name: "Morning" }]);
+  expect(tagsBeside({ endDate: "2026-12-01" })).toEqual([
+    { dates: { from: "2026-01-01", to: today } },
+    { dates: { from: "2026-01-01", to: "2026-12-01" } },
+  ]);
+  expect(tagsBeside({ weekdays: [6] })).toEqual([{ weekdays: [1, 2] }, { weekdays: [6] }]);
+  expect(tagsBeside({ weekdays: [2, 1] })).toEqual([{ number: 1 }, { number: 2 }]);
 });

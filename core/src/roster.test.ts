@@ -140,17 +140,13 @@ describe("choices on a roll", () => {
     members: ids.map((id) => member(id)),
     marks: [mark("asha", "present"), mark("bina", "present")],
   });
-  const choices = new Map([
-    ["asha", "present"],
-    ["bina", "excused"],
-    ["gone", "absent"],
-  ] as const);
+  const choices = { asha: "present", bina: null, chand: "excused", downloading: "absent" } as const;
 
-  it("are unsaved only where they differ, and only for students still listed", () => {
-    expect([...unsavedChoices(lines, choices)]).toEqual([["bina", "excused"]]);
+  it("stay unsaved until the roster shows them", () => {
+    expect(unsavedChoices(lines, choices)).toEqual({ bina: null, chand: "excused", downloading: "absent" });
   });
 
-  it("count in the tally", () => {
+  it("count in the tally, where a mark taken back is unmarked", () => {
     expect(tallyOf(withChoices(lines, choices))).toEqual({ present: 1, absent: 0, excused: 1, unmarked: 1 });
   });
 });

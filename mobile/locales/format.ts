@@ -85,6 +85,8 @@ function formatFor(language: Language): Format {
 
 const FORMATS = { en: formatFor("en"), hi: formatFor("hi") };
 
+export const formatIn = (language: Language): Format => FORMATS[language];
+
 export const useFormat = (): Format => FORMATS[useTranslation().i18n.language as Language];
 
 /** Details side by side, less those that are missing. */

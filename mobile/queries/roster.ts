@@ -17,7 +17,7 @@ export interface RosterQuery extends RowsQuery<RosterLine[]> {
   /** Until a day older than the phone holds is loaded, a blank line may have a mark on the server. */
   marksState: "loaded" | "loading" | "unavailable";
   /** As saved, with those of deleted students, who are on no roster. */
-  marks: Mark[];
+  marks: readonly Mark[];
 }
 
 export function useRoster(place: GroupOrBatch, date: Day): RosterQuery {

@@ -1,5 +1,5 @@
 import { DAY_MS } from "@field/core";
-import { act, fireEvent, render, screen } from "@testing-library/react-native";
+import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-native";
 import { Text } from "@/components/ui";
 import { useSyncBadge } from "@/contexts/syncBadge";
 import {
@@ -74,16 +74,25 @@ test("a change shows as stuck once it has waited a day, until it is sent", async
   expect(stuck()).toBeNull();
 });
 
-test("a clock that has jumped back ten years asks for today's date", async () => {
+test("a clock that has jumped back ten years asks for today's date, questions a far one, and lets it be changed", async () => {
   const { tutor, day } = await createRunningBatch(server.admin, 1);
   await openApp(tutor);
   link.interference = down;
   moveClock(-3650 * DAY_MS);
   await restartApp();
   expect(await screen.findByRole("button", { name: "This is today's date" })).toBeDisabled();
+  await pickDate("Today's date", day(-1));
+  await screen.findByText(/so today cannot be earlier/);
+  await pickDate("Today's date", day(146));
+  await tap("This is today's date");
+  await screen.findByText(/^That is 146 days after this phone last synced/);
+  await tap("Yes, it is");
+  await waitFor(() => expect(engine().today()).toBe(day(146)));
+
+  await tap("Change today's date");
   await pickDate("Today's date", day(1));
   await tap("This is today's date");
-  expect(screen.queryByText("What is today's date?")).toBeNull();
+  await waitFor(() => expect(screen.queryByText("What is today's date?")).toBeNull());
   expect(engine().today()).toBe(day(1));
 });
 

@@ -3,11 +3,11 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useNav, type GroupOrBatch } from "@/app/navigation/params";
-import { Button, QueryState, Row, RowGroup, SectionTitle, Text } from "@/components/ui";
+import { Button, QueryState, RowGroup, SectionTitle, Text } from "@/components/ui";
 import { useUser } from "@/contexts/services";
-import { inOneLine, useFormat } from "@/locales/format";
 import { useToday } from "@/queries/clock";
-import { useRows, useTable } from "@/queries/rows";
+import { useRows } from "@/queries/rows";
+import { LogRow } from "./LogRow";
 
 const FIRST_SHOWN = 5;
 
@@ -17,45 +17,26 @@ const newestFirst = (a: SessionLog, b: SessionLog): number =>
 /** A group's or batch's session logs of the days that a phone holds, with the button that adds one. */
 export function RecentLogs({ place }: { place: GroupOrBatch }): ReactElement {
   const { t } = useTranslation();
-  const format = useFormat();
   const navigation = useNav();
   const user = useUser();
   const from = firstHeldDay(useToday());
   const [all, setAll] = useState(false);
-  const activities = useTable("activities").data;
-  const staff = useTable("users").data;
   const query = useRows(
     ["recentLogs", place, from],
     async (source) => (await source.read("sessionLogs", { ...place, date: { from } })).sort(newestFirst),
     { slice: { ...place, from, tables: ["sessionLogs"] } },
   );
 
-  // A log written through the API may hold an activity's name in place of its id.
-  const activityName = (id: string): string => {
-    const activity = activities?.find((row) => row.id === id);
-    return activity ? format.label(activity) : id;
-  };
   const rowOf = (log: SessionLog): ReactElement => (
-    <Row
+    <LogRow
       key={log.id}
-      title={format.weekdayDate(log.date)}
-      detail={inOneLine([
-        t("settings.changes.minutes", { count: log.minutes }),
-        staff?.find(({ id }) => id === log.loggedBy)?.name,
-      ])}
+      log={log}
       onPress={
         mayChange(user, "sessionLogs", log)
           ? () => navigation.navigate("SessionLog", { ...place, logId: log.id })
           : undefined
       }
-    >
-      {activities && log.activities.length > 0 && (
-        <Text variant="label" tone="accent">
-          {log.activities.map(activityName).join(", ")}
-        </Text>
-      )}
-      {log.notes ? <Text variant="label">{log.notes}</Text> : null}
-    </Row>
+    />
   );
 
   return (

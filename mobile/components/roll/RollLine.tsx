@@ -1,4 +1,4 @@
-import { MARK_STATUSES, type RosterLine } from "@field/core";
+import { MARK_STATUSES, type MarkStatus, type RosterLine } from "@field/core";
 import { memo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { ToggleLine } from "./ToggleLine";
@@ -11,7 +11,7 @@ export const RollLine = memo(function RollLine(props: RosterLine & { onMark?: Ro
   const { student, status, hasNamesake, onMark } = props;
   const { t } = useTranslation();
   return (
-    <ToggleLine
+    <ToggleLine<MarkStatus>
       {...{ student, hasNamesake }}
       options={MARK_STATUSES.map((value) => ({
         value,
