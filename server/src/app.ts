@@ -6,16 +6,18 @@ import { sql } from "drizzle-orm";
 import Fastify, { LogController, type FastifyServerOptions } from "fastify";
 import { jsonSchemaTransform, validatorCompiler, type ZodTypeProvider } from "fastify-type-provider-zod";
 import { signInRoutes } from "./auth/routes";
-import { requireSignIn } from "./auth/sessions";
+import { identifyCaller, requireSignIn } from "./auth/sessions";
 import type { Context } from "./context";
+import { quickLane } from "./db/transactions";
 import { ApiError, type Api } from "./http/api";
 import { replyWithError } from "./http/errors";
+import { acceptPlainJson } from "./http/json-body";
 import { SIGNED_IN_ROUTES } from "./routes";
 
 export interface AppOptions {
   /** Logging, TLS and proxy settings, passed to Fastify. */
   server?: FastifyServerOptions;
-  /** For each user, and for each address before sign-in, where a training room shares one. */
+  /** For each user, and for each address without a live token, where a training room shares one. */
   requestsPerMinute?: number;
 }
 
@@ -33,10 +35,13 @@ export async function buildApp(
     frameworkErrors: replyWithError,
     // Long enough for the largest push on a 2G link.
     requestTimeout: 5 * MINUTE_MS,
+    // Fastify's own refusal has no Retry-After, and the database stays open until the last reply.
+    return503OnClosing: false,
     ...server,
   }).withTypeProvider<ZodTypeProvider>();
   app.setValidatorCompiler(validatorCompiler);
   app.setErrorHandler(replyWithError);
+  acceptPlainJson(app);
   app.setNotFoundHandler(() => {
     throw new ApiError(404, "not_found");
   });
@@ -91,9 +96,7 @@ export async function buildApp(
       "/health",
       { logLevel: "warn", schema: { summary: "200 while the database answers", security: [] } },
       async () => {
-        await context.db.execute(sql`select 1`).catch(() => {
-          throw new ApiError(503, "database_unavailable");
-        });
+        await quickLane(context.db).execute(sql`select 1`);
         return { status: "ok" };
       },
     );
@@ -101,7 +104,10 @@ export async function buildApp(
     signInRoutes(api, context);
 
     await api.register(async (signedIn: Api) => {
-      signedIn.addHook("onRequest", requireSignIn(context));
+      signedIn.addHook("onRequest", identifyCaller(context));
+      // A count of its own, so that stale tokens at an address do not use up its sign-ins.
+      signedIn.addHook("onRequest", api.rateLimit({}));
+      signedIn.addHook("onRequest", requireSignIn);
       for (const addRoutes of SIGNED_IN_ROUTES) addRoutes(signedIn, context);
     });
   });

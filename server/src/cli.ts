@@ -2,7 +2,7 @@
 import { Command } from "commander";
 import { fileURLToPath } from "node:url";
 import { version } from "../../package.json";
-import { invite } from "./command/maintenance";
+import { backUpTrial, invite } from "./command/maintenance";
 import { runUntilStopped, type Installation } from "./command/listen";
 import { startServer } from "./command/serve";
 import { readDemoSettings, readSettings, readStorage, SETTINGS_HELP } from "./command/settings";
@@ -40,6 +40,14 @@ program
   .option("--name <name>", "their name, if they are new")
   .action(async (email: string, { name }) =>
     console.log(await invite(readStorage(process.env), installation, email, name)),
+  );
+
+program
+  .command("backup")
+  .description("write a stopped trial to a new file, which psql loads into an empty PostgreSQL database")
+  .argument("<file>")
+  .action(async (file: string) =>
+    console.log(await backUpTrial(readStorage(process.env), installation, file)),
   );
 
 try {

@@ -7,6 +7,11 @@ export interface CodeMessage {
   language: Language;
 }
 
+export interface Invitee {
+  email: string;
+  name: string;
+}
+
 /** All that the server's jobs take from outside. */
 export interface Context {
   db: Db;
@@ -15,8 +20,8 @@ export interface Context {
   utcOffsetMinutes(): number;
   /** Rejects when the code could not be sent. */
   sendCode(message: CodeMessage): Promise<void>;
-  /** Never rejects: the invitation stands without its mail. */
-  sendInvitation?(person: { email: string; name: string }): Promise<void>;
+  /** Only where there is a mail server. Never rejects: the invitation stands without its mail. */
+  sendInvitation?(invitee: Invitee): Promise<void>;
 }
 
 export function todayOf(context: Context): Day {

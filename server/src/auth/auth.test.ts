@@ -70,13 +70,73 @@ test.each([
   expect((await post("/auth/verify", answer)).status).toBe(status);
 });
 
-test("an email gets six codes an hour", async () => {
+test("a sixth code in an hour is refused only while another is good, and says for how long", async () => {
   const email = await invited();
-  for (let sent = 0; sent < 6; sent += 1) expect((await post("/auth/code", { email })).status).toBe(204);
-  const refused = await post("/auth/code", { email });
-  expect([refused.status, refused.headers["retry-after"]]).toEqual([429, "3600"]);
-  now += 61 * MINUTE_MS;
+  const asked = await Promise.all(Array.from({ length: 6 }, () => post("/auth/code", { email })));
+  expect(asked.map(({ status }) => status).sort()).toEqual([204, 204, 204, 204, 204, 429]);
+  now += 4 * MINUTE_MS;
+  expect(await post("/auth/code", { email })).toMatchObject({
+    headers: { "retry-after": "360" },
+    body: { error: "too_many_codes", retryAfterSeconds: 360 },
+  });
+  now += 6 * MINUTE_MS;
   expect((await post("/auth/code", { email })).status).toBe(204);
+  expect((await post("/auth/code", { email })).status).toBe(429);
+});
+
+test("asking again leaves the code in the inbox good", async () => {
+  const answer = await withCode();
+  for (let asked = 0; asked < 6; asked += 1) await post("/auth/code", { email: answer.email });
+  expect((await post("/auth/verify", answer)).status).toBe(200);
+});
+
+/** The request is handed to the app in memory, as if it had come from this address. */
+async function verifyFrom(remoteAddress, email, code = "0000000") {
+  const reply = await server.app.inject({
+    method: "POST",
+    url: "/auth/verify",
+    body: { email, code },
+    remoteAddress,
+  });
+  return reply.json().error ?? "signed in";
+}
+
+async function withFiveCodes() {
+  const email = await invited();
+  for (let asked = 0; asked < 6; asked += 1) {
+    now += 1;
+    await post("/auth/code", { email });
+  }
+  return { email, code: server.codeFor(email) };
+}
+
+test("a stranger in the same room who asks for six codes and tries five locks nobody out", async () => {
+  const { email, code } = await withFiveCodes();
+  for (let tried = 0; tried < 5; tried += 1) expect(await verifyFrom("192.0.2.1", email)).toBe("wrong_code");
+  expect(await verifyFrom("192.0.2.1", email, code)).toBe("signed in");
+});
+
+test.each([
+  ["IPv4 address", () => "192.0.2.1"],
+  ["IPv6 network", (tried) => `2001:db8:1:${tried + 1}::1`],
+])("one %s gets fifteen wrong tries a day, and spends nobody else's", async (_kind, addressOf) => {
+  const { email, code } = await withFiveCodes();
+  const answers = [];
+  for (let tried = 0; tried < 16; tried += 1) answers.push(await verifyFrom(addressOf(tried), email));
+  expect(answers).toEqual([...Array(15).fill("wrong_code"), "too_many_tries"]);
+  expect(await verifyFrom(addressOf(0), email, code)).toBe("too_many_tries");
+  expect(await verifyFrom("198.51.100.7", email, code)).toBe("signed in");
+
+  now += DAY_MS;
+  await post("/auth/code", { email });
+  expect(await verifyFrom(addressOf(0), email, server.codeFor(email))).toBe("signed in");
+});
+
+test("all networks together get 150 wrong tries a day", async () => {
+  const { email } = await withCode();
+  const answers = [];
+  for (let tried = 1; tried <= 151; tried += 1) answers.push(await verifyFrom(`192.0.2.${tried}`, email));
+  expect(answers).toEqual([...Array(150).fill("wrong_code"), "too_many_tries"]);
 });
 
 test("while mail is down the user is told, and loses none of their codes", async () => {
@@ -113,6 +173,38 @@ test("a user past the rate limit is refused, and another is not", async () => {
   expect(replies.map(({ statusCode }) => statusCode)).toEqual([200, 200, 429, 200]);
   expect(replies[2].json()).toEqual({ error: "too_many_requests" });
   expect(Number(replies[2].headers["retry-after"])).toBeGreaterThan(0);
+});
+
+test("stale tokens are rate-limited, and cost their address neither its sign-ins nor its live tokens", async () => {
+  const strict = await buildApp(server.context, { requestsPerMinute: 2 });
+  const { session } = await signIn(server, await invited());
+  const statuses = [];
+  for (const token of ["stale", "staler", "stalest", session.token]) {
+    const headers = { authorization: `Bearer ${token}` };
+    statuses.push((await strict.inject({ url: "/sync/pull", headers })).statusCode);
+  }
+  expect(statuses).toEqual([401, 401, 429, 200]);
+  const body = { refreshToken: session.refreshToken };
+  expect((await strict.inject({ method: "POST", url: "/auth/refresh", body })).statusCode).toBe(200);
+});
+
+test("a disabled user's phone is told so, and its tokens stay dead when they are enabled again", async () => {
+  const admin = await signIn(server);
+  const staff = await signIn(server, await invited());
+  const answers = async () => [
+    await outcome(staff.request("GET", "/sync/pull")),
+    await outcome(post("/auth/refresh", { refreshToken: staff.session.refreshToken })),
+  ];
+  await admin.call("PATCH", `/admin/users/${staff.id}`, { status: "disabled" });
+  expect(await answers()).toEqual([
+    [401, "unauthorized"],
+    [401, "disabled"],
+  ]);
+  await admin.call("PATCH", `/admin/users/${staff.id}`, { status: "active" });
+  expect(await answers()).toEqual([
+    [401, "unauthorized"],
+    [401, "unauthorized"],
+  ]);
 });
 
 test("codes and tokens are stored hashed", async () => {

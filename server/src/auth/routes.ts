@@ -25,7 +25,7 @@ export function signInRoutes(api: Api, context: Context): void {
   api.post(
     "/auth/verify",
     { schema: { summary: "Exchange a code for a session", security: [], body: codeAnswerSchema } },
-    async ({ body }) => startSession(context, await redeemCode(context, body.email, body.code)),
+    async ({ body, ip }) => startSession(context, await redeemCode(context, body, ip)),
   );
 
   api.post(

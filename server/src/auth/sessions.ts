@@ -3,10 +3,11 @@ import { and, eq, gt, lt, sql } from "drizzle-orm";
 import type { FastifyRequest } from "fastify";
 import { loadViewer } from "../access/viewer";
 import type { Context } from "../context";
+import type { Db } from "../db/database";
 import { prepareRead } from "../db/json";
 import { sessions, users } from "../db/schema";
 import { wireList } from "../db/synced";
-import { writeTransaction } from "../db/transactions";
+import { quickLane, writeTransaction } from "../db/transactions";
 import { ApiError } from "../http/api";
 import { hashOf, newToken } from "./secrets";
 
@@ -70,10 +71,17 @@ export async function startSession(
 export async function refreshSession(context: Context, refreshToken: string): Promise<SessionReply> {
   const now = context.now();
   const token = newToken();
+  const own = eq(sessions.refreshHash, hashOf(refreshToken));
+  const [holder] = await context.db
+    .select({ status: users.status })
+    .from(sessions)
+    .innerJoin(users, eq(users.id, sessions.userId))
+    .where(own);
+  if (holder?.status === "disabled") throw new ApiError(401, "disabled");
   const [session] = await context.db
     .update(sessions)
     .set(leaseOf(token, now))
-    .where(and(eq(sessions.refreshHash, hashOf(refreshToken)), gt(sessions.refreshExpiresAt, toInstant(now))))
+    .where(and(own, gt(sessions.refreshExpiresAt, toInstant(now))))
     .returning();
   if (!session) throw new ApiError(401, "unauthorized");
   return sessionReply(context, session.userId, token, refreshToken);
@@ -81,6 +89,15 @@ export async function refreshSession(context: Context, refreshToken: string): Pr
 
 export async function endSession({ db }: Context, refreshToken: string): Promise<void> {
   await db.delete(sessions).where(eq(sessions.refreshHash, hashOf(refreshToken)));
+}
+
+/** Ends a user's sign-ins for good. Their rows stay, so that a disabled user's phone can be told why. */
+export async function expireSessions(tx: Db, userId: string): Promise<void> {
+  const longAgo = toInstant(0);
+  await tx
+    .update(sessions)
+    .set({ tokenExpiresAt: longAgo, refreshExpiresAt: longAgo, markedAt: null, lastSyncAt: null })
+    .where(eq(sessions.userId, userId));
 }
 
 const isLive = and(
@@ -93,14 +110,19 @@ const readHolder = prepareRead<User & { signIn: string }>(
     from ${sessions} join ${users} on ${users.id} = ${sessions.userId} where ${isLive}`,
 );
 
-/** An onRequest hook: sets `request.user`, or answers 401. */
-export function requireSignIn(context: Context): (request: FastifyRequest) => Promise<void> {
+/** An onRequest hook: sets `request.user` when the token is live. */
+export function identifyCaller(context: Context): (request: FastifyRequest) => Promise<void> {
+  const db = quickLane(context.db);
   return async (request) => {
     const token = /^Bearer +(\S+)$/i.exec(request.headers.authorization ?? "")?.[1];
-    if (!token) throw new ApiError(401, "unauthorized");
-    const [holder] = await readHolder(context.db, { hash: hashOf(token), now: toInstant(context.now()) });
-    if (holder?.status !== "active") throw new ApiError(401, "unauthorized");
+    if (!token) return;
+    const [holder] = await readHolder(db, { hash: hashOf(token), now: toInstant(context.now()) });
+    if (holder?.status !== "active") return;
     const { signIn, ...user } = holder;
     Object.assign(request, { user, signIn });
   };
+}
+
+export async function requireSignIn({ user }: FastifyRequest): Promise<void> {
+  if (!user) throw new ApiError(401, "unauthorized");
 }

@@ -1,10 +1,10 @@
 import type { Language } from "@field/core";
 import { createTransport } from "nodemailer";
 import { CODE_LIFE_MINUTES } from "../auth/codes";
-import type { CodeMessage, Context } from "../context";
+import type { CodeMessage, Invitee } from "../context";
 import { isLoopback, type MailSettings } from "./settings";
 
-const WORDS: Record<Language, { subject: string; body(code: string): string }> = {
+const CODE_WORDS: Record<Language, { subject: string; body(code: string): string }> = {
   en: {
     subject: "Your Field Staff sign-in code",
     body: (code) =>
@@ -16,6 +16,23 @@ const WORDS: Record<Language, { subject: string; body(code: string): string }> =
       `लॉग इन करने के लिए आपका OTP है ${code}\n\nयह ${CODE_LIFE_MINUTES} मिनट तक, एक ही बार चलेगा। इसे किसी को न बताएँ। अगर आपने OTP नहीं माँगा था, तो इस मेल को अनदेखा करें।`,
   },
 };
+
+const INVITATION_SUBJECT = "You are invited to Field Staff / Field Staff का इनवाइट";
+
+function invitationWords({ name, email }: Invitee, address: string | undefined): string[] {
+  const [open, openInHindi] = address
+    ? [`Open it here:\n${address}`, `इसे यहाँ खोलें:\n${address}`]
+    : ["Ask your coordinator for the app.", "ऐप अपने कोऑर्डिनेटर से लें।"];
+  return [
+    `Hello ${name},\n\nYou are invited to the Field Staff app. ${open}\n\nSign in with ${email}. We will then mail you a code.`,
+    `नमस्ते ${name},\n\nआपको Field Staff ऐप का इनवाइट मिला है। ${openInHindi}\n\n${email} से लॉग इन करें। फिर हम आपको मेल पर OTP भेजेंगे।`,
+  ];
+}
+
+export interface Mailer {
+  sendCode(message: CodeMessage): Promise<void>;
+  sendInvitation(invitee: Invitee, address: string | undefined): Promise<void>;
+}
 
 /** Short enough that the app hears "mail is down" before its own time-out. */
 const PATIENCE_MS = 8000;
@@ -34,7 +51,7 @@ export async function printCode({ email, code }: CodeMessage): Promise<void> {
 }
 
 /** A refused login stops the start. A mail server that is down does not: signed-in phones can still sync. */
-export async function openMail({ url, from }: MailSettings): Promise<Context["sendCode"]> {
+export async function openMail({ url, from }: MailSettings): Promise<Mailer> {
   const transport = createTransport({
     url,
     requireTLS: !isLoopback(new URL(url).hostname),
@@ -49,20 +66,28 @@ export async function openMail({ url, from }: MailSettings): Promise<Context["se
     console.warn(`SMTP_URL cannot be used now (${fault.message}). Nobody can sign in until it can.`);
   });
 
-  return async ({ email, code, language }) => {
-    // Nobody has chosen a language before their first sign-in, so each mail has both, theirs first.
-    const [first, second] = language === "hi" ? [WORDS.hi, WORDS.en] : [WORDS.en, WORDS.hi];
-    await transport
-      .sendMail({
-        from,
-        to: { name: "", address: email },
-        subject: first.subject,
-        text: `${first.body(code)}\n\n---\n\n${second.body(code)}\n`,
-        headers: { "Auto-Submitted": "auto-generated" },
-      })
-      .catch((fault: MailFault) => {
+  async function send(email: string, subject: string, parts: string[]): Promise<void> {
+    await transport.sendMail({
+      from,
+      to: { name: "", address: email },
+      subject,
+      text: `${parts.join("\n\n---\n\n")}\n`,
+      headers: { "Auto-Submitted": "auto-generated" },
+    });
+  }
+
+  // Nobody has chosen a language before their first sign-in, so each mail has both.
+  return {
+    sendCode({ email, code, language }) {
+      const [theirs, other] = [CODE_WORDS[language], CODE_WORDS[language === "hi" ? "en" : "hi"]];
+      return send(email, theirs.subject, [theirs.body(code), other.body(code)]).catch((fault: MailFault) => {
         console.warn(`A sign-in code could not be sent through SMTP_URL (${kindOf(fault)}).`);
         throw fault;
       });
+    },
+    sendInvitation: (invitee, address) =>
+      send(invitee.email, INVITATION_SUBJECT, invitationWords(invitee, address)).catch((fault: MailFault) =>
+        console.warn(`An invitation could not be sent through SMTP_URL (${kindOf(fault)}).`),
+      ),
   };
 }

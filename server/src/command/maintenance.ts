@@ -1,10 +1,13 @@
 import { fields } from "@field/core";
 import { eq } from "drizzle-orm";
 import { existsSync } from "node:fs";
+import { writeFile } from "node:fs/promises";
 import { join } from "node:path";
 import { findUser } from "../access/viewer";
 import { changeUser, inviteUser } from "../admin/users";
 import type { Context } from "../context";
+import { dumpEmbedded } from "../db/dump";
+import { COMMAND_LIMITS } from "../db/postgres";
 import { users } from "../db/schema";
 import { ApiError } from "../http/api";
 import type { Installation } from "./listen";
@@ -30,7 +33,7 @@ async function withDatabase(
   // Run without the server's settings, a command would otherwise succeed on a new, empty database.
   if (!storage.databaseUrl && !existsSync(join(storage.dataDir, "database")))
     throw new Error(`There is no database in ${storage.dataDir}. Set DATABASE_URL or DATA_DIR as for serve.`);
-  const { db, close } = await openStorage(storage, migrations);
+  const { db, close } = await openStorage(storage, migrations, COMMAND_LIMITS);
   return work({ db, now: Date.now }).finally(close);
 }
 
@@ -47,5 +50,19 @@ export function invite(
   return withDatabase(storage, installation, async (context) => {
     await makeAdmin(context, email, name.data);
     return `${email} is an admin, and can now ask for a sign-in code in the app.`;
+  });
+}
+
+export function backUpTrial(storage: Storage, installation: Installation, file: string): Promise<string> {
+  if (storage.databaseUrl)
+    throw new Error("backup is for a trial. With DATABASE_URL set, back up with pg_dump.");
+  if (existsSync(file)) throw new Error(`${file} already exists. Choose another name.`);
+  return withDatabase(storage, installation, async ({ db }) => {
+    await writeFile(file, dumpEmbedded(db, installation.migrations), {
+      flag: "wx",
+      mode: 0o600,
+      flush: true,
+    });
+    return `The trial is in ${file}. It holds children's details: keep it private.`;
   });
 }

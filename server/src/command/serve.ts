@@ -15,23 +15,34 @@ async function ensureAdmin(context: Context, email: string | undefined): Promise
   return ["ADMIN_EMAIL is invited as the first admin."];
 }
 
+/** Never taken from a request, whose Host anyone can choose. */
+function addressToOpen({ publicUrl, proxies, host }: Settings, { url }: Running): string | undefined {
+  const isKnownByAnotherName = proxies || ["0.0.0.0", "::"].includes(host);
+  return publicUrl ?? (isKnownByAnotherName ? undefined : url);
+}
+
 export async function startServer(settings: Settings, installation: Installation): Promise<Running> {
   const { databaseUrl, dataDir, mail } = settings;
-  const sendCode = mail ? await openMail(mail) : printCode;
+  const mailer = mail && (await openMail(mail));
   const database = await openStorage(settings, installation.migrations);
-  const context = liveContext(database.db, settings.timeZone, sendCode);
+  const context = liveContext(database.db, settings.timeZone, mailer?.sendCode ?? printCode);
   const adminNotes = await ensureAdmin(context, settings.adminEmail);
   const app = await buildSite(context, settings, installation, databaseUrl ? "info" : "error");
   const running = await listen(app, database, settings);
+  const address = addressToOpen(settings, running);
+  context.sendInvitation = mailer && ((invitee) => mailer.sendInvitation(invitee, address));
 
   const trialNotes = [
-    `This is a trial, for this machine alone. Its embedded database is in ${dataDir}, and a power cut can lose it.`,
+    `This is a trial, for this machine alone. Its embedded database is in ${dataDir}.`,
     `Sign-in codes are ${mail ? "mailed" : "printed here"}. For real use, set DATABASE_URL: see field-staff --help.`,
   ];
   console.log(
-    [`Field Staff is serving at ${running.url}`, ...(databaseUrl ? [] : trialNotes), ...adminNotes].join(
-      "\n",
-    ),
+    [
+      `Field Staff is serving at ${running.url}`,
+      ...(databaseUrl ? [] : trialNotes),
+      ...adminNotes,
+      ...(address ? [] : ["Set PUBLIC_URL, so that invitations say which address to open."]),
+    ].join("\n"),
   );
   return running;
 }

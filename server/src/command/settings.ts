@@ -13,7 +13,8 @@ Settings, from the environment:
   DATA_DIR        folder of the embedded database, for a trial or the demo (./data)
   DATABASE_URL    PostgreSQL, which turns production on: postgres://user:password@host/name
   ADMIN_EMAIL     invited as admin when no admin exists
-  SMTP_URL        mail server for sign-in codes: smtps://user:password@host:465
+  PUBLIC_URL      the address that invitations give: https://staff.example.org
+  SMTP_URL        mail server for codes and invitations: smtps://user:password@host:465
   MAIL_FROM       sender of those mails: Field Staff <staff@example.org>
   TLS_CERT_FILE   certificate chain, in PEM
   TLS_KEY_FILE    its private key, in PEM
@@ -44,6 +45,7 @@ export interface Listening {
 
 export interface Settings extends Storage, Listening {
   adminEmail?: string;
+  publicUrl?: string;
   mail?: MailSettings;
 }
 
@@ -93,6 +95,10 @@ const serveSchema = z.object({
   ...storageSchema.shape,
   ...listeningSchema.shape,
   ADMIN_EMAIL: checked(fields.email, "must be an email address").optional(),
+  PUBLIC_URL: checked(
+    z.url({ protocol: /^https$/ }).refine((url) => new URL(url).href === `${new URL(url).origin}/`),
+    "must look like https://staff.example.org",
+  ).optional(),
   SMTP_URL: checked(
     z.url({ protocol: /^smtps?$/, hostname: /./ }),
     `must look like smtps://user:password@host:465 ${SPECIALS}`,
@@ -162,6 +168,7 @@ export function readSettings(environment: Environment): Settings {
     port: given.PORT,
     timeZone: given.TIME_ZONE,
     adminEmail: given.ADMIN_EMAIL,
+    publicUrl: given.PUBLIC_URL,
     mail: url && from ? { url, from } : undefined,
     certificate,
     proxies,

@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import { join } from "node:path";
 import { openEmbedded, openPostgres, type Database } from "../db/database";
+import type { Limits } from "../db/postgres";
 import type { Storage } from "./settings";
 
 /** A folder with this file in it is the demo's, and no other folder is. */
@@ -15,8 +16,12 @@ export function blaming(setting: string): (error: Error) => never {
 }
 
 /** The organisation's own database, migrated. */
-export async function openStorage({ databaseUrl, dataDir }: Storage, migrations: string): Promise<Database> {
-  if (databaseUrl) return openPostgres(databaseUrl, migrations).catch(blaming("DATABASE_URL"));
+export async function openStorage(
+  { databaseUrl, dataDir }: Storage,
+  migrations: string,
+  limits?: Limits,
+): Promise<Database> {
+  if (databaseUrl) return openPostgres(databaseUrl, migrations, limits).catch(blaming("DATABASE_URL"));
   if (existsSync(join(dataDir, DEMO_MARKER)))
     throw new Error(`DATA_DIR (${dataDir}) is the demo's folder. Choose another for real data.`);
   return openEmbedded(dataDir, migrations).catch(blaming("DATA_DIR"));

@@ -1,9 +1,12 @@
+import type { SQL } from "drizzle-orm";
 import { takeStamp, type Clock } from "./clock";
 import type { Db } from "./database";
+import { DatabaseUnavailable } from "./unavailable";
 
 /**
  * Every write to a synced table goes through here, and gives its rows `stamp`. The clock's row stays locked
  * until the commit, so stamps rise in commit order and a pull can miss nothing. Keep `work` short.
+ * On PostgreSQL it waits in the process's write queue, and throws `DatabaseUnavailable` when that takes too long.
  */
 export function writeTransaction<Result>(
   db: Db,
@@ -19,4 +22,18 @@ export function writeTransaction<Result>(
 /** All of `work`'s queries see the database at one moment. */
 export function snapshot<Result>(db: Db, work: (tx: Db) => Promise<Result>): Promise<Result> {
   return db.transaction(work, { isolationLevel: "repeatable read", accessMode: "read only" });
+}
+
+/** For one tiny read that must answer or fail at once. The embedded database has only one connection. */
+export function quickLane(db: Db): Db {
+  return db.quick ?? db;
+}
+
+/** For a write that the next one makes good, beside a read. It waits for no lock or disk, and may be lost. */
+export async function writeIfFree(db: Db, statement: SQL): Promise<void> {
+  try {
+    await quickLane(db).execute(statement);
+  } catch (error) {
+    if (!DatabaseUnavailable.behind(error)) throw error;
+  }
 }

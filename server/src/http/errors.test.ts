@@ -20,6 +20,7 @@ const JSON_TYPE = { "content-type": "application/json" };
 const GZIP = { ...JSON_TYPE, "content-encoding": "gzip" };
 const JPEG = { "content-type": "image/jpeg" };
 const ID = "3fa85f64-5717-4562-b3fc-2c963f66afa6";
+const pushOf = (payload) => `{"items":[{"id":"1","table":"students","op":"insert","payload":${payload}}]}`;
 const page = (position) => Buffer.from(JSON.stringify(position)).toString("base64url");
 
 test.each([
@@ -34,6 +35,8 @@ test.each([
   ["POST /sync/push", gzipSync(" ".repeat(LIMITS.pushBytes + 1)), GZIP, 413, "body_too_large"],
   ["POST /sync/push", { items: Array(LIMITS.pushItems + 1).fill({}) }, {}, 413, "too_many_items"],
   ["POST /sync/push", { items: [{ id: "a\u0000" }] }, {}, 400, "invalid_request"],
+  ["POST /sync/push", pushOf("[".repeat(900_000) + "]".repeat(900_000)), JSON_TYPE, 400, "json_too_complex"],
+  ["POST /sync/push", pushOf(`[${"[],".repeat(600_000)}0]`), JSON_TYPE, 400, "json_too_complex"],
   ["GET /sync/pull?since=yesterday", undefined, {}, 400, "invalid_request"],
   ["GET /sync/pull?page=nonsense", undefined, {}, 400, "invalid_page"],
   [
@@ -69,6 +72,11 @@ test("a gzipped push is accepted", async () => {
   const items = [itemOf("attendance", place.markOf(place.students[0]))];
   const reply = await place.tutor.call("POST", "/sync/push", gzipSync(JSON.stringify({ items })), GZIP);
   expect(reply.results).toEqual([{ id: items[0].id, result: "ok" }]);
+});
+
+test("brackets and quotes in a user's text are not taken for nesting", async () => {
+  const reason = `\\" ${"[{".repeat(100)} \\`;
+  expect(await place.tutor.save("deletionRequests", { reason })).toMatchObject({ reason });
 });
 
 const awkward = fc.oneof(

@@ -1,5 +1,7 @@
 import { asReason } from "@field/core";
 import type { FastifyError, FastifyReply, FastifyRequest } from "fastify";
+import { randomInt } from "node:crypto";
+import { DatabaseUnavailable } from "../db/unavailable";
 import { ApiError } from "./api";
 
 const CODE_OF_FAULT: Record<string, string> = {
@@ -15,6 +17,14 @@ const MOST_ISSUES = 10;
 
 function asRefusal(error: FastifyError | ApiError): ApiError | null {
   if (error instanceof ApiError) return error;
+  const unavailable = DatabaseUnavailable.behind(error);
+  if (unavailable) {
+    // Spread out, so that phones which were refused together do not return together.
+    const retryAfterSeconds = randomInt(5, 31);
+    return new ApiError(503, unavailable.fault ? "database_unavailable" : "overloaded", {
+      retryAfterSeconds,
+    });
+  }
   if (error.validation) {
     const issues = error.validation.slice(0, MOST_ISSUES).map(({ instancePath, message }) => ({
       field: instancePath.slice(1).replaceAll("/", ".") || error.validationContext,
@@ -42,7 +52,7 @@ export function replyWithError(
   reply: FastifyReply,
 ): void {
   const refusal = asRefusal(error);
-  if (!refusal)
+  if (!refusal || refusal.code === "database_unavailable")
     request.log.error({ fault: withoutValues(error), route: request.routeOptions.url }, "request failed");
   const { status, code, details } = refusal ?? new ApiError(500, "server_error");
   if (details.retryAfterSeconds) reply.header("retry-after", details.retryAfterSeconds);

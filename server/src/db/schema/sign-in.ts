@@ -3,17 +3,22 @@ import { index, integer, pgTable, text, uuid } from "drizzle-orm/pg-core";
 import { instant } from "./columns";
 import { users } from "./staff";
 
-export const signInCodes = pgTable("sign_in_codes", {
-  userId: uuid("user_id")
-    .primaryKey()
-    .references(() => users.id),
-  codeHash: text("code_hash").notNull(),
-  expiresAt: instant("expires_at").notNull(),
-  tries: integer("tries").notNull(),
-  /** Codes sent since `countedFrom`. */
-  sent: integer("sent").notNull(),
-  countedFrom: instant("counted_from").notNull(),
-});
+/** A code's row outlives it, since limits count by the hour and the day. */
+export const signInCodes = pgTable(
+  "sign_in_codes",
+  {
+    id: uuid("id").primaryKey().defaultRandom(),
+    userId: uuid("user_id")
+      .notNull()
+      .references(() => users.id),
+    codeHash: text("code_hash").notNull(),
+    sentAt: instant("sent_at").notNull(),
+    expiresAt: instant("expires_at").notNull(),
+    /** For each wrong try, a hash of the network that it came from. */
+    wrongTries: text("wrong_tries").array().notNull(),
+  },
+  (table) => [index().on(table.userId)],
+);
 
 export const sessions = pgTable(
   "sessions",
