@@ -4,6 +4,7 @@ import { buildApp } from "../app";
 import { zoneOffset, type Context } from "../context";
 import type { Database, Db } from "../db/database";
 import { ApiError, type Api } from "../http/api";
+import { fillSearchFields } from "../sync/search";
 import { pages } from "./pages";
 import type { Listening } from "./settings";
 import { blaming } from "./storage";
@@ -38,13 +39,14 @@ function requireHttps(app: Api): void {
   });
 }
 
-/** The API and the web build, not yet listening. */
+/** The API and the web build, ready to listen. */
 export async function buildSite(
   context: Context,
   { certificate, proxies }: Listening,
   { web }: Installation,
   logLevel: "info" | "error",
 ): Promise<Api> {
+  await fillSearchFields(context.db);
   const server = { logger: { level: logLevel }, trustProxy: proxies, https: certificate };
   const app = await buildApp(context, { server: server as FastifyServerOptions });
   if (certificate || proxies) requireHttps(app);

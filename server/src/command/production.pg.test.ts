@@ -30,6 +30,7 @@ test("the first admin signs in by mail, a phone syncs over HTTPS, and the log te
   const http = { client: backend.client, nativeGzip: false };
   const { email } = tutor.user;
   await requestCode(http, backend.url, email);
+  expect(mail.inbox.find(({ to }) => to === email).text).toContain(backend.url);
   expect(mail.inbox.at(-1).text).toMatch(/आपका OTP है.*Your sign-in code/s);
   const session = await verifyCode(http, backend.url, email, await backend.codeFor(email));
   const phone = await openEngine(testPorts({ http }), session);
@@ -60,7 +61,7 @@ test("the first admin signs in by mail, a phone syncs over HTTPS, and the log te
   const secrets = [session.token, session.refreshToken, admin.session.token, MAIL_PASSWORD];
   for (const secret of [...secrets, "Kamla", "Asha", "Child", "Test tutor", "@example.org"])
     expect(output).not.toContain(secret);
-  for (const { text } of mail.inbox)
+  for (const { text } of mail.inbox.filter(({ text }) => text.includes("sign-in code")))
     expect(output).not.toMatch(new RegExp(`(?<!"pid":)\\b${/\d{6}/.exec(text)[0]}\\b`));
 });
 
@@ -75,6 +76,38 @@ test("when mail is down the user is told, and can try again", async () => {
   expect((await signIn(backend)).user.role).toBe("admin");
   expect(command.output).toContain("could not be sent through SMTP_URL");
   expect(command.output).not.toContain(ADMIN_EMAIL);
+});
+
+test("an invitation is mailed in both languages with the address to open, and stands when mail is down", async () => {
+  const { backend, mail, command } = await startProduction({ PUBLIC_URL: "https://staff.example.org" });
+  const admin = await signIn(backend);
+  const invitation = { email: "mera@example.org", name: "मीरा <b>जोशी", role: "tutor", scopes: [] };
+  const { id } = await admin.call("POST", "/admin/users", invitation, {
+    "x-forwarded-host": "other.example",
+  });
+  await admin.call("PATCH", `/admin/users/${id}`, { email: "meera@example.org" });
+  expect(mail.inbox.slice(1).map(({ to }) => to)).toEqual(["mera@example.org", "meera@example.org"]);
+  for (const { text, raw } of mail.inbox.slice(1)) {
+    expect(text).toMatch(/Hello मीरा <b>जोशी,.*\n(https:\/\/staff\.example\.org)\s.*नमस्ते.*\n\1\s/s);
+    expect(raw).toContain("Content-Type: text/plain");
+  }
+
+  mail.refusing = true;
+  const unmailed = await admin.call("POST", "/admin/users", { ...invitation, email: "ravi@example.org" });
+  expect(unmailed.status).toBe("invited");
+  await eventually(() => expect(command.output).toContain("An invitation could not be sent"));
+  expect(command.output).not.toContain("ravi@");
+});
+
+test("ten pushes of nothing but brackets are refused by a server with little memory", async () => {
+  const { backend } = await startProduction({ NODE_OPTIONS: "--max-old-space-size=256" });
+  const admin = await signIn(backend);
+  const payload = "[".repeat(900_000) + "]".repeat(900_000);
+  const body = Buffer.from(`{"items":[{"id":"1","table":"schools","op":"insert","payload":${payload}}]}`);
+  const push = () => admin.request("POST", "/sync/push", body, { "content-type": "application/json" });
+  const replies = await Promise.all(Array.from({ length: 10 }, push));
+  expect(replies.map(({ body }) => body.error)).toEqual(Array(10).fill("json_too_complex"));
+  expect((await backend.request("GET", "/health")).status).toBe(200);
 });
 
 test("it starts while the mail server is away, and says so", async () => {
@@ -102,7 +135,8 @@ test("a setting that does not work stops the start, by name", async () => {
 test("behind a proxy, only what that proxy got over HTTPS is answered", async () => {
   const plain = { TLS_CERT_FILE: "", TLS_KEY_FILE: "" };
   const headers = { "x-forwarded-proto": "https" };
-  const { backend } = await startProduction({ ...plain, TRUST_PROXY: "127.0.0.1" });
+  const { backend, command } = await startProduction({ ...plain, TRUST_PROXY: "127.0.0.1" });
+  expect(command.output).toContain("Set PUBLIC_URL");
   const secure = await backend.request("GET", "/openapi.json", { headers });
   expect(secure).toMatchObject({ status: 200, headers: { "strict-transport-security": expect.any(String) } });
   expect((await backend.request("GET", "/openapi.json")).body.error).toBe("https_required");

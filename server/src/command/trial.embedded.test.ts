@@ -90,5 +90,6 @@ test("a command never succeeds on a database that it has just made", async () =>
   const DATA_DIR = scratchFolder();
   await expectRefusal(["invite", ADMIN_EMAIL], { DATA_DIR }, "There is no database");
   await expectRefusal(["invite", "asha"], { DATA_DIR }, "is not an email address");
+  await expectRefusal(["backup", join(DATA_DIR, "trial.sql")], { DATA_DIR }, "There is no database");
   expect(readdirSync(DATA_DIR)).toEqual([]);
 });
