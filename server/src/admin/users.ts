@@ -8,10 +8,11 @@ import {
 } from "@field/core";
 import { and, eq, ne } from "drizzle-orm";
 import { findUser } from "../access/viewer";
+import { expireSessions } from "../auth/sessions";
 import type { Context } from "../context";
 import type { Db } from "../db/database";
 import { isAmong } from "../db/json";
-import { centers, lapses, schools, scopes, sessions, signInCodes, students, users } from "../db/schema";
+import { centers, lapses, schools, scopes, signInCodes, students, users } from "../db/schema";
 import { writeTransaction } from "../db/transactions";
 import { ApiError } from "../http/api";
 
@@ -132,7 +133,7 @@ export async function applyUserChange(
       ...((moved || next.role !== user.role) && { resetStamp: stamp }),
     })
     .where(eq(users.id, id));
-  if (next.status !== "active") await tx.delete(sessions).where(eq(sessions.userId, id));
+  if (next.status !== "active") await expireSessions(tx, id);
   if (next.status === "disabled")
     await tx.delete(lapses).where(and(eq(lapses.table, "users"), eq(lapses.id, id)));
   // A code that went to a mistyped address must not work.

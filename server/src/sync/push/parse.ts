@@ -52,7 +52,10 @@ function namedIn(table: WritableTable, payload: object): KeyFields {
   const named: Record<string, unknown> = {};
   for (const field of Object.keys(declarationOf(table).references ?? {})) {
     const value = fieldOf(payload, field);
-    const ids = Array.isArray(value) ? value.flatMap((id) => wellFormed(fields.id, id) ?? []) : null;
+    const ids =
+      field.endsWith("Ids") && Array.isArray(value)
+        ? value.flatMap((id) => wellFormed(fields.id, id) ?? [])
+        : null;
     const found = ids ?? wellFormed(fields.id, value);
     if (found) named[field] = found;
   }
