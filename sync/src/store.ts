@@ -88,8 +88,9 @@ export class Store {
   }
 
   async note(notes: Partial<Notes>): Promise<void> {
+    const texts = Object.entries(notes).map(([name, value]) => [name, JSON.stringify(value ?? null)]);
     await this.db.runAsync("INSERT OR REPLACE INTO notes SELECT key, value FROM json_each(?)", [
-      JSON.stringify(notes),
+      JSON.stringify(Object.fromEntries(texts)),
     ]);
     this.notes = { ...this.notes, ...notes };
   }
