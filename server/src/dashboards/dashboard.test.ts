@@ -3,15 +3,17 @@ import {
   countMarks,
   isWithin,
   mondayOf,
+  shortId,
   startOfStep,
   stepsOf,
   studentsWhoWent,
   toInstant,
 } from "@field/core";
+import { sql } from "drizzle-orm";
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, describe, expect, test } from "vitest";
-import { createDistrict } from "../../test/district";
+import { createDistrict, createRunningBatch } from "../../test/district";
 import { startTestServer } from "../../test/server";
 
 let server;
@@ -24,6 +26,13 @@ const headline = ({ counts, attendance, progression }) => ({
   marks: [attendance.present, attendance.absent, attendance.excused],
   moved: [progression.progressed, progression.regressed],
 });
+
+const countsIn =
+  ({ levels }) =>
+  (levelId) => {
+    const { baseline = 0, now = 0 } = levels.find((count) => count.levelId === levelId) ?? {};
+    return `${baseline}/${now}`;
+  };
 
 const assessment = (district, student, order, daysAgo, fields = {}) => ({
   studentId: student.id,
@@ -140,9 +149,9 @@ describe("two districts", () => {
       figures(1, 1, 3, 2, [1, 1, 0], [0, 0]),
     ],
     [
-      "a school brings the centers held in it",
+      "a school brings its students' marks, wherever they were made",
       () => [server.admin, { school: north.school.id }],
-      figures(1, 1, 5, 2, [2, 1, 1], [1, 1]),
+      figures(1, 1, 5, 2, [2, 2, 1], [1, 1]),
     ],
     [
       "a school opens nothing more to its center's tutor",
@@ -247,6 +256,44 @@ describe("two districts", () => {
     expect(await north.coordinator.request("GET", `/dashboards?${query()}`)).toMatchObject({ status, body });
   });
 
+  test("children per level at baseline and now follow the filters", async () => {
+    const byOrder = async (staff, query?) =>
+      [1, 2, 3].map((order) => north.level(order).id).map(countsIn(await read(staff, query)));
+    expect(await byOrder(server.admin)).toEqual(["2/0", "0/2", "1/1"]);
+    expect(await byOrder(north.coordinator)).toEqual(["1/0", "0/1", "1/1"]);
+    expect(await byOrder(server.admin, { school: south.school.id })).toEqual(["1/0", "0/1", "0/0"]);
+    expect(await byOrder(north.coordinator, { to: north.day(-1) })).toEqual(["1/0", "0/1", "1/1"]);
+    expect(await byOrder(north.coordinator, { from: north.day(-45), to: north.day(-1) })).toEqual([
+      "1/0",
+      "0/1",
+      "0/0",
+    ]);
+    expect(await byOrder(server.admin, { program: "skills" })).toEqual(["0/0", "0/0", "0/0"]);
+  });
+
+  test("the CSV by school tells schools of one name apart, within reach and in either language", async () => {
+    const lines = async (staff, query?) =>
+      String(await staff.get("/dashboards/levels", query))
+        .trim()
+        .split("\r\n");
+    const school = `Sitapur,GPS Khairabad,,${shortId(south.school.id)}`;
+    expect(await lines(south.coordinator)).toEqual([
+      "District,School,UDISE code,School ID,Subject,Order,Level,Children at baseline,Children now,Assessed from,Assessed to",
+      `${school},Literacy,1,Beginner,1,0,,`,
+      `${school},Literacy,2,Letter,0,1,,`,
+    ]);
+    expect(await lines(server.admin, { language: "hi", to: north.day() })).toContain(
+      `${school},पढ़ना-लिखना,2,अक्षर,0,1,,${north.day()}`,
+    );
+    expect(await lines(north.teacher, { school: south.school.id })).toHaveLength(1);
+    const volunteer = await server.admin.invite("volunteer", [{ schoolId: north.school.id }]);
+    expect((await volunteer.request("GET", "/dashboards/levels")).status).toBe(403);
+    expect((await server.request("GET", "/dashboards/levels")).status).toBe(401);
+    expect(
+      (await server.admin.request("GET", "/dashboards/levels?from=2026-02-02&to=2026-02-01")).status,
+    ).toBe(400);
+  });
+
   test("deleting students and archiving a school move no figure", async () => {
     const views = () =>
       Promise.all(
@@ -279,7 +326,84 @@ describe("two districts", () => {
   });
 });
 
-test("every point equals what core counts from the rows", async () => {
+test("a school counts its own students' marks in a batch that they share with another's", async () => {
+  const { coordinator, school, students, markOf } = await createRunningBatch(server.admin, 3);
+  const other = await server.admin.save("schools", { name: "GIC", district: "Sitapur", state: "UP" });
+  await coordinator.saveAll("attendance", [
+    markOf(students[0]),
+    markOf(students[1]),
+    markOf(students[2], { status: "absent" }),
+  ]);
+  await server.db.execute(sql`update students set school_id = ${other.id} where id = ${students[2].id}`);
+  expect(headline(await read(server.admin, { school: school.id }))).toMatchObject({
+    students: 2,
+    marks: [2, 0, 0],
+  });
+  expect(headline(await read(coordinator, { school: other.id }))).toMatchObject({
+    students: 1,
+    marks: [0, 1, 0],
+  });
+});
+
+test("stored rows dated 1926 and 2199 count in the totals, and do not stretch the weeks", async () => {
+  const district = await createRunningBatch(server.admin, 2);
+  const { coordinator, students, markOf, day } = district;
+  await coordinator.saveAll("attendance", [markOf(students[0], { date: day(-30) }), markOf(students[1])]);
+  const [, stray] = await coordinator.saveAll("assessments", [
+    assessment(district, students[0], 1, 9, { type: "baseline" }),
+    assessment(district, students[0], 2, 0),
+  ]);
+  const weeks = ({ trend }) => trend.map(({ start }) => start);
+  const before = await read(coordinator);
+  // The API refuses these now, but older databases hold them.
+  await server.db.execute(
+    sql`update attendance set date = '1926-01-05' where student_id = ${students[1].id}`,
+  );
+  await server.db.execute(sql`update assessments set assessed_at = '2199-01-05' where id = ${stray.id}`);
+  const after = await read(coordinator);
+  expect([after.step, weeks(after), headline(after)]).toEqual(["week", weeks(before), headline(before)]);
+});
+
+test("steps follow a second baseline, an edit, a removal, a merge and a change of order", async () => {
+  const district = await createDistrict(server.admin);
+  const { admin, coordinator } = district;
+  const program = await admin.save("programs", { code: "literacy_numeracy", name_en: "Pilot", name_hi: "" });
+  const [low, high] = await admin.saveAll(
+    "levels",
+    [20, 21].map((order) => ({
+      programId: program.id,
+      subject: "literacy",
+      order,
+      label_en: `Step ${order}`,
+      label_hi: "",
+    })),
+  );
+  const [pupil, twin] = await district.addStudents(2);
+  const save = (student, level, daysAgo, type = "level") =>
+    coordinator.save("assessments", assessment(district, student, 1, daysAgo, { levelId: level.id, type }));
+  const moved = async (query?) => headline(await read(coordinator, query)).moved;
+
+  await save(pupil, high, 9, "baseline");
+  const second = await save(pupil, low, 5, "baseline");
+  expect(await moved()).toEqual([0, 1]);
+  await admin.edit("levels", low, { order: 22 });
+  expect(await moved()).toEqual([1, 0]);
+  await coordinator.edit("assessments", second, { assessedAt: district.day(-10) });
+  expect(await moved()).toEqual([0, 1]);
+  await coordinator.attempt("assessments", { id: second.id }, "delete");
+  expect(await moved()).toEqual([0, 0]);
+
+  await save(twin, district.level(1), 20, "baseline");
+  await save(twin, district.level(2), 15);
+  await coordinator.call("POST", `/students/${twin.id}/merge`, { into: pupil.id });
+  // She rose in both programs, and counts once in each and in all.
+  for (const chosen of [program.id, district.literacyProgramId, "literacy_numeracy"])
+    expect(await moved({ program: chosen })).toEqual([1, 0]);
+  const counts = countsIn(await read(coordinator));
+  expect([district.level(1).id, district.level(2).id, high.id].map(counts)).toEqual(["1/0", "0/0", "0/1"]);
+});
+
+test("every point and level count equals what core counts from the rows", async () => {
   const daysAgo = fc.oneof(fc.nat(3), fc.nat(400));
   const pupil = fc.nat(2);
   const taken = fc.record({
@@ -303,7 +427,7 @@ test("every point equals what core counts from the rows", async () => {
     const { coordinator, day } = district;
     const pupils = await district.addStudents(3);
     const group = await district.addGroup();
-    await district.addToGroup(group, pupils);
+    await district.addToGroup(group, pupils, { joinedAt: day(-400) });
     const start = server.now() - 1000;
     await coordinator.saveAll(
       "assessments",
@@ -326,17 +450,34 @@ test("every point equals what core counts from the rows", async () => {
       })),
     );
     const steps = stepsOf(await coordinator.synced("assessments"), coordinator.rows("levels"));
+    const levelIds = coordinator.rows("levels").map(({ id }) => id);
     const expected = (range) => ({
       ...countMarks(marks.filter(({ date }) => isWithin(date, range))),
       progressed: studentsWhoWent("up", steps, range).size,
       regressed: studentsWhoWent("down", steps, range).size,
     });
 
+    const expectedLevels = (range) => {
+      const histories = pupils.flatMap(({ id }) =>
+        ["literacy", "numeracy"].map((subject) =>
+          steps.filter(({ assessment }) => assessment.studentId === id && assessment.subject === subject),
+        ),
+      );
+      const ends = histories.flatMap((history) => {
+        const last = history.findLast(({ assessment }) => isWithin(assessment.assessedAt, range));
+        return last ? { baseline: history[0].level.id, now: last.level.id } : [];
+      });
+      const at = (end, id) => ends.filter((levels) => levels[end] === id).length;
+      return levelIds.map((id) => `${at("baseline", id)}/${at("now", id)}`);
+    };
+
     for (const ends of ranges) {
       const range = { from: day(-Math.max(...ends)), to: day(-Math.min(...ends)) };
       const reply = await read(server.admin, { ...range, school: district.school.id });
       expect({ ...reply.attendance, ...reply.progression }).toMatchObject(expected(range));
+      expect(levelIds.map(countsIn(reply))).toEqual(expectedLevels(range));
       expect(await read(coordinator, range)).toMatchObject({
+        levels: reply.levels,
         trend: reply.trend,
         progression: reply.progression,
       });

@@ -1,68 +1,65 @@
 import {
   attendancePct,
-  lastDays,
+  MARK_STATUSES,
   startOfStep,
   trendOver,
+  trendRange,
   type Dashboard,
   type Day,
-  type DayRange,
-  type MarkCounts,
-  type Movement,
+  type TrendPoint,
 } from "@field/core";
-import { loadViewer } from "../access/viewer";
 import { todayOf, type Context } from "../context";
 import { readList, readTogether } from "../db/json";
 import { snapshot } from "../db/transactions";
-import { ApiError } from "../http/api";
-import { assessedDays, headCounts, marksByDay, movementByStep } from "./queries";
-import { select, type Filters } from "./selection";
+import { resolveFilters, type Filters } from "./filters";
+import { daysWithMovement, firstMovesByDay, headCounts, levelCounts, marksByDay } from "./queries";
 
-/** With no `from`, a young organisation's trend still covers this many days. */
-const SHORTEST_OPEN_TREND = 28;
+const NO_MARKS = { present: 0, absent: 0, excused: 0 };
+const NO_MOVEMENT = { progressed: 0, regressed: 0 };
 
-/** An open start goes back to the first record. The end is today, or the last record when that is later. */
-function trendRange({ from, to }: Filters, recorded: Day[], today: Day): DayRange {
-  const days = [...recorded, to && to < today ? to : today, from ?? []].flat().sort();
-  const last = days.at(-1) ?? today;
-  const [first = last] = [...days, lastDays(last, SHORTEST_OPEN_TREND).from].sort();
-  return { from: from ?? first, to: last };
-}
-
-function pooled(days: MarkCounts[]): MarkCounts {
-  const sum = (status: keyof MarkCounts): number => days.reduce((total, day) => total + day[status], 0);
-  return { present: sum("present"), absent: sum("absent"), excused: sum("excused") };
-}
-
-export function dashboard(context: Context, userId: string, filters: Filters): Promise<Dashboard> {
+export function dashboard(context: Context, userId: string, asked: Filters): Promise<Dashboard> {
   return snapshot(context.db, async (tx) => {
-    const { reach } = await loadViewer(tx, userId);
-    if (!reach.seesEngagement) throw new ApiError(403, "role_not_allowed");
-    const selection = await select(tx, reach, filters);
-    const { counts, marks, assessed } = await readTogether(tx, {
-      counts: headCounts(selection),
-      marks: marksByDay(selection),
-      assessed: assessedDays(selection),
+    const filters = await resolveFilters(tx, userId, asked);
+    const { heads, marks, levels, movedOn } = await readTogether(tx, {
+      heads: headCounts(filters),
+      marks: marksByDay(filters),
+      levels: levelCounts(filters),
+      movedOn: daysWithMovement(filters),
     });
-    const recorded = [...marks.map(({ date }) => date), ...assessed.filter((day) => day !== null)];
+    const recorded = [...marks.map(({ date }) => date), ...movedOn];
     const { step, starts } = trendOver(trendRange(filters, recorded, todayOf(context)));
-    const movements = assessed[0] ? await readList(tx, movementByStep(selection, step)) : [];
+    const moves = movedOn.length > 0 ? await readList(tx, firstMovesByDay(filters, step)) : [];
 
-    const movedIn = (start: Day | null): Movement => {
-      const { progressed = 0, regressed = 0 } = movements.find((row) => row.start === start) ?? {};
-      return { progressed, regressed };
-    };
-    const days = marks.map((day) => ({ ...day, start: startOfStep(day.date, step) }));
-    const total = pooled(marks);
+    // A stray date is in the totals, and in no point.
+    const points = new Map<Day, TrendPoint>(
+      starts.map((start) => [start, { start, ...NO_MARKS, ...NO_MOVEMENT }]),
+    );
+    const attendance = { ...NO_MARKS };
+    for (const day of marks) {
+      const point = points.get(startOfStep(day.date, step));
+      for (const status of MARK_STATUSES) {
+        attendance[status] += day[status];
+        if (point) point[status] += day[status];
+      }
+    }
+    const progression = { ...NO_MOVEMENT };
+    for (const { date, way, inPeriod, inPoint } of moves) {
+      const point = points.get(startOfStep(date, step));
+      progression[way] += inPeriod;
+      if (point) point[way] += inPoint;
+    }
+
+    const { cohortIds, ...counts } = heads;
     return {
-      counts,
-      attendance: { ...total, pct: attendancePct(total) },
-      progression: movedIn(null),
+      from: filters.from,
+      to: filters.to,
+      counts: { ...counts, cohorts: cohortIds.length },
+      cohortIds,
+      attendance: { ...attendance, pct: attendancePct(attendance) },
+      progression,
+      levels,
       step,
-      trend: starts.map((start) => ({
-        start,
-        ...pooled(days.filter((day) => day.start === start)),
-        ...movedIn(start),
-      })),
+      trend: [...points.values()],
     };
   });
 }

@@ -3,9 +3,11 @@ import { z } from "zod";
 import type { Context } from "../context";
 import type { Api } from "../http/api";
 import { sendIfChanged } from "../http/etag";
+import { csvLanguage, sendCsv } from "../reports/csv-reply";
 import { dashboard } from "./dashboard";
+import { levelsCsv } from "./levels-csv";
 
-const querystring = z
+const filters = z
   .object({
     program: fields
       .orElse(fields.label.toLowerCase(), null)
@@ -21,11 +23,27 @@ export function dashboardRoutes(api: Api, context: Context): void {
     "/dashboards",
     {
       schema: {
-        summary: "Counts, with attendance and progression trends, within the user's reach",
-        querystring,
+        summary: "Counts, children per level, and attendance and progression trends, within the user's reach",
+        querystring: filters,
       },
     },
     async ({ user, query }, reply) =>
       sendIfChanged(reply, JSON.stringify(await dashboard(context, user.id, query))),
+  );
+
+  api.get(
+    "/dashboards/levels",
+    {
+      schema: {
+        summary: "The dashboard's children per level, by school, as a CSV",
+        querystring: filters.safeExtend({ language: csvLanguage }),
+      },
+    },
+    async ({ user, query }, reply) =>
+      sendCsv(
+        reply,
+        "levels-by-school",
+        await levelsCsv(context, user.id, query, query.language ?? user.language),
+      ),
   );
 }

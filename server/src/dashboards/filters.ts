@@ -1,21 +1,20 @@
-import type { Day, ProgramCode, Reach } from "@field/core";
+import type { OpenRange, ProgramCode, Reach } from "@field/core";
 import { sql } from "drizzle-orm";
+import { loadViewer } from "../access/viewer";
 import type { Db } from "../db/database";
 import { asList, readTogether } from "../db/json";
 import { centers, programs, schools } from "../db/schema";
 import { ApiError } from "../http/api";
 
 /** Null does not filter. */
-export interface Filters {
+export interface Filters extends OpenRange {
   /** An id or a code. */
   program: string | null;
   school: string | null;
-  from: Day | null;
-  to: Day | null;
 }
 
 /** The filters as ids, with the reach. They only ever narrow it. */
-export interface Selection extends Pick<Filters, "from" | "to"> {
+export interface ResolvedFilters extends OpenRange {
   reach: Reach;
   /** Several programs can share a code. */
   program: { code: ProgramCode; ids: string[] } | null;
@@ -23,11 +22,13 @@ export interface Selection extends Pick<Filters, "from" | "to"> {
   school: { id: string; centerIds: string[] } | null;
 }
 
-export async function select(
+export async function resolveFilters(
   db: Db,
-  reach: Reach,
+  userId: string,
   { program, school, from, to }: Filters,
-): Promise<Selection> {
+): Promise<ResolvedFilters> {
+  const { reach } = await loadViewer(db, userId);
+  if (!reach.seesEngagement) throw new ApiError(403, "role_not_allowed");
   const found = await readTogether(db, {
     programs: asList<{ id: string; code: ProgramCode }>(
       sql`select id, code from ${programs} where ${program}::text in (id::text, code)`,

@@ -1,0 +1,58 @@
+// The words of the reports that the server writes as CSV.
+import type { Language } from "@field/core";
+
+const en = {
+  id: "ID",
+  name: "Name",
+  deletedStudent: "Deleted student",
+  present: "Present",
+  absent: "Absent",
+  excused: "Excused",
+  attendancePct: "Attendance %",
+  batch: "Batch",
+  center: "Center",
+  group: "Group",
+  school: "School",
+  district: "District",
+  udiseCode: "UDISE code",
+  schoolId: "School ID",
+  subject: "Subject",
+  literacy: "Literacy",
+  numeracy: "Numeracy",
+  order: "Order",
+  level: "Level",
+  baseline: "Children at baseline",
+  now: "Children now",
+  atEnd: "Children at the period's end",
+  from: "Assessed from",
+  to: "Assessed to",
+};
+
+const hi: typeof en = {
+  id: "ID",
+  name: "नाम",
+  deletedStudent: "जानकारी हटा दी गई",
+  present: "हाज़िर (P)",
+  absent: "गैरहाज़िर (A)",
+  excused: "छुट्टी (E)",
+  attendancePct: "हाज़िरी %",
+  batch: "बैच",
+  center: "सेंटर",
+  group: "ग्रुप",
+  school: "स्कूल",
+  district: "ज़िला",
+  udiseCode: "UDISE कोड",
+  schoolId: "स्कूल की ID",
+  subject: "विषय",
+  literacy: "पढ़ना-लिखना",
+  numeracy: "गणित",
+  order: "क्रम",
+  level: "लेवल",
+  baseline: "बेसलाइन पर बच्चे",
+  now: "अभी बच्चे",
+  atEnd: "अवधि के आखिर में बच्चे",
+  from: "टेस्ट इस तारीख से",
+  to: "टेस्ट इस तारीख तक",
+};
+
+export const CSV_WORDS: Record<Language, typeof en> = { en, hi };
