@@ -6,7 +6,7 @@ export type CsvCell = string | number | boolean | null | undefined;
 export type CsvRow = readonly CsvCell[];
 
 /** Excel reads a file as UTF-8 only when it starts with this. */
-const BYTE_ORDER_MARK = "\ufeff";
+export const BYTE_ORDER_MARK = "\ufeff";
 const NEWLINE = "\r\n";
 
 /**

@@ -9,7 +9,6 @@ interface Filters {
   period: Period;
 }
 
-// All time asks the same question every day, so yesterday's cached answer still serves offline.
 const UNFILTERED: Filters = { program: "", school: "", period: "all_time" };
 
 export const useDashboardFilters = create<Filters>(() => UNFILTERED);

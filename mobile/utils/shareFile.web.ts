@@ -4,3 +4,6 @@ export async function shareTextFile(name: string, text: string, mimeType: string
   Object.assign(document.createElement("a"), { href, download: name }).click();
   URL.revokeObjectURL(href);
 }
+
+/** Downloads are the user's own, and out of the page's reach. */
+export function clearSharedFiles(): void {}

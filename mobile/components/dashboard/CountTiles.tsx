@@ -1,9 +1,10 @@
-import type { Dashboard } from "@field/core";
+import { compareText, sortedByName, type Dashboard } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card, Icon, Text } from "@/components/ui";
 import { useFormat } from "@/locales/format";
+import type { Metadata } from "@/queries/metadata";
 
 const TILES = [
   ["schools", "school"],
@@ -36,4 +37,24 @@ export function CountTiles({ counts }: Pick<Dashboard, "counts">): ReactElement 
       })}
     </View>
   );
+}
+
+/** Each program has cohorts of its own, often under the same names. */
+export function CohortNames({
+  cohortIds,
+  metadata,
+}: Pick<Dashboard, "cohortIds"> & { metadata: Metadata }): ReactElement[] {
+  const { t, format, rows } = metadata;
+  const counted = rows.cohorts
+    .filter(({ id }) => cohortIds.includes(id))
+    .sort((a, b) => compareText(b.startDate, a.startDate));
+  return sortedByName(rows.programs, format.label).flatMap((program) => {
+    const names = counted.filter(({ programId }) => programId === program.id).map(({ name }) => name);
+    if (names.length === 0) return [];
+    return (
+      <Text key={program.id} variant="caption" tone="muted">
+        {t("dashboard.cohortsOf", { program: format.label(program), names: names.join(", ") })}
+      </Text>
+    );
+  });
 }

@@ -19,7 +19,12 @@ function Trend(
   const label = t(`dashboard.${props.of}.by.${step}`);
   const points = trend.map((point) => {
     const year = point.start.slice(0, 4);
-    const labels = { week: format.date(point.start), month: `${format.month(point.start)} ${year}`, year };
+    const labels = {
+      day: format.date(point.start),
+      week: format.date(point.start),
+      month: `${format.month(point.start)} ${year}`,
+      year,
+    };
     return { label: labels[step], value: props.valueOf(point) };
   });
   return (

@@ -19,7 +19,7 @@ interface Props {
 }
 
 const EDGE = 8;
-const AXIS_WIDTH = 40;
+const AXIS_WIDTH = 44;
 const SECTIONS = 4;
 
 /** The least top of an axis that holds the values and has whole numbers on its lines. */
@@ -41,6 +41,8 @@ export function TrendChart({ label, points, second, unit = "percent", height = 1
   const [frameWidth, setFrameWidth] = useState(0);
   const width = frameWidth - AXIS_WIDTH;
   const values = points.map((point) => point.value);
+  const top = unit === "percent" ? 100 : axisTop([...values, ...(second?.values ?? [])].map(Number));
+  const write = unit === "percent" ? format.percent : format.count;
   const say = unit === "percent" ? format.spokenPercent : format.spokenCount;
   const speak = (name: string, line: Values): string =>
     `${name}: ${points.map((point, index) => `${point.label} ${say(line[index] ?? null)}`).join(", ")}`;
@@ -102,8 +104,11 @@ export function TrendChart({ label, points, second, unit = "percent", height = 1
             initialSpacing={EDGE}
             endSpacing={0}
             spacing={(width - 2 * EDGE) / Math.max(1, points.length - 1)}
-            maxValue={unit === "percent" ? 100 : axisTop([...values, ...(second?.values ?? [])].map(Number))}
-            yAxisLabelSuffix={unit === "percent" ? "%" : ""}
+            maxValue={top}
+            // Left to itself, the chart writes a short axis as "1.0, 2.0".
+            yAxisLabelTexts={Array.from({ length: SECTIONS + 1 }, (_, line) =>
+              write((top * line) / SECTIONS),
+            )}
           />
         )}
       </View>

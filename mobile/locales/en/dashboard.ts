@@ -6,10 +6,15 @@ export const dashboard = {
   counts: { schools: "Schools", cohorts: "Cohorts", students: "Students", activeTutors: "Active tutors" },
   attendance: {
     title: "Attendance",
-    basis: "{{present}} present of {{marks}}",
+    basis: "Present {{present}} of {{marks}} times",
     excused: "{{excused}} excused, not counted",
     none: "Nobody was marked present or absent in this period.",
-    by: { week: "Attendance by week", month: "Attendance by month", year: "Attendance by year" },
+    by: {
+      day: "Attendance by day",
+      week: "Attendance by week",
+      month: "Attendance by month",
+      year: "Attendance by year",
+    },
   },
   progression: {
     title: "Progression",
@@ -18,10 +23,22 @@ export const dashboard = {
     down_one: "{{students}} student moved down",
     down_other: "{{students}} students moved down",
     by: {
+      day: "Students who moved up, by day",
       week: "Students who moved up, by week",
       month: "Students who moved up, by month",
       year: "Students who moved up, by year",
     },
+  },
+  cohortsOf: "Cohorts in {{program}}: {{names}}",
+  levels: {
+    title: "Children per level",
+    baseline: "At baseline",
+    now: "Now",
+    atEnd: "On {{date}}",
+    assessed_one: "{{students}} child assessed",
+    assessed_other: "{{students}} children assessed",
+    none: "Nobody was assessed in this subject in this period.",
+    share: "Share by school (CSV)",
   },
   howCounted:
     "Schools, students and tutors are counted as of today, whatever the period. Students include those who have left or whose data was deleted. Work that a phone has not sent yet is not counted.",

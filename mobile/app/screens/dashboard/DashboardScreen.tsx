@@ -1,8 +1,10 @@
 import { isHeadOffice, rangeOfPeriod, type Dashboard } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { CountTiles } from "@/components/dashboard/CountTiles";
+import { View } from "react-native";
+import { CohortNames, CountTiles } from "@/components/dashboard/CountTiles";
 import { DashboardFilters } from "@/components/dashboard/DashboardFilters";
+import { LevelsCard } from "@/components/dashboard/LevelsCard";
 import { AttendanceCard, ProgressionCard } from "@/components/dashboard/TrendCards";
 import { Notice, QueryState, Screen, SectionTitle, Text } from "@/components/ui";
 import { useUser } from "@/contexts/services";
@@ -21,7 +23,10 @@ export function DashboardScreen(): ReactElement {
   const metadata = useMetadata().data;
   const { program, school, period } = useDashboardFilters();
   const range = rangeOfPeriod(period, useToday());
-  const query = useServerFigures<Dashboard>("/dashboards", { program, school, ...range });
+  const params = { program, school, ...range };
+  // Offline after midnight, "Last 30 days" is yesterday's answer, under its own dates.
+  const query = useServerFigures<Dashboard>("/dashboards", params, { savedAs: { program, school, period } });
+  const { from, to } = query.data ?? range ?? {};
   const { updatedAt, error, isFetching, refetch } = query;
   const hasLevels = metadata?.rows.programs.find(({ id }) => id === program)?.code !== "skills";
   return (
@@ -32,7 +37,7 @@ export function DashboardScreen(): ReactElement {
       onRefresh={refetch}
     >
       {metadata && <DashboardFilters metadata={metadata} />}
-      {range && <SectionTitle title={format.range(range)} />}
+      {from && to && <SectionTitle title={format.range({ from, to })} />}
       <QueryState query={query}>
         {(figures) => (
           <>
@@ -41,8 +46,16 @@ export function DashboardScreen(): ReactElement {
             )}
             {!isHeadOffice(role) && <Notice message={t("dashboard.yourReach")} />}
             <CountTiles counts={figures.counts} />
+            {metadata && (
+              <View>
+                <CohortNames cohortIds={figures.cohortIds} metadata={metadata} />
+              </View>
+            )}
             <AttendanceCard figures={figures} />
             {hasLevels && <ProgressionCard figures={figures} />}
+            {hasLevels && metadata && (
+              <LevelsCard figures={figures} levels={metadata.rows.levels} filters={params} />
+            )}
             <Text variant="caption" tone="muted">
               {t("dashboard.howCounted")}
             </Text>
