@@ -1,6 +1,7 @@
 // Rows cross the driver as JSON, many sets to a statement: one round trip, and the same types on both databases.
 import { getTableColumns, getTableName, sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import { PgDialect, type PgColumn, type PgTable } from "drizzle-orm/pg-core";
+import { hash } from "node:crypto";
 import type { Db } from "./database";
 import { INSTANT_TYPE } from "./schema/columns";
 
@@ -29,16 +30,31 @@ export function asList<Row>(query: SQL): SQL<Row[]> {
   return sql`(select coalesce(json_agg(found), '[]') from (${query}) found)`;
 }
 
+const dialect = new PgDialect();
+
+/** Planning a push of marks takes longer than running it. Each text stays on each connection, so use few. */
+export interface Planning {
+  planOnce?: boolean;
+}
+
+async function run(db: Db, statement: SQL, { planOnce }: Planning): Promise<unknown[]> {
+  const query = dialect.sqlToQuery(statement);
+  const name = planOnce ? hash("sha1", query.sql) : undefined;
+  const found = await db._.session.prepareQuery(query, undefined, name, false).execute();
+  return (found as { rows: unknown[] }).rows;
+}
+
 /** Evaluates each named expression, all in one statement. */
 export async function readTogether<Values extends object>(
   db: Db,
   expressions: { [Name in keyof Values]: SQL<Values[Name]> },
+  planning: Planning = {},
 ): Promise<Values> {
   const named = Object.entries<SQL>(expressions).map(
     ([name, value]) => sql`${value} as ${sql.identifier(name)}`,
   );
-  const { rows } = await db.execute(sql`select ${sql.join(named, sql`, `)}`);
-  return rows[0] as Values;
+  const [values] = await run(db, sql`select ${sql.join(named, sql`, `)}`, planning);
+  return values as Values;
 }
 
 /** A query with placeholders: built once, and planned once for each connection. One plan must suit all values. */
@@ -46,7 +62,7 @@ export function prepareRead<Row>(
   name: string,
   select: SQL,
 ): (db: Db, placeholders: Record<string, unknown>) => Promise<Row[]> {
-  const query = new PgDialect().sqlToQuery(select);
+  const query = dialect.sqlToQuery(select);
   return async (db, placeholders) => {
     const found = await db._.session.prepareQuery(query, undefined, name, false).execute(placeholders);
     return (found as { rows: Row[] }).rows;
@@ -71,8 +87,8 @@ export function insertRows(table: PgTable, rows: object[], key?: PgColumn[]): SQ
 }
 
 /** Runs writes as one statement. No two may touch the same row, and none sees another's effect. */
-export async function writeTogether(db: Db, writes: SQL[]): Promise<void> {
+export async function writeTogether(db: Db, writes: SQL[], planning: Planning = {}): Promise<void> {
   if (writes.length === 0) return;
   const steps = writes.map((write, index) => sql`${sql.raw(`step${index}`)} as (${write})`);
-  await db.execute(sql`with ${sql.join(steps, sql`, `)} select 1`);
+  await run(db, sql`with ${sql.join(steps, sql`, `)} select 1`, planning);
 }

@@ -2,7 +2,7 @@
 import { declarationOf, TABLE_NAMES, type TableName } from "@field/core";
 import { getTableColumns, sql, type SQL } from "drizzle-orm";
 import type { Db } from "../../db/database";
-import { asList, isAmong, readTogether, selectList, type Columns } from "../../db/json";
+import { asList, isAmong, readTogether, selectList, type Columns, type Planning } from "../../db/json";
 import { attendance, lapses, merges, removedRows } from "../../db/schema";
 import { hasKeyAmong, SQL_TABLES } from "../../db/synced";
 import type { Lapse, Merge, Stored, WorkingSet } from "./working-set";
@@ -59,6 +59,7 @@ export async function fill<Also extends object>(
   set: WorkingSet,
   wanted: () => Iterable<Lookup>,
   also: { [Name in keyof Also]: SQL<Also[Name]> },
+  planning: Planning = {},
 ): Promise<Also> {
   const asked = new Map<string, Set<string>>();
   let first: Also | undefined;
@@ -73,7 +74,7 @@ export async function fill<Also extends object>(
     }
     if (first && round.size === 0) return first;
     const lists = { ...listsOf(round), ...(!first && also) };
-    const found = await readTogether<Found & Also>(tx, lists as never);
+    const found = await readTogether<Found & Also>(tx, lists as never, first ? {} : planning);
     first ??= found;
     for (const table of TABLE_NAMES) for (const row of found[table] ?? []) set.load(table, row, false);
     for (const { table, row } of found.removed ?? []) set.load(table, row, true);

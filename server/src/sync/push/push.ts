@@ -75,6 +75,8 @@ export async function push(
   const items = rawItems.map(parseItem);
   const requests = items.flatMap(({ request }) => request ?? []);
   const { signIn, afterRestore = false } = options;
+  const marks = requests.filter(({ table }) => table === "attendance").length;
+  const planning = { planOnce: marks === requests.length };
 
   async function hear(tx: Db, clock: Clock): Promise<Judged[]> {
     const moment = { now: context.now(), utcOffsetMinutes: context.utcOffsetMinutes() };
@@ -83,12 +85,18 @@ export async function push(
     const latest = moment.now < clock.startedAt ? toInstant(clock.value) : now;
     const set = new WorkingSet();
     const actors = new Actors(set, user, moment, options.asCoordinator && user.role === "admin");
-    const { earlier } = await fill(tx, set, wantedBy(set, actors, requests), {
-      earlier: receiptsOf(
-        user.id,
-        items.map(({ id }) => id),
-      ),
-    });
+    const { earlier } = await fill(
+      tx,
+      set,
+      wantedBy(set, actors, requests),
+      {
+        earlier: receiptsOf(
+          user.id,
+          items.map(({ id }) => id),
+        ),
+      },
+      planning,
+    );
 
     const hearing = { ...moment, set, actors, requests, now, latest, afterRestore };
     const known = new Map(earlier.map((receipt) => [receipt.itemId, receipt]));
@@ -103,12 +111,17 @@ export async function push(
     if (options.dryRun || (options.allOrNothing && refused)) return judged;
 
     const issued = [...known.values()].slice(earlier.length);
-    await storeSet(tx, set, clock.value, now, [
-      ...(issued.length > 0 ? [insertRows(receipts, issued)] : []),
-      ...(signIn && requests.some(({ table }) => table === "attendance")
-        ? [noteMarksSent(signIn, moment.now)]
-        : []),
-    ]);
+    await storeSet(
+      tx,
+      set,
+      clock.value,
+      now,
+      [
+        ...(issued.length > 0 ? [insertRows(receipts, issued)] : []),
+        ...(signIn && marks > 0 ? [noteMarksSent(signIn, moment.now)] : []),
+      ],
+      planning,
+    );
     // By the earlier of two times, so that one write under a wrong clock sweeps nothing.
     await sweep(context.db, tx, Math.min(moment.now, clock.previous));
     return judged;

@@ -2,7 +2,7 @@
 import { fieldOf, placeIdOf, type Instant, type KeyFields, type WritableTable } from "@field/core";
 import { sql, type SQL } from "drizzle-orm";
 import type { Db } from "../../db/database";
-import { insertRows, writeTogether } from "../../db/json";
+import { insertRows, writeTogether, type Planning } from "../../db/json";
 import { removedRows } from "../../db/schema";
 import { hasKeyAmong, keyColumns, SQL_TABLES } from "../../db/synced";
 import { searchFieldsOf } from "../search";
@@ -39,6 +39,7 @@ export async function storeSet(
   stamp: number,
   now: Instant,
   also: SQL[] = [],
+  planning: Planning = {},
 ): Promise<void> {
   const outcomes = set.outcomes();
   const writes = [...new Set(outcomes.map(({ table }) => table))].flatMap((table) =>
@@ -48,7 +49,7 @@ export async function storeSet(
       stamp,
     ),
   );
-  await writeTogether(tx, [...writes, ...also]);
+  await writeTogether(tx, [...writes, ...also], planning);
   await recordMoves(tx, outcomes, stamp);
   await recordReassignments(tx, set.writes, stamp, now);
 }
