@@ -8,7 +8,8 @@ CREATE TABLE "lapses" (
 	"table" text NOT NULL,
 	"id" uuid NOT NULL,
 	"was" json NOT NULL,
-	"ended_at" timestamp (3) with time zone NOT NULL
+	"ended_at" timestamp (3) with time zone NOT NULL,
+	"resent" boolean NOT NULL
 );
 --> statement-breakpoint
 CREATE TABLE "merges" (

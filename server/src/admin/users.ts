@@ -123,7 +123,13 @@ export async function applyUserChange(
   if (lostScope || next.role !== user.role)
     await tx
       .insert(lapses)
-      .values({ table: "users", id, was: { id, role: user.role, scopes: user.scopes }, endedAt: now });
+      .values({
+        table: "users",
+        id,
+        was: { id, role: user.role, scopes: user.scopes },
+        endedAt: now,
+        resent: asked.updatedAt !== undefined,
+      });
   await tx
     .update(users)
     .set({

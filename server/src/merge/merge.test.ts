@@ -152,3 +152,13 @@ test("a merge that cannot be made says why", async () => {
     "400 invalid_request",
   ]);
 });
+
+test("a mark made and taken back on the duplicate leaves none", async () => {
+  const { tutor, coordinator, students, markOf } = await createRunningBatch(server.admin, 2);
+  const items = ["insert", "delete"].map((op) =>
+    itemOf("attendance", markOf(students[0], { updatedAt: tick() }), op),
+  );
+  await merge(coordinator, students[0], students[1]);
+  expect(await tutor.push(items)).toMatchObject([{ result: "ok" }, { result: "ok" }]);
+  expect(await tutor.synced("attendance")).toEqual([]);
+});

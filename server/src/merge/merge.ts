@@ -43,14 +43,15 @@ export function mergeStudents(context: Context, user: User, id: string, intoId: 
 
     const { schoolId, createdBy, creatorLeft } = set.require("students", id);
     const left = [schoolId, createdBy, ...placesOf(set, id)].map((placeId): Departure => [placeId, id]);
-    const now = toInstant(moment.now);
     moveHistory(set, id, intoId, user.id);
-    await storeSet(tx, set, stamp, now);
+    await storeSet(tx, set, stamp);
     await recordDepartures(tx, left, stamp);
     await recordArrivals(tx, [intoId], stamp);
     await tx.delete(photos).where(eq(photos.studentId, id));
     await tx.delete(students).where(eq(students.id, id));
     await tx.update(merges).set({ intoId }).where(eq(merges.intoId, id));
-    await tx.insert(merges).values({ id, intoId, schoolId, createdBy, creatorLeft, mergedAt: now });
+    await tx
+      .insert(merges)
+      .values({ id, intoId, schoolId, createdBy, creatorLeft, mergedAt: toInstant(moment.now) });
   });
 }

@@ -65,6 +65,36 @@ test("after a restore, an item that waits for another phone's leaves no receipt"
   expect((await send())[0]).toEqual(["ok", undefined]);
 });
 
+test.each([true, false])(
+  "work that a handover overtook is accepted only if that was sent again: %s",
+  async (afterRestore) => {
+    const { tutor, coordinator, batch, students } = await createRunningBatch(server.admin, 1);
+    const edit = itemOf("students", { id: students[0].id, grade: 9, updatedAt: tick() });
+    tick();
+    await coordinator.call("POST", "/sync/push", {
+      items: [itemOf("batches", { id: batch.id, tutorIds: [] })],
+      afterRestore,
+    });
+    const { results } = await tutor.call("POST", "/sync/push", { items: [edit], afterRestore: true });
+    expect(results[0].result).toBe(afterRestore ? "ok" : "forbidden");
+  },
+);
+
+test("work that a deletion overtook keeps its figures, and loses its notes", async () => {
+  const { tutor, students, deleteStudent, level, day } = await createRunningBatch(server.admin, 1);
+  await deleteStudent(students[0]);
+  const assessment = {
+    studentId: students[0].id,
+    subject: "literacy",
+    type: "level",
+    levelId: level(1).id,
+    assessedAt: day(),
+  };
+  const items = [itemOf("assessments", { ...assessment, notes: "Shy" }), itemOf("students", students[0])];
+  const { results } = await tutor.call("POST", "/sync/push", { items, afterRestore: true });
+  expect(results).toMatchObject([{ result: "ok", row: { notes: null } }, { reason: "student_deleted" }]);
+});
+
 test.each([365, -365])("a clock that jumps %i days for one write leaves no trace", async (days) => {
   const { tutor, coordinator, students, markOf, day } = await createRunningBatch(server.admin, 2);
   const honest = markOf(students[0], { updatedAt: toInstant(now) });

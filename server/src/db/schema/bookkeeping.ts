@@ -83,6 +83,8 @@ export const lapses = pgTable(
     id: uuid("id").notNull(),
     was: json("was").notNull(),
     endedAt: instant("ended_at").notNull(),
+    /** The change came from a phone that was sending its work again after a restore. */
+    resent: boolean("resent").notNull(),
   },
   (table) => [index().on(table.id)],
 );

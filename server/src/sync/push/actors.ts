@@ -82,14 +82,18 @@ export class Actors {
     return this.latest.actor;
   }
 
-  /** The standings that the user still had at `madeAt` and on `date`, and lost within the days of grace. */
-  former(madeAt: Instant, date: Day, merge?: Merge): Actor[] {
+  /** The standings that the user still had at `madeAt` and lost within the days of grace, by endings that count. */
+  former(
+    madeAt: Instant,
+    counts: (ending: { endedOn: Day; resent: boolean }) => boolean,
+    merge?: Merge,
+  ): Actor[] {
     const { set, user } = this;
     const lapses = set.lapses.filter(
-      ({ endedAt }) =>
+      ({ endedAt, resent }) =>
         endedAt > madeAt &&
         endedAt > this.graceFrom &&
-        dayAt(Date.parse(endedAt), this.moment.utcOffsetMinutes) >= date,
+        counts({ resent, endedOn: dayAt(Date.parse(endedAt), this.moment.utcOffsetMinutes) }),
     );
     const was = <Row>(table: Lapse["table"]): Row[] =>
       lapses.flatMap((lapse) => (lapse.table === table ? [lapse.was as Row] : []));

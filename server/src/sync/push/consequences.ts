@@ -1,5 +1,5 @@
 // A write can change who sees a student, or what a user reaches. Pull learns of that from what is recorded here.
-import { staffOfGroup, type Instant } from "@field/core";
+import { staffOfGroup } from "@field/core";
 import { and, eq, ne, sql } from "drizzle-orm";
 import type { Db } from "../../db/database";
 import { insertRows, isAmong } from "../../db/json";
@@ -66,7 +66,7 @@ export async function recordReassignments(
   tx: Db,
   writes: Write[],
   stamp: number,
-  now: Instant,
+  ending: Pick<Lapse, "endedAt" | "resent">,
 ): Promise<void> {
   const ended: Lapse[] = [];
   for (const { table, before, after } of writes) {
@@ -84,7 +84,7 @@ export async function recordReassignments(
     }
     if (!affected) continue;
     await tx.update(users).set({ resetStamp: stamp }).where(affected);
-    ended.push({ table: table as Lapse["table"], id: after.id, was: before, endedAt: now });
+    ended.push({ table: table as Lapse["table"], id: after.id, was: before, ...ending });
   }
   if (ended.length > 0) await tx.insert(lapses).values(ended);
 }

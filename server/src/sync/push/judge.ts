@@ -1,5 +1,6 @@
 // Decides one request, and applies it to the set if it is accepted.
 import {
+  blanksOf,
   checkFields,
   dayAt,
   declarationOf,
@@ -80,7 +81,16 @@ export function judge(hearing: Hearing, request: Request): Verdict {
 
   const updatedAt = timeGiven(request, hearing);
   const madeOn = dayAt(Date.parse(updatedAt), hearing.utcOffsetMinutes);
-  const write = { set, actors, requests, request: target, stored, updatedAt, madeOn };
+  const write = {
+    set,
+    actors,
+    requests,
+    request: target,
+    stored,
+    updatedAt,
+    madeOn,
+    afterRestore: hearing.afterRestore,
+  };
   if (op !== "delete") return judgeWrite(hearing, target, write);
   if (!key) return refuse({ reason: "required", field: "id" });
   // Taking back a duplicate's own mark or enrolment must not take that of the record that remains.
@@ -152,12 +162,16 @@ function judgeWrite<Table extends WritableTable>(
   );
   if (missing) return refuse({ reason: "unknown_reference", field: missing.field });
 
+  const ofDeleted =
+    table !== "students" &&
+    set.get("students", fieldOf(meant.fields, "studentId") as string)?.status === "deleted";
   const rowOf = (fields: Fields<Table>): Stored[Table] =>
     ({
       ...(author && { [author]: userId }),
       ...stored,
       ...fields,
       ...rule.owned?.(fields, write),
+      ...(ofDeleted && blanksOf(table)),
       id: found.stored?.id ?? named.id ?? randomUUID(),
       deleted: undefined,
     }) as unknown as Stored[Table];
@@ -180,6 +194,11 @@ function judgeWrite<Table extends WritableTable>(
   if (winning.length > 0 || removed) {
     if (rule.store) rule.store(row, write);
     else set.put(table, row);
+    if (merge && naturalKey && (!stored || "markedBy" in row)) {
+      // Its sender may yet take it back, under the record that they know.
+      const left = { ...row, studentId: merge.id, deleted: { by: userId, movedByMerge: true } };
+      set.put(table, { ...left, id: set.get(table, keyOf(table, left))?.id ?? randomUUID() });
+    }
   }
 
   const wanted = outdated.length > 0 ? rowOf(meant.fields) : row;

@@ -36,6 +36,10 @@ export function permit<Table extends WritableTable>(
   const fault = faultOf(actors.current);
   if (!fault) return { byGrace: false };
   const date = facts.deletes ? null : rule.graceDate?.(row, write);
-  const former = date ? actors.former(updatedAt, date, merge) : [];
+  // An ending that was sent again after a restore may have overtaken work of any kind that came before it.
+  const overtaken = write.afterRestore ? actors.former(updatedAt, ({ resent }) => resent) : [];
+  const former = date
+    ? [...actors.former(updatedAt, ({ endedOn }) => endedOn >= date, merge), ...overtaken]
+    : overtaken;
   return former.some((actor) => !faultOf(actor)) ? { byGrace: true } : { fault };
 }

@@ -9,6 +9,7 @@ import { historyMark, isLost, readClock, restored } from "../history";
 import { noteMarksSent } from "../staff-syncs";
 import { Actors } from "./actors";
 import { answer, type Judged } from "./answers";
+import { recordReassignments } from "./consequences";
 import { judge, timeGiven, type Hearing, type Verdict } from "./judge";
 import { fill } from "./lookups";
 import { parseItem, type ParsedItem, type RawItem } from "./parse";
@@ -115,13 +116,13 @@ export async function push(
       tx,
       set,
       clock.value,
-      now,
       [
         ...(issued.length > 0 ? [insertRows(receipts, issued)] : []),
         ...(signIn && marks > 0 ? [noteMarksSent(signIn, moment.now)] : []),
       ],
       planning,
     );
+    await recordReassignments(tx, set.writes, clock.value, { endedAt: now, resent: afterRestore });
     // By the earlier of two times, so that one write under a wrong clock sweeps nothing.
     await sweep(context.db, tx, Math.min(moment.now, clock.previous));
     return judged;

@@ -29,6 +29,7 @@ export interface Case<Table extends WritableTable> {
   updatedAt: Instant;
   /** The organisation's date when the person made the change. */
   madeOn: Day;
+  afterRestore: boolean;
 }
 
 export interface Rule<Table extends WritableTable> {
@@ -44,11 +45,19 @@ export interface Rule<Table extends WritableTable> {
 const unless = (allowed: boolean, reason: Reason, field?: string): Fault | null =>
   allowed ? null : { reason, field };
 
-const deletedFault = (set: WorkingSet, studentId: string): Fault | null =>
-  unless(set.require("students", studentId).status !== "deleted", "student_deleted");
+type Occasion = Pick<Case<WritableTable>, "set" | "afterRestore">;
 
-const studentFault = (set: WorkingSet, actor: Actor, studentId: string): Fault | null =>
-  deletedFault(set, studentId) ?? unless(actor.sees(set.require("students", studentId)), "out_of_reach");
+/** After a restore the deletion may be sent again before earlier work, whose figures must not move for that. */
+const deletedFault = ({ set, afterRestore }: Occasion, studentId: string): Fault | null =>
+  unless(afterRestore || set.require("students", studentId).status !== "deleted", "student_deleted");
+
+const studentFault = (write: Occasion, actor: Actor, studentId: string): Fault | null =>
+  deletedFault(write, studentId) ??
+  unless(actor.sees(write.set.require("students", studentId)), "out_of_reach");
+
+/** Nothing that is about the child herself is taken once her data is deleted, restore or not. */
+const personFault = (set: WorkingSet, actor: Actor, studentId: string): Fault | null =>
+  studentFault({ set, afterRestore: false }, actor, studentId);
 
 const placeFault = (actor: Actor, row: KeyFields): Fault | null =>
   unless(actor.reaches(row.groupId ? "groupIds" : "batchIds", placeIdOf(row)), "out_of_reach");
@@ -135,7 +144,7 @@ export const RULES: { [Table in WritableTable]: Rule<Table> } = {
       status: status === "deleted" ? (stored?.status ?? "active") : status,
     }),
     fault: (row, actor, { set, stored }) =>
-      (stored && studentFault(set, actor, stored.id)) ?? unless(actor.sees(row), "out_of_reach"),
+      (stored && personFault(set, actor, stored.id)) ?? unless(actor.sees(row), "out_of_reach"),
     graceDate: (_, { stored, madeOn }) => (stored ? null : madeOn),
     store(row, { set, stored = row, madeOn, updatedAt }) {
       set.put("students", row);
@@ -145,7 +154,7 @@ export const RULES: { [Table in WritableTable]: Rule<Table> } = {
 
   assessments: {
     owned: (_, { stored, updatedAt }) => ({ createdAt: stored?.createdAt ?? updatedAt }),
-    fault: (row, actor, { set }) => studentFault(set, actor, row.studentId) ?? levelFault(set, row),
+    fault: (row, actor, write) => studentFault(write, actor, row.studentId) ?? levelFault(write.set, row),
     graceDate: (row) => row.assessedAt,
   },
 
@@ -158,7 +167,7 @@ export const RULES: { [Table in WritableTable]: Rule<Table> } = {
         : joins && set.require("groups", row.groupId).archived;
       return (
         placeFault(actor, row) ??
-        (joins ? studentFault(set, actor, row.studentId) : null) ??
+        (joins ? studentFault(write, actor, row.studentId) : null) ??
         unless(!strands, "group_archived")
       );
     },
@@ -177,12 +186,13 @@ export const RULES: { [Table in WritableTable]: Rule<Table> } = {
         stored && { ...stored, breaks: fields.breaks },
       );
     },
-    fault(row, actor, { set, stored }) {
+    fault(row, actor, write) {
+      const { set, stored } = write;
       const joins = !row.deleted && (!stored || stored.deleted);
       const finds = (): boolean => actor.finds(set.require("students", row.studentId));
       return (
         placeFault(actor, row) ??
-        (joins ? (deletedFault(set, row.studentId) ?? unless(finds(), "out_of_reach")) : null) ??
+        (joins ? (deletedFault(write, row.studentId) ?? unless(finds(), "out_of_reach")) : null) ??
         unless(
           !row.deleted || row.deleted.withMarks || !hasMarks(set, row.batchId, row.studentId),
           "has_marks",
@@ -197,8 +207,8 @@ export const RULES: { [Table in WritableTable]: Rule<Table> } = {
   },
 
   followUps: {
-    fault: (row, actor, { set }) =>
-      placeFault(actor, row) ?? rosterFault(set, row) ?? deletedFault(set, row.studentId),
+    fault: (row, actor, write) =>
+      placeFault(actor, row) ?? rosterFault(write.set, row) ?? deletedFault(write, row.studentId),
     graceDate: (row) => row.date,
   },
 
@@ -224,6 +234,6 @@ export const RULES: { [Table in WritableTable]: Rule<Table> } = {
       status: "open",
       createdAt: createdAt && createdAt < updatedAt ? createdAt : updatedAt,
     }),
-    fault: (row, actor, { set }) => (row.studentId ? studentFault(set, actor, row.studentId) : null),
+    fault: (row, actor, { set }) => (row.studentId ? personFault(set, actor, row.studentId) : null),
   },
 };

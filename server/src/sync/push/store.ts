@@ -1,12 +1,12 @@
 // Writes a WorkingSet back. A row lies in its own table while it is live, and otherwise in `removed_rows`.
-import { fieldOf, placeIdOf, type Instant, type KeyFields, type WritableTable } from "@field/core";
+import { fieldOf, placeIdOf, type KeyFields, type WritableTable } from "@field/core";
 import { sql, type SQL } from "drizzle-orm";
 import type { Db } from "../../db/database";
 import { insertRows, writeTogether, type Planning } from "../../db/json";
 import { removedRows } from "../../db/schema";
 import { hasKeyAmong, keyColumns, SQL_TABLES } from "../../db/synced";
 import { searchFieldsOf } from "../search";
-import { recordMoves, recordReassignments } from "./consequences";
+import { recordMoves } from "./consequences";
 import type { Outcome, WorkingSet } from "./working-set";
 
 function asRemoved({ table, key, after: row }: Outcome, stamp: number): object {
@@ -37,7 +37,6 @@ export async function storeSet(
   tx: Db,
   set: WorkingSet,
   stamp: number,
-  now: Instant,
   also: SQL[] = [],
   planning: Planning = {},
 ): Promise<void> {
@@ -51,5 +50,4 @@ export async function storeSet(
   );
   await writeTogether(tx, [...writes, ...also], planning);
   await recordMoves(tx, outcomes, stamp);
-  await recordReassignments(tx, set.writes, stamp, now);
 }
