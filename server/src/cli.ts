@@ -2,7 +2,7 @@
 import { Command } from "commander";
 import { fileURLToPath } from "node:url";
 import { version } from "../../package.json";
-import { backUpTrial, invite } from "./command/maintenance";
+import { backUpTrial, exportAll, invite } from "./command/maintenance";
 import { runUntilStopped, type Installation } from "./command/listen";
 import { startServer } from "./command/serve";
 import { readDemoSettings, readSettings, readStorage, SETTINGS_HELP } from "./command/settings";
@@ -48,6 +48,14 @@ program
   .argument("<file>")
   .action(async (file: string) =>
     console.log(await backUpTrial(readStorage(process.env), installation, file)),
+  );
+
+program
+  .command("export")
+  .description("write every table as a CSV, and the photos, into a new or empty folder")
+  .argument("<folder>")
+  .action(async (folder: string) =>
+    console.log(await exportAll(readStorage(process.env), installation, folder)),
   );
 
 try {

@@ -1,13 +1,15 @@
 // A throwaway PostgreSQL cluster on loopback, from the system's own binaries.
-import { execFileSync } from "node:child_process";
+import { execFile, execFileSync } from "node:child_process";
 import { randomUUID } from "node:crypto";
 import { once } from "node:events";
 import { existsSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { createServer, type AddressInfo } from "node:net";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
+import { promisify } from "node:util";
 import pg from "pg";
 
+const run = promisify(execFile);
 const DEBIAN_HOME = "/usr/lib/postgresql";
 
 /** Debian keeps the server's programs off the PATH. */
@@ -31,13 +33,8 @@ export async function startPostgres(settings: Record<string, string> = {}) {
   // PostgreSQL refuses to run as root.
   const owner = process.getuid?.() === 0 ? { uid: Number(execFileSync("id", ["-u", "postgres"])) } : {};
   if (owner.uid) execFileSync("chown", ["postgres", folder]);
-  const run = (name: string, ...args: string[]) => {
-    execFileSync(postgresProgram(name), ["-D", join(folder, "data"), ...args], {
-      ...owner,
-      cwd: folder,
-      stdio: "pipe",
-    });
-  };
+  const command = (name: string, ...args: string[]) =>
+    [postgresProgram(name), ["-D", join(folder, "data"), ...args], { ...owner, cwd: folder }] as const;
   const port = await freePort();
   const options = Object.entries({
     port,
@@ -48,21 +45,21 @@ export async function startPostgres(settings: Record<string, string> = {}) {
     .map(([name, value]) => `-c ${name}=${value}`)
     .join(" ");
   const control = (...args: string[]) =>
-    run("pg_ctl", "-w", "-l", join(folder, "log"), "-o", options, ...args);
+    command("pg_ctl", "-w", "-l", join(folder, "log"), "-o", options, ...args);
 
-  run("initdb", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--no-locale", "--no-sync");
-  control("start");
+  await run(...command("initdb", "-U", "postgres", "-A", "trust", "-E", "UTF8", "--no-locale", "--no-sync"));
+  await run(...control("start"));
   const stop = () => {
     process.off("exit", stop);
-    control("-m", "immediate", "stop");
+    execFileSync(...control("-m", "immediate", "stop"));
     rmSync(folder, { recursive: true });
   };
   // The cluster would outlive a run that throws.
   process.on("exit", stop);
   return {
     url: `postgres://postgres@127.0.0.1:${port}/postgres`,
-    /** As after a crash. */
-    restart: () => control("-m", "immediate", "restart"),
+    /** Resolves once it has recovered. */
+    crash: () => run(...control("-m", "immediate", "restart")),
     stop,
   };
 }
@@ -74,4 +71,12 @@ export async function createDatabase(clusterUrl: string) {
   await client.connect();
   await client.query(`create database ${name}`).finally(() => client.end());
   return new URL(name, clusterUrl).href;
+}
+
+/** Stalls every write, as a writer that never finishes would. Gives a way to let go. */
+export async function lockChangeClock(url: string) {
+  const client = new pg.Client(url).on("error", () => {});
+  await client.connect();
+  await client.query("begin; select from change_clock for update");
+  return () => client.end();
 }

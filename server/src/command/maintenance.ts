@@ -9,6 +9,7 @@ import type { Context } from "../context";
 import { dumpEmbedded } from "../db/dump";
 import { COMMAND_LIMITS } from "../db/postgres";
 import { users } from "../db/schema";
+import { exportEverything } from "../export/everything";
 import { ApiError } from "../http/api";
 import type { Installation } from "./listen";
 import type { Storage } from "./settings";
@@ -65,4 +66,8 @@ export function backUpTrial(storage: Storage, installation: Installation, file: 
     });
     return `The trial is in ${file}. It holds children's details: keep it private.`;
   });
+}
+
+export function exportAll(storage: Storage, installation: Installation, folder: string): Promise<string> {
+  return withDatabase(storage, installation, ({ db }) => exportEverything(db, folder));
 }
