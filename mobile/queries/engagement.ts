@@ -14,7 +14,7 @@ import { useEffect, useMemo } from "react";
 import type { Loadable } from "@/components/ui";
 import { useEngine, useSyncStatus, useUser } from "@/contexts/services";
 import { AppError } from "@/locales/errors";
-import { useEngagementFilter } from "@/stores/engagementFilter";
+import { useEngagementFilter, type FilterChoice } from "@/stores/engagementFilter";
 import { useToday } from "./clock";
 import { useServerFigures, type ServerFigures } from "./figures";
 import { useRows, useTable } from "./rows";
@@ -33,8 +33,8 @@ export interface EngagementChoice {
 }
 
 /** The remembered filter, as it applies today. A program or class that this phone does not know is ignored. */
-function useEngagementChoice(): EngagementChoice {
-  const { period, programId, classId } = useEngagementFilter();
+export function useEngagementChoice(overrides?: Partial<FilterChoice>): EngagementChoice {
+  const { period, programId, classId } = { ...useEngagementFilter(), ...overrides };
   const today = useToday();
   const allPrograms = useTable("programs").data;
   const allClasses = useTable("skillClasses").data;
@@ -57,21 +57,13 @@ export interface Engagement<Data> extends ServerFigures<Data> {
   choice: EngagementChoice;
 }
 
-export function useProgramEngagement(): Engagement<CenterEngagement[]> {
+function useFiguresOf(choice: EngagementChoice): Engagement<CenterEngagement[]> {
   const engine = useEngine();
   const { failure } = useSyncStatus();
-  const choice = useEngagementChoice();
-  const { params, range, program, skillClass } = choice;
+  const { params } = choice;
   const figures = useServerFigures<CenterEngagement[]>(ENGAGEMENT_PATH, params ?? {}, {
     enabled: params !== null,
   });
-
-  const isLoaded = figures.data !== undefined;
-  useEffect(() => {
-    const loaded = { programId: program?.id ?? null, classId: skillClass?.id ?? null };
-    if (isLoaded) useEngagementFilter.setState({ lastLoaded: { ...loaded, period: range ?? "all_time" } });
-  }, [isLoaded, range, program, skillClass]);
-
   return {
     ...figures,
     choice,
@@ -79,6 +71,21 @@ export function useProgramEngagement(): Engagement<CenterEngagement[]> {
     // The sync sends this phone's own marks; the figures then refresh again by themselves.
     refetch: () => Promise.all([engine.sync(), params && figures.refetch()]),
   };
+}
+
+/** All time and every class, whatever filter is remembered. */
+export const useWholeProgram = (): Engagement<CenterEngagement[]> =>
+  useFiguresOf(useEngagementChoice({ period: "all_time", classId: null }));
+
+export function useProgramEngagement(): Engagement<CenterEngagement[]> {
+  const figures = useFiguresOf(useEngagementChoice());
+  const { range, program, skillClass } = figures.choice;
+  const isLoaded = figures.data !== undefined;
+  useEffect(() => {
+    const loaded = { programId: program?.id ?? null, classId: skillClass?.id ?? null };
+    if (isLoaded) useEngagementFilter.setState({ lastLoaded: { ...loaded, period: range ?? "all_time" } });
+  }, [isLoaded, range, program, skillClass]);
+  return figures;
 }
 
 /** `data` is null for a center out of reach. In a large organisation its batches come in a request of their own. */

@@ -4,16 +4,17 @@ import { bestEffort, readJson, writeJson } from "@/utils/storage";
 
 const KEY = "engagement filter";
 
-interface Choice {
+export interface FilterChoice {
   period: Period;
   programId: string | null;
   classId: string | null;
 }
 
-interface Filter extends Choice {
+interface Filter extends FilterChoice {
   sort: CenterSort;
+  reversed: boolean;
   /** What was last on screen, with its dates fixed. "Last 30 days" is another range tomorrow, and is not cached. */
-  lastLoaded: Choice | null;
+  lastLoaded: FilterChoice | null;
 }
 
 /** Shared by the program, center and batch screens, and remembered between launches. */
@@ -22,6 +23,7 @@ export const useEngagementFilter = create<Filter>(() => ({
   programId: null,
   classId: null,
   sort: "attention",
+  reversed: false,
   lastLoaded: null,
 }));
 

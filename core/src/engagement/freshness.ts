@@ -1,52 +1,52 @@
 // Whether a class day without marks was not marked, or is only waiting on a phone.
-import { daysOf, type Day } from "../dates";
+import { daysOf, isoWeekday, type Day } from "../dates";
 import type { Batch } from "../rows";
-import { isClassDay } from "../rules";
-import { stripRange } from "./periods";
+import { isRunning } from "../rules";
+import { watchedRange } from "./periods";
 import { THRESHOLDS } from "./thresholds";
 import type { DayState, Gaps, TutorSync } from "./types";
 
 export interface Marking extends Pick<Batch, "startDate" | "endDate" | "weekdays"> {
   tutors: TutorSync[];
-  /** Must include every marked day of the strip. */
+  /** The days of `watchedRange` that have marks, and those with someone on the roll. */
   markedDays: Day[];
-  /** When the first student joined, and when the last one left: null until each has happened. */
-  firstJoinedOn: Day | null;
-  lastLeftOn: Day | null;
+  rollDays: Day[];
 }
+
+export type Freshness = Gaps & { days: DayState[] };
+
+export const noGaps = (): Freshness => ({ days: [], waiting: [], unmarked: [] });
 
 /** A sync on the day itself may have come before the class. */
 export const mayHoldMarks = ({ syncedOn }: TutorSync, day: Day): boolean =>
   syncedOn === null || syncedOn <= day;
 
-function hasRoll({ firstJoinedOn, lastLeftOn }: Marking, day: Day): boolean {
-  return firstJoinedOn !== null && firstJoinedOn <= day && (lastLeftOn === null || day < lastLeftOn);
-}
-
-function stateOf(batch: Marking, day: Day, today: Day): DayState {
-  if (batch.markedDays.includes(day)) return "marked";
-  if (!hasRoll(batch, day) || !isClassDay(batch, day)) return "no_class";
-  if (day === today) return "due";
-  return batch.tutors.some((tutor) => mayHoldMarks(tutor, day)) ? "waiting" : "not_marked";
-}
-
 /** Gives the function that judges a batch's recent days. */
-export function freshnessOn(today: Day): (batch: Marking) => Gaps & { days: DayState[] } {
-  const range = stripRange(today);
-  const strip = daysOf(range);
-  const firstChecked = strip.length - 1 - THRESHOLDS.freshnessDays;
+export function freshnessOn(today: Day): (batch: Marking) => Freshness {
+  const range = watchedRange(today);
+  const watched = daysOf(range).map((day, at) => ({ day, at, weekday: isoWeekday(day) }));
+  const past = watched.slice(0, -1);
+
   return (batch) => {
-    if (batch.endDate < range.from || batch.startDate > range.to)
-      return { days: [], waiting: [], unmarked: [] };
-    const days = strip.map((day) => stateOf(batch, day, today));
-    const checked = (state: DayState): Day[] =>
-      strip.filter((_, at) => at >= firstChecked && days[at] === state);
-    const unknown = checked("waiting");
-    const waiting = batch.tutors.flatMap((tutor) => {
-      const unsent = unknown.filter((day) => mayHoldMarks(tutor, day));
-      return unsent.length > 0 ? { ...tutor, days: unsent } : [];
+    if (batch.endDate < range.from || batch.startDate > range.to) return noGaps();
+    const { weekdays, tutors } = batch;
+    const states = watched.map(({ day, weekday }): DayState => {
+      if (batch.markedDays.includes(day)) return "marked";
+      if (!weekdays.includes(weekday) || !isRunning(batch, day) || !batch.rollDays.includes(day))
+        return "no_class";
+      if (day === today) return "due";
+      return tutors.some((tutor) => mayHoldMarks(tutor, day)) ? "waiting" : "not_marked";
     });
-    return { days, waiting, unmarked: checked("not_marked") };
+    // A week holds only one class of a weekly batch, which could then never be flagged.
+    const earlierClass = past.filter(({ weekday }) => weekdays.includes(weekday)).at(-THRESHOLDS.missingDays);
+    const checked = past.slice(Math.min(past.length - THRESHOLDS.freshnessDays, earlierClass?.at ?? 0));
+    const daysThatAre = (state: DayState): Day[] =>
+      checked.filter(({ at }) => states[at] === state).map(({ day }) => day);
+    const unknown = daysThatAre("waiting");
+    const waiting = tutors
+      .map((tutor) => ({ days: unknown.filter((day) => mayHoldMarks(tutor, day)), ...tutor }))
+      .filter(({ days }) => days.length > 0);
+    return { days: states.slice(-THRESHOLDS.stripDays), waiting, unmarked: daysThatAre("not_marked") };
   };
 }
 
@@ -54,17 +54,18 @@ const distinct = (days: Day[]): Day[] => [...new Set(days)].sort();
 
 /** Each phone once, the furthest behind first, and each day once. */
 export function mergeGaps(parts: readonly Gaps[]): Gaps {
+  const behind = parts.filter(hasGaps);
   const phones = new Map<string, Gaps["waiting"][number]>();
-  for (const phone of parts.flatMap(({ waiting }) => waiting)) {
+  for (const phone of behind.flatMap(({ waiting }) => waiting)) {
     const known = phones.get(phone.userId)?.days ?? [];
     phones.set(phone.userId, { ...phone, days: distinct([...known, ...phone.days]) });
   }
   return {
     waiting: [...phones.values()].sort((a, b) => b.days.length - a.days.length),
-    unmarked: distinct(parts.flatMap(({ unmarked }) => unmarked)),
+    unmarked: distinct(behind.flatMap(({ unmarked }) => unmarked)),
   };
 }
 
-export function isUpToDate({ waiting, unmarked }: Gaps): boolean {
-  return waiting.length === 0 && unmarked.length === 0;
+export function hasGaps({ waiting, unmarked }: Gaps): boolean {
+  return waiting.length > 0 || unmarked.length > 0;
 }

@@ -1,11 +1,14 @@
 export * from "./csv";
 export * from "./entries";
-export { attendanceBand } from "./flags";
-export { isUpToDate, mergeGaps } from "./freshness";
+export { attendanceBand, needsItsCounts } from "./flags";
+export { hasGaps } from "./freshness";
+export * from "./overview";
 export * from "./periods";
 export { settlingOf } from "./settling";
-export { CENTER_SORTS, searchCenters, sortBatches, sortCenters, type CenterSort } from "./sorting";
-export * from "./students";
+export * from "./slipping";
+export { sortBatches, type CenterSort } from "./sorting";
+export { attendanceOfStudents, studentsOfBatch } from "./students";
+export type { AbsenceRun, BatchRows, StudentAttendance, StudentEngagement } from "./students";
 export * from "./thresholds";
 export * from "./totals";
 export type * from "./types";

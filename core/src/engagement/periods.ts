@@ -67,3 +67,8 @@ export function runsDuring(batch: { startDate: Day; endDate: Day }, { from, to }
 export function stripRange(today: Day): DayRange {
   return lastDays(today, THRESHOLDS.stripDays);
 }
+
+/** Today, and as far back as a weekly batch's last two classes can lie. It holds the strip. */
+export function watchedRange(today: Day): DayRange {
+  return lastDays(today, 7 * THRESHOLDS.missingDays + 1);
+}

@@ -1,34 +1,54 @@
-import { attendancePct, completionPct } from "../formulas";
+import { attendancePct, completionPct, type EnrolmentCounts } from "../formulas";
 import { THRESHOLDS } from "./thresholds";
-import type { CountedMarks, EngagementCounts, EngagementFigures, WeeklyMarks } from "./types";
+import type { Comparison, EngagementCounts, EngagementFigures, WeeklyMarks } from "./types";
+
+export const noCounts = (): EngagementCounts => ({
+  enrolled: 0,
+  girls: 0,
+  completed: 0,
+  dropped: 0,
+  present: 0,
+  absent: 0,
+  excused: 0,
+  latest: { present: 0, absent: 0 },
+  previous: { present: 0, absent: 0 },
+  finished: { enrolled: 0, completed: 0, dropped: 0 },
+  recent: { latest: { present: 0, absent: 0 }, previous: { present: 0, absent: 0 } },
+  slipping: 0,
+});
+
+function addEnrolments(sum: EnrolmentCounts, part: EnrolmentCounts): void {
+  sum.enrolled += part.enrolled;
+  sum.completed += part.completed;
+  sum.dropped += part.dropped;
+}
+
+function addComparison(sum: Comparison, { latest, previous }: Comparison): void {
+  sum.latest.present += latest.present;
+  sum.latest.absent += latest.absent;
+  sum.previous.present += previous.present;
+  sum.previous.absent += previous.absent;
+}
 
 /** Pools counts, and takes the percentages from the sums. */
 export function totalOf(parts: readonly EngagementCounts[]): EngagementFigures {
-  const sum = (count: (part: EngagementCounts) => number): number =>
-    parts.reduce((total, part) => total + count(part), 0);
-  const side = (name: "latest" | "previous"): CountedMarks => ({
-    present: sum((part) => part[name].present),
-    absent: sum((part) => part[name].absent),
-  });
-  const counts = {
-    enrolled: sum((part) => part.enrolled),
-    girls: sum((part) => part.girls),
-    completed: sum((part) => part.completed),
-    dropped: sum((part) => part.dropped),
-    present: sum((part) => part.present),
-    absent: sum((part) => part.absent),
-    excused: sum((part) => part.excused),
-    latest: side("latest"),
-    previous: side("previous"),
-  };
-  return { avgAttendancePct: attendancePct(counts), completionPct: completionPct(counts), ...counts };
+  const sum = noCounts();
+  for (const part of parts) {
+    addEnrolments(sum, part);
+    addEnrolments(sum.finished, part.finished);
+    addComparison(sum, part);
+    addComparison(sum.recent, part.recent);
+    sum.girls += part.girls;
+    sum.present += part.present;
+    sum.absent += part.absent;
+    sum.excused += part.excused;
+    sum.slipping += part.slipping;
+  }
+  return { avgAttendancePct: attendancePct(sum), completionPct: completionPct(sum), ...sum };
 }
 
 /** The difference of the two percentages as shown, so that a reader's own subtraction agrees. */
-export function changeInPoints({
-  latest,
-  previous,
-}: Pick<EngagementCounts, "latest" | "previous">): number | null {
+export function changeInPoints({ latest, previous }: Comparison): number | null {
   const [now, before] = [attendancePct(latest), attendancePct(previous)];
   return now === null || before === null ? null : Math.round((now - before) * 10) / 10;
 }

@@ -4,12 +4,21 @@ import type { EnrolmentCounts, MarkCounts } from "../formulas";
 
 export type CountedMarks = Pick<MarkCounts, "present" | "absent">;
 
-/** Counts add up: batches to a center, and centers to the program. */
-export interface EngagementCounts extends EnrolmentCounts, MarkCounts {
-  girls: number;
-  /** The two sides of the change in points; `comparedRanges` gives their dates. */
+/** The two sides of a change in points; `comparedRanges` gives their dates. */
+export interface Comparison {
   latest: CountedMarks;
   previous: CountedMarks;
+}
+
+/** Counts add up: batches to a center, and centers to a district and the program. */
+export interface EngagementCounts extends EnrolmentCounts, MarkCounts, Comparison {
+  girls: number;
+  /** Of the batches that ended in the period, and before today. */
+  finished: EnrolmentCounts;
+  /** The last 28 days and the 28 before, whatever the period. */
+  recent: Comparison;
+  /** Students who are slipping today, whatever the period. */
+  slipping: number;
 }
 
 export interface EngagementFigures extends EngagementCounts {
@@ -17,14 +26,17 @@ export interface EngagementFigures extends EngagementCounts {
   completionPct: number | null;
 }
 
-export type Flag = "no_tutor" | "not_synced" | "not_marked" | "low_attendance" | "falling" | "open_statuses";
+export type Flag = "no_tutor" | "low_attendance" | "falling" | "not_marked" | "not_synced" | "open_statuses";
 
 /** `due` is a class today that has no marks yet. */
 export type DayState = "marked" | "not_marked" | "waiting" | "due" | "no_class";
 
-export interface TutorSync {
+export interface NamedTutor {
   userId: string;
   name: string;
+}
+
+export interface TutorSync extends NamedTutor {
   /** When their phone last finished a sync with nothing left to send. */
   syncedOn: Day | null;
 }
@@ -37,23 +49,29 @@ export interface Gaps {
   unmarked: Day[];
 }
 
-/** Figures, and what stands behind them. All but the counts and attendance flags are as of today, whatever the period. */
-export interface Standing extends EngagementFigures, Gaps {
+/** A center's or batch's figures for the period, and what needs attention today. */
+export interface EngagementSummary extends EngagementFigures, Gaps {
   /** Worst first. */
   flags: Flag[];
+  /** Whom to ring about each flag. */
+  tutorsByFlag: Partial<Record<Flag, NamedTutor[]>>;
   /** Enrolments of ended batches that are neither completed nor dropped. */
   openStatuses: number;
+  /** Batches that run today with someone on their roll. */
+  running: number;
 }
 
-export interface BatchEngagement extends Standing {
+export interface BatchEngagement extends EngagementSummary {
   batchId: string;
+  /** Its class's. */
   title: string;
+  name: string | null;
   startDate: Day;
   endDate: Day;
   /** Those who can mark it. */
   tutors: TutorSync[];
   lastMarkedOn: Day | null;
-  /** One for each day of `stripRange`; empty when the batch ran on none of them. */
+  /** One for each day of `stripRange`; empty when the batch has not run lately. */
   days: DayState[];
 }
 
@@ -71,7 +89,7 @@ export interface Unsettled {
   statuses: number;
 }
 
-export interface CenterEngagement extends Standing {
+export interface CenterEngagement extends EngagementSummary {
   centerId: string;
   name: string;
   district: string;

@@ -1,6 +1,7 @@
 import type { ProgramCode, Role } from "@field/core";
 import type { ReactElement } from "react";
 import { Trans, useTranslation } from "react-i18next";
+import { EngagementTile, OwnSlipping, ProgramSummary } from "@/components/engagement/HomeCards";
 import { Tile } from "@/components/home/Tile";
 import { TodayList } from "@/components/home/TodayList";
 import { LanguageToggle } from "@/components/settings/LanguageToggle";
@@ -35,14 +36,8 @@ export function HomeTab(): ReactElement {
   };
   const name = user.name.split(" ")[0];
   // A tutor comes to mark a roll; those above them come for the figures.
-  const engagement = codes.includes("skills") && (
-    <Tile
-      icon="stats-chart"
-      title={t("home.engagement")}
-      detail={t("home.engagementDetail")}
-      onPress={() => navigation.navigate("Engagement")}
-    />
-  );
+  const hasSkills = codes.includes("skills");
+  const isTutor = user.role === "tutor";
   return (
     <Screen
       title={t("common.tabs.Home")}
@@ -54,10 +49,11 @@ export function HomeTab(): ReactElement {
       <SyncBadge onPress={() => navigation.navigate("Changes")} />
       <StuckNotice />
       <NothingYet role={user.role} assigned={codes.length > 0} />
-      {user.role !== "tutor" && engagement}
+      {hasSkills && !isTutor && <ProgramSummary />}
       <TodayList />
+      {hasSkills && isTutor && <OwnSlipping />}
       {codes.length > 0 && <SectionTitle title={t("home.programs")} />}
-      {user.role === "tutor" && engagement}
+      {hasSkills && isTutor && <EngagementTile />}
       {codes.map((code) => (
         <Tile
           key={code}

@@ -1,72 +1,101 @@
-import { sortCenters, type CenterEngagement } from "@field/core";
-import { useState, type ReactElement } from "react";
+import type { CenterEngagement } from "@field/core";
+import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useNav } from "@/app/navigation/params";
-import { Icon, Notice, Text, Touch } from "@/components/ui";
-import { TINTS } from "@/components/ui/tones";
-import { CentersSheet } from "./CentersSheet";
-import { useWords } from "./words";
+import { Sheet } from "@/components/modals/Sheet";
+import { CallButton, Notice, RowGroup, Span, Text, Touch } from "@/components/ui";
+import { useContacts } from "@/queries/contacts";
+import { FLAG_LOOKS, type Concern } from "./words";
 
-/** As many as fit under the summary on a small phone. */
-const MOST_LISTED = 4;
-
-/** Which centers need a call this week, and why. */
-export function CallList({ centers }: { centers: CenterEngagement[] }): ReactElement {
+/** Which centers need a call, why, and whom to ring. The first `shown` are on the screen itself. */
+export function CallList({ toCall, shown }: { toCall: CenterEngagement[]; shown: number }): ReactElement {
   const { t } = useTranslation();
-  const words = useWords();
   const [showsAll, setShowsAll] = useState(false);
-  const flagged = sortCenters(
-    centers.filter(({ flags }) => flags.length > 0),
-    "attention",
-  );
-  if (flagged.length === 0) return <Notice tone="good" message={t("engagement.calls.none")} />;
-  const title = t("engagement.calls.title", { count: flagged.length });
+  if (toCall.length === 0) return <Notice tone="good" message={t("engagement.calls.none")} />;
+  const title = t("engagement.calls.title", { count: toCall.length });
+  const reasonOf = ({ flags: [flag], tutorsByFlag }: CenterEngagement): Concern | undefined =>
+    flag && { flag, text: t(`engagement.flags.${flag}`), tutors: tutorsByFlag[flag] ?? [] };
   return (
-    <View testID="engagement-calls" className="rounded-xl bg-card px-4 pb-1 pt-3">
-      <Text variant="heading" role="heading" aria-level={2}>
-        {title}
-      </Text>
-      {flagged.slice(0, MOST_LISTED).map((center, at) => (
-        <Call key={center.centerId} center={center} divided={at > 0} />
-      ))}
-      {flagged.length > MOST_LISTED && (
-        <Touch onPress={() => setShowsAll(true)} className="justify-center border-t border-line">
-          <Text variant="label" tone="accent" weight="semibold">
-            {t("engagement.calls.more")}
-          </Text>
-        </Touch>
-      )}
+    <View testID="engagement-calls">
+      <RowGroup title={title}>
+        {toCall.slice(0, shown).map((center) => (
+          <CallRow key={center.centerId} center={center} reason={reasonOf(center)} />
+        ))}
+        {toCall.length > shown && (
+          <Touch onPress={() => setShowsAll(true)} className="justify-center px-4">
+            <Text variant="label" tone="accent" weight="semibold">
+              {t("engagement.calls.more", { count: toCall.length - shown })}
+            </Text>
+          </Touch>
+        )}
+      </RowGroup>
       {showsAll && (
-        <CentersSheet
-          title={title}
-          centers={flagged}
-          remarksOf={words.remarks}
-          onClose={() => setShowsAll(false)}
-        />
+        <CallSheet title={title} centers={toCall} reasonOf={reasonOf} onClose={() => setShowsAll(false)} />
       )}
     </View>
   );
 }
 
-function Call({ center, divided }: { center: CenterEngagement; divided: boolean }): ReactElement | null {
+function CallRow(props: {
+  center: CenterEngagement;
+  reason?: Concern;
+  onOpen?: () => void;
+}): ReactElement | null {
+  const {
+    center: { centerId, name },
+    reason,
+    onOpen,
+  } = props;
   const navigation = useNav();
-  const [worst] = useWords().remarks(center);
-  if (!worst) return null;
+  const contactsOf = useContacts();
+  if (!reason) return null;
+  const contacts = contactsOf(centerId, reason.tutors);
+  const reachable = contacts.find(({ phone }) => phone);
+  const names = [reachable, ...contacts.filter((contact) => contact !== reachable)].flatMap(
+    (contact) => contact?.name ?? [],
+  );
+  function open(): void {
+    onOpen?.();
+    navigation.navigate("EngagementCenter", { centerId });
+  }
   return (
-    <Touch
-      onPress={() => navigation.navigate("EngagementCenter", { centerId: center.centerId })}
-      className={`flex-row items-center gap-3 border-line py-1.5 ${divided ? "border-t" : ""}`}
-    >
-      <View className={`size-8 items-center justify-center rounded-lg ${TINTS[worst.tone]}`}>
-        <Icon name={worst.icon} tone={worst.tone} size={18} />
-      </View>
-      <View className="flex-1">
-        <Text weight="semibold">{center.name}</Text>
+    <View testID="call-row" className="flex-row items-center gap-2 pr-2.5">
+      <Touch onPress={open} className="flex-1 justify-center py-3 pl-4">
+        <Text weight="semibold">{name}</Text>
         <Text variant="caption" tone="muted">
-          {worst.text}
+          <Span tone={FLAG_LOOKS[reason.flag].tone}>{reason.text}</Span>
+          {names.length > 0 && ` · ${names.join(", ")}`}
         </Text>
-      </View>
-    </Touch>
+      </Touch>
+      {reachable && <CallButton name={reachable.name} phone={reachable.phone} />}
+    </View>
+  );
+}
+
+/** A sheet is not virtualised. */
+const MOST_IN_SHEET = 30;
+
+export function CallSheet(props: {
+  title: string;
+  centers: CenterEngagement[];
+  reasonOf: (center: CenterEngagement) => Concern | undefined;
+  onClose: () => void;
+  children?: ReactNode;
+}): ReactElement {
+  const { title, centers, reasonOf, onClose, children } = props;
+  const { t } = useTranslation();
+  return (
+    <Sheet visible title={title} onClose={onClose}>
+      {children}
+      <RowGroup>
+        {centers.slice(0, MOST_IN_SHEET).map((center) => (
+          <CallRow key={center.centerId} center={center} reason={reasonOf(center)} onOpen={onClose} />
+        ))}
+      </RowGroup>
+      {centers.length > MOST_IN_SHEET && (
+        <Text tone="muted">{t("engagement.centers.more", { count: centers.length - MOST_IN_SHEET })}</Text>
+      )}
+    </Sheet>
   );
 }

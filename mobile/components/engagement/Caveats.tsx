@@ -1,10 +1,9 @@
-import { settlingOf, rangeOfPeriod, type CenterEngagement, type Day, type DayRange } from "@field/core";
+import { rangeOfPeriod, type CenterEngagement, type Day, type DayRange } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Notice, Text } from "@/components/ui";
 import { useSyncStatus } from "@/contexts/services";
-import { useFormat } from "@/locales/format";
-import { useToday, useWhen } from "@/queries/clock";
+import { useToday } from "@/queries/clock";
 import type { Engagement } from "@/queries/engagement";
 import { useEngagementFilter } from "@/stores/engagementFilter";
 import { useWords } from "./words";
@@ -12,16 +11,11 @@ import { useWords } from "./words";
 /** Why the figures on screen may be behind: a failed refresh, or this phone's own unsent changes. */
 export function Caveats({ query: { error, updatedAt } }: { query: Engagement<unknown> }): ReactElement {
   const { t } = useTranslation();
-  const when = useWhen();
   const { pendingEngagement: count } = useSyncStatus();
   return (
     <>
       {Boolean(error) && updatedAt && (
-        <Notice
-          tone="watch"
-          icon="time"
-          message={t("engagement.notRefreshed", { when: when.ago(updatedAt) })}
-        />
+        <Notice tone="watch" icon="time" message={t("engagement.notRefreshed")} />
       )}
       {count > 0 && <Notice tone="watch" icon="cloud-upload" message={t("engagement.pending", { count })} />}
     </>
@@ -29,7 +23,7 @@ export function Caveats({ query: { error, updatedAt } }: { query: Engagement<unk
 }
 
 /** When a period cannot be loaded, offers the last one that was, under its own dates. */
-export function HeldPeriod({
+export function LastLoadedPeriod({
   query: { data, error, choice },
 }: {
   query: Engagement<unknown>;
@@ -37,15 +31,15 @@ export function HeldPeriod({
   const { t } = useTranslation();
   const words = useWords();
   const today = useToday();
-  const held = useEngagementFilter((filter) => filter.lastLoaded);
-  if (data !== undefined || !error || !held) return null;
-  const period = words.period(rangeOfPeriod(held.period, today));
-  if (period === words.period(choice.range) && held.classId === (choice.skillClass?.id ?? null)) return null;
+  const last = useEngagementFilter((filter) => filter.lastLoaded);
+  if (data !== undefined || !error || !last) return null;
+  const period = words.period(rangeOfPeriod(last.period, today));
+  if (period === words.period(choice.range) && last.classId === (choice.skillClass?.id ?? null)) return null;
   return (
     <Button
       variant="secondary"
-      label={t("engagement.period.showHeld", { period })}
-      onPress={() => useEngagementFilter.setState(held)}
+      label={t("engagement.period.showLastLoaded", { period })}
+      onPress={() => useEngagementFilter.setState(last)}
     />
   );
 }
@@ -56,36 +50,14 @@ export function SettlingNotice(props: {
   asOf: Day;
   centers: CenterEngagement[];
 }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const settling = settlingOf(props.range, props.asOf, props.centers);
-  if (!settling) return <Notice icon="time" message={t("engagement.settling.running")} />;
-  const { markableUntil, batches, statuses } = settling;
-  const causes = [
-    markableUntil && t("engagement.settling.markable", { date: format.date(markableUntil) }),
-    batches > 0 && t("engagement.settling.batches", { count: batches }),
-    statuses > 0 && t("engagement.settling.statuses", { count: statuses }),
-  ].filter(Boolean);
-  if (causes.length === 0)
-    return <Notice tone="good" icon="lock-closed" message={t("engagement.settling.settled")} />;
+  const { message, causes, isSettled } = useWords().settling(props.range, props.asOf, props.centers);
   return (
-    <Notice icon="time" message={t("engagement.settling.open")}>
-      {causes.map((cause, at) => (
-        <Text key={at} variant="label" weight="medium">
+    <Notice tone={isSettled ? "good" : "accent"} icon={isSettled ? "lock-closed" : "time"} message={message}>
+      {causes.map((cause) => (
+        <Text key={cause} variant="label" weight="medium">
           {cause}
         </Text>
       ))}
     </Notice>
-  );
-}
-
-export function LastUpdated({ query: { updatedAt } }: { query: Engagement<unknown> }): ReactElement | null {
-  const { t } = useTranslation();
-  const when = useWhen();
-  if (!updatedAt) return null;
-  return (
-    <Text variant="caption" tone="muted" className="-my-1 text-center">
-      {t("common.lastUpdated", { when: when.ago(updatedAt) })}
-    </Text>
   );
 }

@@ -1,43 +1,56 @@
-import { changeInPoints, type EngagementCounts } from "@field/core";
+import { attendancePct, changeInPoints, type Comparison } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Icon, Text } from "@/components/ui";
+import { useFormat } from "@/locales/format";
 import { useWords } from "./words";
 
-/** Attendance against the previous period. It draws nothing unless both have marks. */
-export function Change({
-  counts,
-  large,
-}: {
-  counts: EngagementCounts;
+interface Props {
+  counts: Comparison;
+  /** For all time, the later side is not the figure in the ring, so it is given too. */
+  isAllTime: boolean;
   large?: boolean;
-}): ReactElement | null {
+  className?: string;
+}
+
+export const hasChangeToShow = ({ counts, isAllTime }: Props): boolean =>
+  (isAllTime ? attendancePct(counts.latest) : changeInPoints(counts)) !== null;
+
+/** Attendance against the period before: "62.8% ▼ 15.1". */
+export function Change({ counts, isAllTime, large, className = "" }: Props): ReactElement {
   const { t } = useTranslation();
+  const format = useFormat();
   const words = useWords();
   const change = changeInPoints(counts);
-  if (change === null) return null;
   const variant = large ? "heading" : "caption";
-  if (change === 0) {
-    return (
-      <Text variant={variant} tone="muted" weight="semibold">
-        {t("engagement.change.same")}
-      </Text>
-    );
-  }
-  const [direction, tone] = change > 0 ? (["up", "good"] as const) : (["down", "low"] as const);
-  const points = words.points(change);
+  const [direction, tone] = (change ?? 0) > 0 ? (["up", "good"] as const) : (["down", "low"] as const);
   return (
-    <View
-      accessible
-      role="img"
-      aria-label={t(`engagement.change.${direction}`, { points })}
-      className="flex-row items-center gap-1"
-    >
-      <Icon name={`caret-${direction}`} size={large ? 18 : 14} tone={tone} />
-      <Text variant={variant} tone={tone} weight="bold" className="shrink">
-        {points}
-      </Text>
+    <View className={`flex-row flex-wrap items-center gap-x-1.5 ${className}`}>
+      {isAllTime && (
+        <Text variant={variant} weight="bold">
+          {format.percent(attendancePct(counts.latest))}
+        </Text>
+      )}
+      {change ? (
+        <View
+          accessible
+          role="img"
+          aria-label={t(`engagement.change.${direction}`, { points: words.points(change) })}
+          className="flex-row items-center"
+        >
+          <Icon name={`caret-${direction}`} size={large ? 18 : 14} tone={tone} />
+          <Text variant={variant} tone={tone} weight="bold">
+            {Math.abs(change)}
+          </Text>
+        </View>
+      ) : (
+        !isAllTime && (
+          <Text variant={variant} tone="muted">
+            {change === 0 ? t("engagement.change.same") : "—"}
+          </Text>
+        )
+      )}
     </View>
   );
 }

@@ -5,7 +5,6 @@ import { View } from "react-native";
 import { Card, Icon, Text, type IconName } from "@/components/ui";
 import type { TextTone } from "@/components/ui/Text";
 import { useFormat } from "@/locales/format";
-import { Marking } from "./StandingCard";
 
 /** Each state has its own sign, so that the strip reads without colour. */
 const LOOKS: Record<DayState, { fill: string; icon: IconName; tone: TextTone }> = {
@@ -63,7 +62,32 @@ export function DayStrip({ batch, asOf }: { batch: BatchEngagement; asOf: Day })
             </View>
           ))}
       </View>
-      <Marking batch={batch} />
+      <LastMarkedAndSynced batch={batch} />
     </Card>
+  );
+}
+
+/** When a batch was last marked, and when each tutor's phone last synced. */
+function LastMarkedAndSynced({ batch: { lastMarkedOn, tutors } }: { batch: BatchEngagement }): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const lines = [
+    lastMarkedOn
+      ? t("engagement.center.lastMarked", { date: format.date(lastMarkedOn) })
+      : t("engagement.center.neverMarked"),
+    ...tutors.map(({ name, syncedOn }) =>
+      syncedOn
+        ? t("engagement.center.lastSynced", { name, date: format.date(syncedOn) })
+        : t("engagement.center.neverSynced", { name }),
+    ),
+  ];
+  return (
+    <View className="border-t border-line pt-2">
+      {lines.map((line, at) => (
+        <Text key={at} variant="caption" tone="muted">
+          {line}
+        </Text>
+      ))}
+    </View>
   );
 }

@@ -8,12 +8,12 @@ import {
   type DayRange,
   type Period,
 } from "@field/core";
-import { useState, type ReactElement, type ReactNode } from "react";
+import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
 import { Sheet } from "@/components/modals/Sheet";
-import { Button, Chips, DateField, Text, useZodForm } from "@/components/ui";
+import { Button, Chips, DateField, Text, useZodForm, type Option } from "@/components/ui";
 import { useFormat } from "@/locales/format";
 import { useToday } from "@/queries/clock";
 
@@ -21,60 +21,57 @@ const rangeSchema = z
   .object({ from: fields.day, to: fields.day })
   .refine(({ from, to }) => inOrder(from, to), endingAt("to"));
 
-interface Props {
-  value: Period;
-  onChange: (period: Period) => void;
-  /** Scrolls with the chips, ahead of them. */
-  before?: ReactNode;
-}
+type PeriodName = (typeof NAMED_PERIODS)[number] | "custom";
 
-export function PeriodChips({ value, onChange, before }: Props): ReactElement {
+export const nameOfPeriod = (period: Period): PeriodName => (typeof period === "string" ? period : "custom");
+
+export function usePeriodOptions(): Option<PeriodName>[] {
   const { t } = useTranslation();
   const format = useFormat();
   const today = useToday();
-  const [choosing, setChoosing] = useState(false);
-  function nameOf(period: (typeof NAMED_PERIODS)[number]): string {
+  function labelOf(period: PeriodName): string {
     if (period !== "this_quarter" && period !== "last_quarter") return t(`engagement.period.${period}`);
     const { from, to } = rangeOfPeriod(period, today) as DayRange;
     return `${format.month(from)}–${format.month(to)}`;
   }
+  return [...NAMED_PERIODS, "custom" as const].map((value) => ({ value, label: labelOf(value) }));
+}
+
+interface Props {
+  value: Period;
+  onChange: (period: Period) => void;
+}
+
+export function PeriodChips({ value, onChange }: Props): ReactElement {
+  const { t } = useTranslation();
+  const [choosing, setChoosing] = useState(false);
   return (
     <>
       <Chips
         scroll
-        before={before}
         label={t("engagement.period.label")}
-        options={[
-          ...NAMED_PERIODS.map((period) => ({ value: period, label: nameOf(period) })),
-          { value: "custom" as const, label: t("engagement.period.custom") },
-        ]}
-        value={typeof value === "string" ? value : "custom"}
+        options={usePeriodOptions()}
+        value={nameOfPeriod(value)}
         onChange={(chosen) => (chosen === "custom" ? setChoosing(true) : onChange(chosen))}
       />
-      {choosing && (
-        <RangeSheet
-          initial={rangeOfPeriod(value, today) ?? lastDays(today, 30)}
-          onChoose={onChange}
-          onClose={() => setChoosing(false)}
-        />
-      )}
+      {choosing && <RangeSheet value={value} onChange={onChange} onClose={() => setChoosing(false)} />}
     </>
   );
 }
 
-function RangeSheet(props: {
-  initial: DayRange;
-  onChoose: (range: DayRange) => void;
-  onClose: () => void;
-}): ReactElement {
+export function RangeSheet(props: Props & { onClose: () => void }): ReactElement {
   const { t } = useTranslation();
-  const { control, handleSubmit } = useZodForm(rangeSchema, props.initial);
+  const today = useToday();
+  const { control, handleSubmit } = useZodForm(
+    rangeSchema,
+    rangeOfPeriod(props.value, today) ?? lastDays(today, 30),
+  );
   const format = useFormat();
   // A browser's date field may put the month first.
   const typed = rangeSchema.safeParse(useWatch({ control })).data;
   const apply = handleSubmit((range) => {
     props.onClose();
-    props.onChoose(range);
+    props.onChange(range);
   });
   return (
     <Sheet

@@ -1,28 +1,18 @@
-import { mayWrite, type StudentEngagement } from "@field/core";
+// Students' attendance in one batch or group.
+import type { AbsenceRun, Student, StudentAttendance } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useNav } from "@/app/navigation/params";
-import { Row, RowGroup, Tag, Text } from "@/components/ui";
-import { useUser } from "@/contexts/services";
-import { useFormat } from "@/locales/format";
+import { CallButton, Row, RowGroup, Tag, Text, Touch } from "@/components/ui";
+import { inOneLine, useFormat } from "@/locales/format";
 import { toneOfAttendance, useWords } from "./words";
 
-/** Those who may edit go straight to the completion status; others to the student's report. */
-function useOpenStudent({
-  student,
-  enrolment: { batchId, studentId },
-}: StudentEngagement): (() => void) | undefined {
-  const navigation = useNav();
-  const { role } = useUser();
-  if (student.status === "deleted") return undefined;
-  return mayWrite(role, "enrolments")
-    ? () => navigation.navigate("Enrolment", { batchId, studentId })
-    : () => navigation.navigate("StudentReport", { studentId });
-}
-
-export function StudentRow({ line }: { line: StudentEngagement }): ReactElement {
-  const { t } = useTranslation();
+export function StudentAttendanceRow(props: {
+  line: StudentAttendance;
+  tag?: string;
+  onPress?: () => void;
+}): ReactElement {
+  const { line, tag, onPress } = props;
   const format = useFormat();
   const words = useWords();
   return (
@@ -30,53 +20,66 @@ export function StudentRow({ line }: { line: StudentEngagement }): ReactElement 
       standalone
       testID="student-row"
       title={format.studentName(line.student)}
-      detail={words.marks(line)}
-      onPress={useOpenStudent(line)}
+      detail={words.presence(line)}
+      onPress={line.student.status === "deleted" ? undefined : onPress}
       right={
         <Text variant="heading" weight="bold" tone={toneOfAttendance(line.attendancePct)}>
           {format.percent(line.attendancePct)}
         </Text>
       }
     >
-      <View className="pt-1">
-        {line.slipping ? (
-          <Tag tone="low" label={t("engagement.batch.inARow", { count: line.absencesInARow })} />
-        ) : (
-          <Tag label={t(`common.completions.${line.completion}`)} />
-        )}
-      </View>
+      {tag ? (
+        <View className="pt-1">
+          <Tag label={tag} />
+        </View>
+      ) : null}
     </Row>
+  );
+}
+
+/** How long a student has been away, and whom to ask. */
+export function AbsenceLines(props: {
+  run: Omit<AbsenceRun, "slipping">;
+  guardianName: string;
+}): ReactElement {
+  const { t } = useTranslation();
+  const format = useFormat();
+  const { absencesInARow, lastPresentOn } = props.run;
+  return (
+    <>
+      <Text variant="caption" tone="low" weight="medium">
+        {inOneLine([
+          t("engagement.slipping.inARow", { count: absencesInARow }),
+          lastPresentOn && t("engagement.slipping.lastCame", { date: format.date(lastPresentOn) }),
+        ])}
+      </Text>
+      <Text variant="caption" tone="muted">
+        {t("engagement.slipping.guardian", { name: props.guardianName })}
+      </Text>
+    </>
   );
 }
 
 /** Apart from the list, where a good record can hide a student who has only now stopped coming. */
-export function SlippingStudents({ lines }: { lines: StudentEngagement[] }): ReactElement | null {
+export function SlippingStudents(props: {
+  lines: StudentAttendance[];
+  onOpen: (student: Student) => void;
+}): ReactElement | null {
   const { t } = useTranslation();
-  const slipping = lines.filter((line) => line.slipping).sort((a, b) => b.absencesInARow - a.absencesInARow);
+  const slipping = props.lines
+    .filter((line) => line.slipping)
+    .sort((a, b) => b.absencesInARow - a.absencesInARow);
   return (
-    <RowGroup title={t("engagement.batch.slipping", { count: slipping.length })}>
-      {slipping.map((line) => (
-        <SlippingRow key={line.student.id} line={line} />
+    <RowGroup title={t("engagement.slipping.count", { count: slipping.length, total: slipping.length })}>
+      {slipping.map(({ student, ...run }) => (
+        <View key={student.id} testID="slipping-row" className="flex-row items-center gap-2 pr-2.5">
+          <Touch onPress={() => props.onOpen(student)} className="flex-1 py-3 pl-4">
+            <Text weight="semibold">{student.name}</Text>
+            <AbsenceLines run={run} guardianName={student.guardianName} />
+          </Touch>
+          <CallButton name={student.guardianName} phone={student.guardianPhone} />
+        </View>
       ))}
     </RowGroup>
-  );
-}
-
-function SlippingRow({ line }: { line: StudentEngagement }): ReactElement {
-  const { t } = useTranslation();
-  const format = useFormat();
-  const { student, absencesInARow, lastPresentOn } = line;
-  const run = t("engagement.batch.inARow", { count: absencesInARow });
-  return (
-    <Row testID="slipping-row" title={student.name} onPress={useOpenStudent(line)}>
-      <Text variant="caption" tone="low">
-        {lastPresentOn
-          ? `${run} · ${t("engagement.batch.lastCame", { date: format.date(lastPresentOn) })}`
-          : run}
-      </Text>
-      <Text variant="caption" tone="muted">
-        {t("engagement.batch.guardian", { name: student.guardianName })}
-      </Text>
-    </Row>
   );
 }

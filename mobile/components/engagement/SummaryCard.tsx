@@ -1,12 +1,9 @@
 import {
-  changeInPoints,
-  isUpToDate,
+  needsItsCounts,
   THRESHOLDS,
-  totalOf,
   type CenterEngagement,
-  type Day,
-  type DayRange,
-  type Instant,
+  type EngagementFigures,
+  type EngagementOverview,
 } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -14,144 +11,134 @@ import { View } from "react-native";
 import { Icon, Notice, Ring, Text, Touch } from "@/components/ui";
 import { useIsNarrow } from "@/contexts/theme";
 import { useFormat } from "@/locales/format";
-import { useWhen } from "@/queries/clock";
-import { CentersSheet } from "./CentersSheet";
-import { Change } from "./Change";
-
+import { CallSheet } from "./CallList";
+import { Change, hasChangeToShow } from "./Change";
 import { Pager } from "./Pager";
+import { isPast, type CountedPeriod } from "./ThreeFigures";
 import { Trend } from "./Trend";
 import { toneOfAttendance, useWords } from "./words";
 
-interface Props {
-  centers: CenterEngagement[];
-  range: DayRange | null;
-  asOf: Day;
-}
-
-/** The program's figures, with its weekly trend a swipe away. */
-export function SummaryCard({ updatedAt, ...shown }: Props & { updatedAt: Instant }): ReactElement {
+/** The program's figures, with its weekly trend a swipe away. `entries` are the whole reply. */
+export function SummaryCard(
+  props: CountedPeriod & { entries: CenterEngagement[]; overview: EngagementOverview },
+): ReactElement {
+  const { entries, overview, ...period } = props;
   const { t } = useTranslation();
   const trend = (
     <View className="gap-1 px-4 pt-3">
       <Text weight="semibold">{t("engagement.trend.title")}</Text>
-      <Trend label={t("engagement.trend.title")} height={120} {...shown} />
+      <Trend label={t("engagement.trend.title")} height={120} centers={entries} {...period} />
     </View>
   );
   return (
     <View testID="engagement-summary" className="overflow-hidden rounded-xl bg-card">
       <Pager
         pages={[
-          { label: t("engagement.trend.hide"), content: <Totals {...shown} /> },
+          { label: t("engagement.trend.hide"), content: <Totals total={overview.total} {...period} /> },
           { label: t("engagement.trend.show"), content: trend },
         ]}
-        footer={<Freshness centers={shown.centers} updatedAt={updatedAt} />}
+        footer={<UpToDate {...overview} />}
       />
     </View>
   );
 }
 
-function Totals({ centers, range }: Props): ReactElement {
+export function Totals({ total, ...period }: CountedPeriod & { total: EngagementFigures }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useWords();
-  const narrow = useIsNarrow();
-  const total = totalOf(centers);
-  const comparison = t(range ? "engagement.change.range" : "engagement.change.allTime");
+  const tone = toneOfAttendance(total.avgAttendancePct);
+  const change = { counts: total, isAllTime: !period.range };
   return (
-    <View className="gap-3 px-4 pb-2 pt-4">
+    <View className="gap-3 p-4">
       <View className="flex-row items-center gap-4">
         <Ring
-          size={narrow ? "medium" : "large"}
+          size={useIsNarrow() ? "medium" : "large"}
           percent={total.avgAttendancePct}
-          tone={toneOfAttendance(total.avgAttendancePct)}
+          // Green would vouch for every center in it.
+          tone={tone === "good" ? "accent" : tone}
           label={t("engagement.attendance")}
         />
-        <View className="flex-1">
-          <Text variant="label" weight="semibold">
-            {t("engagement.attendance")}
-          </Text>
-          <Change large counts={total} />
-          <Text variant="caption" tone="muted">
-            {changeInPoints(total) === null ? t("engagement.change.unknown") : comparison}
-          </Text>
-          <Text variant="caption" tone="muted" className="pt-1.5">
-            {words.marks(total)}
-          </Text>
+        <View className="flex-1 gap-1">
+          <Text variant="heading">{t("engagement.figures.attendance")}</Text>
+          {hasChangeToShow(change) && (
+            <View>
+              <Text variant="caption" tone="muted">
+                {t(change.isAllTime ? "engagement.change.recent" : "engagement.change.range")}
+              </Text>
+              <Change large {...change} />
+            </View>
+          )}
+          {needsItsCounts(total) && (
+            <Text variant="caption" tone="muted">
+              {words.presence(total)}
+            </Text>
+          )}
         </View>
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3 gap-y-1">
-        <Stat
-          value={format.count(total.enrolled)}
-          label={t("engagement.enrolled")}
-          detail={words.girls(total)}
-        />
+      <View className="flex-row gap-4">
+        <Stat value={format.count(total.enrolled)} label={t("engagement.figures.enrolled")} />
         <Stat
           value={format.percent(total.completionPct)}
-          label={t("engagement.completion")}
-          detail={t("engagement.completedOf", {
-            completed: format.count(total.completed),
-            total: format.count(total.enrolled - total.dropped),
-          })}
+          label={t("engagement.figures.completion")}
+          note={words.finished(total, isPast(period))}
         />
       </View>
     </View>
   );
 }
 
-function Stat({ value, label, detail }: Record<"value" | "label" | "detail", string>): ReactElement {
+/** The first stands under the ring, and the one with a note under the words beside it. */
+function Stat({ value, label, note }: { value: string; label: string; note?: string }): ReactElement {
+  const underRing = useIsNarrow() ? "min-w-[90px] items-center" : "min-w-[125px] items-center";
   return (
-    <View accessible className="flex-row items-center gap-2">
-      <Text variant={useIsNarrow() ? "heading" : "name"} weight="bold">
-        {value}
-      </Text>
-      <View>
-        <Text variant="caption" weight="semibold">
-          {label}
+    <View accessible className={note === undefined ? underRing : "flex-1"}>
+      <View className="flex-row flex-wrap items-baseline gap-x-1.5">
+        <Text variant="heading" weight="bold">
+          {value}
         </Text>
-        <Text variant="caption" tone="muted">
-          {detail}
-        </Text>
+        <Text variant="label">{label}</Text>
       </View>
+      {note ? (
+        <Text variant="caption" tone="muted">
+          {note}
+        </Text>
+      ) : null}
     </View>
   );
 }
 
-function Freshness({
-  centers,
-  updatedAt,
-}: {
-  centers: CenterEngagement[];
-  updatedAt: Instant;
-}): ReactElement {
+/** How many of the centers that should have recent attendance do. */
+function UpToDate({ checked, behind }: EngagementOverview): ReactElement {
   const { t } = useTranslation();
-  const when = useWhen();
   const words = useWords();
   const [open, setOpen] = useState(false);
-  const behind = centers.filter((center) => !isUpToDate(center));
+  if (checked.length === 0) {
+    return (
+      <Text variant="label" tone="muted">
+        {t("engagement.states.nothingRunning")}
+      </Text>
+    );
+  }
   const tone = behind.length > 0 ? "watch" : "good";
   return (
     <>
-      <Touch onPress={() => setOpen(true)} className="justify-center py-1.5">
-        <View className="flex-row items-center gap-1">
-          <Text variant="label" weight="semibold" tone={tone} className="shrink">
-            {t("engagement.upToDate", { count: centers.length, fresh: centers.length - behind.length })}
-          </Text>
-          <Icon name="chevron-forward" size={14} tone={tone} />
-        </View>
-        <Text variant="caption" tone="muted">
-          {t("common.lastUpdated", { when: when.ago(updatedAt) })}
+      <Touch onPress={() => setOpen(true)} className="flex-row items-center gap-1">
+        <Text variant="label" weight="semibold" tone={tone} className="shrink">
+          {t("engagement.upToDate", { total: checked.length, fresh: checked.length - behind.length })}
         </Text>
+        <Icon name="chevron-forward" size={14} tone={tone} />
       </Touch>
       {open && (
-        <CentersSheet
+        <CallSheet
           title={t("engagement.missing.title")}
           centers={behind}
-          remarksOf={words.gaps}
+          reasonOf={(center) => words.concerns({ ...center, flags: [] })[0]}
           onClose={() => setOpen(false)}
         >
-          <Text tone="muted">{t("engagement.missing.checked", { days: THRESHOLDS.freshnessDays })}</Text>
+          <Text tone="muted">{t("engagement.missing.checked", THRESHOLDS)}</Text>
           {behind.length === 0 && <Notice tone="good" message={t("engagement.missing.none")} />}
-        </CentersSheet>
+        </CallSheet>
       )}
     </>
   );

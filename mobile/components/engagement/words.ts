@@ -2,37 +2,45 @@
 import {
   attendanceBand,
   changeInPoints,
+  completionPct,
   isHeadOffice,
+  settlingOf,
   THRESHOLDS,
+  type BatchEngagement,
+  type CenterEngagement,
   type Day,
   type DayRange,
   type EngagementFigures,
+  type EngagementSummary,
   type Flag,
   type Gaps,
   type MarkCounts,
+  type NamedTutor,
   type Role,
-  type Standing,
 } from "@field/core";
 import type { TFunction } from "i18next";
 import { useMemo } from "react";
 import { useTranslation } from "react-i18next";
 import type { IconName } from "@/components/ui";
 import type { Tone } from "@/contexts/theme";
-import { useFormat, type Format } from "@/locales/format";
+import { inOneLine, useFormat, type Format } from "@/locales/format";
+import { useBatchNames } from "@/queries/batchNames";
 
-export interface Remark {
+/** A flag, or a gap too short to raise one, as a sentence. */
+export interface Concern {
+  flag: Flag;
   text: string;
-  icon: IconName;
-  tone: Tone;
+  /** Whom to ring about it. */
+  tutors: NamedTutor[];
 }
 
 /** Amber where data is missing, and red where students are. */
-const LOOKS: Record<Flag, Omit<Remark, "text">> = {
+export const FLAG_LOOKS: Record<Flag, { icon: IconName; tone: Tone }> = {
   no_tutor: { icon: "person-remove-outline", tone: "low" },
-  not_synced: { icon: "cloud-offline-outline", tone: "watch" },
-  not_marked: { icon: "calendar-clear-outline", tone: "watch" },
   low_attendance: { icon: "alert-circle-outline", tone: "low" },
   falling: { icon: "trending-down", tone: "low" },
+  not_marked: { icon: "calendar-clear-outline", tone: "watch" },
+  not_synced: { icon: "cloud-offline-outline", tone: "watch" },
   open_statuses: { icon: "hourglass-outline", tone: "watch" },
 };
 
@@ -43,82 +51,107 @@ const unbroken = (text: string): string => text.replace(/ /g, "\u00a0");
 
 export const toneOfAttendance = (pct: number | null): Tone => (pct === null ? "muted" : attendanceBand(pct));
 
+/** What needs a call is never green, and is as red as its worst flag. */
+export function toneOfSummary({ avgAttendancePct, flags: [worst] }: EngagementSummary): Tone {
+  const tone = toneOfAttendance(avgAttendancePct);
+  return worst && tone !== "low" && tone !== "muted" ? FLAG_LOOKS[worst].tone : tone;
+}
+
 export interface Words {
   /** Flags, worst first, then gaps too short to raise one. */
-  remarks(standing: Standing): Remark[];
-  gaps(gaps: Gaps): Remark[];
-  /** 8 of 15 marks, 2 excused */
-  marks(counts: MarkCounts): string;
+  concerns(summary: EngagementSummary): Concern[];
+  /** Present 8 of 15 times, 2 excused */
+  presence(counts: MarkCounts): string;
   girls(figures: EngagementFigures): string;
+  /** What completion means: "91% in finished batches". Empty with nobody enrolled. */
+  finished(figures: EngagementFigures, isPast: boolean): string;
   points(change: number): string;
   period(range: DayRange | null): string;
   reach(role: Role): string;
+  settling(
+    range: DayRange,
+    asOf: Day,
+    centers: CenterEngagement[],
+  ): { message: string; causes: string[]; isSettled: boolean };
 }
 
 function wordsFor(t: TFunction, format: Format): Words {
   const points = (change: number): string => t("engagement.change.points", { count: Math.abs(change) });
-  const remark = (flag: Flag, text: string): Remark => ({ text, ...LOOKS[flag] });
   const date = (day: Day): string => unbroken(format.date(day));
-  const waiting = (gaps: Gaps): Remark[] =>
-    gaps.waiting.map(({ name, syncedOn, days: { length: count } }) =>
-      remark(
-        "not_synced",
-        syncedOn
-          ? t("engagement.flags.not_synced", { name, count, date: date(syncedOn) })
-          : t("engagement.flags.never_synced", { name, count }),
-      ),
-    );
-  function unmarked({ unmarked: days }: Gaps): Remark[] {
-    const dates = days.map(date);
-    if (dates.length === 0) return [];
-    const text =
-      dates.length > MOST_DATES
-        ? t("engagement.flags.not_marked_span", { count: dates.length, first: dates[0], last: dates.at(-1) })
-        : t("engagement.flags.not_marked", { days: dates.join(", ") });
-    return [remark("not_marked", text)];
+
+  function notSynced({ userId, name, syncedOn, days: { length: count } }: Gaps["waiting"][number]): Concern {
+    const text = syncedOn
+      ? t("engagement.concerns.not_synced", { name, count, date: date(syncedOn) })
+      : t("engagement.concerns.never_synced", { name, count });
+    return { flag: "not_synced", text, tutors: [{ userId, name }] };
   }
 
-  function explain(flag: Flag, standing: Standing): Remark | Remark[] {
+  function notMarked(dates: string[]): string {
+    return dates.length > MOST_DATES
+      ? t("engagement.concerns.not_marked_span", { count: dates.length, first: dates[0], last: dates.at(-1) })
+      : t("engagement.concerns.not_marked", { days: dates.join(", ") });
+  }
+
+  function explain(flag: Flag, summary: EngagementSummary): Concern | Concern[] {
+    const concern = (text: string): Concern => ({ flag, text, tutors: summary.tutorsByFlag[flag] ?? [] });
     switch (flag) {
       case "no_tutor":
-        return remark(flag, t("engagement.flags.no_tutor"));
-      case "not_synced":
-        return waiting(standing);
-      case "not_marked":
-        return unmarked(standing);
+        return concern(t("engagement.concerns.no_tutor"));
       case "low_attendance":
-        return remark(flag, t("engagement.flags.low_attendance", { percent: THRESHOLDS.lowPct }));
+        return concern(t("engagement.concerns.low_attendance", { percent: THRESHOLDS.lowPct }));
       case "falling":
-        return remark(flag, t("engagement.flags.falling", { points: points(changeInPoints(standing) ?? 0) }));
+        return concern(
+          t("engagement.concerns.falling", { points: points(changeInPoints(summary.recent) ?? 0) }),
+        );
+      case "not_marked":
+        return summary.unmarked.length > 0 ? concern(notMarked(summary.unmarked.map(date))) : [];
+      case "not_synced":
+        return summary.waiting.map(notSynced);
       case "open_statuses":
-        return remark(flag, t("engagement.flags.open_statuses", { count: standing.openStatuses }));
+        return concern(t("engagement.concerns.open_statuses", { count: summary.openStatuses }));
     }
   }
 
   return {
     points,
-    remarks: (standing) =>
-      [...new Set<Flag>([...standing.flags, "not_synced", "not_marked"])].flatMap((flag) =>
-        explain(flag, standing),
+    concerns: (summary) =>
+      [...new Set<Flag>([...summary.flags, "not_marked", "not_synced"])].flatMap((flag) =>
+        explain(flag, summary),
       ),
-    gaps: (gaps) => [...waiting(gaps), ...unmarked(gaps)],
-    marks({ present, absent, excused }) {
+    presence({ present, absent, excused }) {
       const count = present + absent;
-      const counted = t("engagement.marks", {
-        count,
-        present: format.count(present),
-        total: format.count(count),
-      });
       const parts = [
-        count > 0 && counted,
+        count > 0 &&
+          t("engagement.present", { count, present: format.count(present), total: format.count(count) }),
         excused > 0 && unbroken(t("engagement.excused", { total: format.count(excused) })),
       ];
       return parts.filter(Boolean).join(", ") || t("engagement.noMarks");
     },
     girls: ({ girls }) => t("engagement.girls", { count: girls, total: format.count(girls) }),
+    finished({ enrolled, finished }, isPast) {
+      if (finished.enrolled > 0)
+        return t("engagement.finished.figure", { percent: format.percent(completionPct(finished)) });
+      return enrolled > 0 ? t(isPast ? "engagement.finished.noneThen" : "engagement.finished.running") : "";
+    },
     period: (range) => (range ? format.range(range) : t("engagement.period.all_time")),
     reach: (role) =>
       t(`engagement.reach.${isHeadOffice(role) ? "everything" : role === "tutor" ? "batches" : "centers"}`),
+    settling(range, asOf, centers) {
+      const settling = settlingOf(range, asOf, centers);
+      if (!settling) return { message: t("engagement.settling.running"), causes: [], isSettled: false };
+      const { markableUntil, batches, statuses } = settling;
+      const causes = [
+        markableUntil ? t("engagement.settling.markable", { date: format.date(markableUntil) }) : "",
+        batches > 0 ? t("engagement.settling.batches", { count: batches }) : "",
+        statuses > 0 ? t("engagement.settling.statuses", { count: statuses }) : "",
+      ].filter(Boolean);
+      const isSettled = causes.length === 0;
+      return {
+        message: t(isSettled ? "engagement.settling.settled" : "engagement.settling.open"),
+        causes,
+        isSettled,
+      };
+    },
   };
 }
 
@@ -126,4 +159,10 @@ export function useWords(): Words {
   const { t } = useTranslation();
   const format = useFormat();
   return useMemo(() => wordsFor(t, format), [t, format]);
+}
+
+/** As everywhere in the app. The figures may list a batch that this phone has not yet pulled. */
+export function useNameOfBatch(): (batch: BatchEngagement) => string {
+  const names = useBatchNames();
+  return ({ batchId, title, name }) => names?.get(batchId) ?? inOneLine([title, name]);
 }

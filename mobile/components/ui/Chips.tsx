@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef, type ReactElement, type ReactNode, type RefObject } from "react";
+import { useCallback, useEffect, useRef, type ReactElement, type RefObject } from "react";
 import { ScrollView, View, type LayoutChangeEvent, type LayoutRectangle } from "react-native";
 import { useIsWide } from "@/contexts/theme";
 import { Icon } from "./Icon";
@@ -50,9 +50,9 @@ export interface ChoiceProps<Value> {
 
 /** One choice among chips. They wrap, or with `scroll` stay on one line that runs to the screen's edges. */
 export function Chips<Value extends string | number>(
-  props: ChoiceProps<Value> & { scroll?: boolean; before?: ReactNode },
+  props: ChoiceProps<Value> & { scroll?: boolean },
 ): ReactElement {
-  const { label, options, value, onChange, before } = props;
+  const { label, options, value, onChange } = props;
   // A mouse cannot swipe.
   const scroll = !useIsWide() && props.scroll;
   const { scroller, measure } = useInView(value);
@@ -60,10 +60,8 @@ export function Chips<Value extends string | number>(
     <View
       role="radiogroup"
       aria-label={label}
-
       className={`flex-row gap-x-2 ${scroll ? "px-5" : "flex-wrap"}`}
     >
-      {before}
       {options.map((option) => (
         <View key={option.value} onLayout={measure(option.value)} className="max-w-full">
           <Chip

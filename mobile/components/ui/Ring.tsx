@@ -7,6 +7,7 @@ import { useFormat } from "@/locales/format";
 const SIZES = {
   large: { size: 125, width: 13, fontSize: 24 },
   medium: { size: 90, width: 10, fontSize: 17 },
+  card: { size: 76, width: 8, fontSize: 16 },
   small: { size: 64, width: 7, fontSize: 13 },
 };
 
@@ -48,6 +49,29 @@ export function Ring({ percent, label, tone = "accent", size: sizeName = "medium
           {format.percent(percent)}
         </NativeText>
       </View>
+    </View>
+  );
+}
+
+/** A count that stands among rings of the "card" size, as their equal. */
+export function CountDisc({ count, label }: { count: number; label: string }): ReactElement {
+  const colors = useColors();
+  const text = useFormat().count(count);
+  const { size, fontSize } = SIZES.card;
+  return (
+    <View
+      accessible
+      role="img"
+      aria-label={`${label}: ${text}`}
+      className="items-center justify-center rounded-full bg-raised px-1"
+      style={{ minWidth: size, height: size }}
+    >
+      <NativeText
+        maxFontSizeMultiplier={1.15}
+        style={{ color: colors.ink, fontSize: count < 10_000 ? 22 : fontSize, fontWeight: "700" }}
+      >
+        {text}
+      </NativeText>
     </View>
   );
 }

@@ -12,16 +12,18 @@ export {
   DateField,
   MultiChoiceField,
   NumberField,
+  PhoneField,
   SelectField,
   TextField,
 } from "./form/fields";
 export { FormScreen } from "./form/FormScreen";
+export { useDraft } from "./form/useDraft";
 export { confirmLeaving, useLeaveGuard } from "./form/useLeaveGuard";
 export { useZodForm } from "./form/useZodForm";
 export { Icon, IconTile, type IconName } from "./Icon";
 export { Input, SearchBox } from "./Input";
 export { ListScreen } from "./ListScreen";
-export { Ring } from "./Ring";
+export { CountDisc, Ring } from "./Ring";
 export { Row, RowGroup } from "./Rows";
 export { Screen } from "./Screen";
 export { Segmented } from "./Segmented";

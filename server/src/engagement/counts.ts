@@ -1,96 +1,91 @@
 // The query behind the engagement view. It returns counts; `core` does the arithmetic.
-import type { CenterFacts, Day, Instant, StaffMember } from "@field/core";
+import type { Batch, CenterFacts, Day, Instant, StaffMember } from "@field/core";
 import { sql, type SQL } from "drizzle-orm";
-import type { Db } from "../db/database";
 import { asList, prepareRead } from "../db/json";
 import {
+  absenceRuns,
   batchCounts,
   batches,
   centers,
-  centerVersions,
-  programs,
+  enrolments,
   scopes,
-  skillClasses,
   staffSyncs,
+  students,
   users,
+  type DailyMarks,
+  type DailyRoll,
 } from "../db/schema";
 
-/** `marks` and `roll` are the flat lists of `batch_counts`. */
-export interface BatchRow {
-  id: string;
-  classId: string;
-  tutorIds: string[];
-  startDate: Day;
-  endDate: Day;
-  weekdays: number[];
+export interface BatchRow extends Omit<Batch, "centerId" | "updatedAt"> {
   lastMarkedOn: Day | null;
-  present: number | null;
-  absent: number | null;
-  excused: number | null;
-  marks: number[] | null;
-  roll: number[] | null;
+  present: number;
+  absent: number;
+  excused: number;
+  /** Null too when they all lie before `marksFrom`. */
+  marks: DailyMarks | null;
+  roll: DailyRoll | null;
+  slipping: number;
 }
 
 export type StaffRow = Pick<StaffMember, "id" | "name" | "role"> & { lastCleanSyncAt: Instant | null };
 
 export interface CenterRow extends Omit<CenterFacts, "weeks"> {
-  /** Null until the center has had a batch. */
-  version: string | null;
-  /** All of them, whatever their program, class or tutor. */
-  batches: readonly BatchRow[];
+  /** Those of the chosen classes, whoever teaches them. */
+  batches: BatchRow[];
   /** Those with a Scope here who have signed in and are not disabled. */
   staff: StaffRow[];
 }
 
-export interface ClassRow {
-  id: string;
-  title: string;
-}
+/** The placeholders of the queries here. */
+export type CountsQuery = {
+  /** Null for every center. */
+  centerIds: string[] | null;
+  classIds: string[];
+  today: Day;
+  firstHeldDay: Day;
+};
 
-export interface Counts {
-  /** Null when there is no such program. */
-  classes: ClassRow[] | null;
-  centers: CenterRow[];
-}
+export const given = (name: keyof CountsQuery | "marksFrom"): SQL =>
+  sql`${sql.placeholder(name)}::${sql.raw(name.endsWith("Ids") ? "uuid[]" : "date")}`;
 
-const listOf = (name: string): SQL => sql`${sql.placeholder(name)}::uuid[]`;
+/** Read center by center: in one join, PostgreSQL scans the whole country's rows to find a district's. */
+export const CHOSEN_CENTERS = sql`(select id, name, district, archived from ${centers}
+  where id in (select unnest(coalesce(${given("centerIds")}, array(select id from ${centers}))))
+  order by name, id) center`;
 
-// Center by center: in one join, PostgreSQL scans the whole country's rows to find a district's.
-const VERSION = sql`(select version from ${centerVersions} where center_id = id)`;
-const BATCHES = asList(sql`select id, class_id as "classId", tutor_ids as "tutorIds",
+/** A center's batches of the chosen classes, with their counts. */
+export const BATCHES_OF_CENTER = sql`${batches} batch left join ${batchCounts} counts on batch_id = batch.id
+  where center_id = center.id and class_id = any(${given("classIds")})`;
+
+/** Whether a batch can have students who are slipping. */
+export const IS_WATCHED = sql`end_date >= ${given("today")} and not center.archived`;
+
+/** The ids of a watched batch's slipping students. The kept runs will not do once a day ahead has been marked. */
+export const SLIPPING_IDS = sql`select student_id from (
+    select student_id, counted_from from ${absenceRuns}
+    where batch_id = batch.id and counts.last_marked_on <= ${given("today")}
+    union all
+    select student_id, counted_from from ${enrolments}, absent_from(batch.id, student_id, ${given("today")})
+    where batch_id = batch.id and counts.last_marked_on > ${given("today")}
+  ) run
+  where counted_from >= ${given("firstHeldDay")}
+    and (select ended_on is null and counted_from >= coalesce((breaks -> -1 ->> 'returnedOn')::date, counted_from)
+      from ${enrolments} where batch_id = batch.id and student_id = run.student_id)
+    and (select status <> 'deleted' from ${students} where id = run.student_id)`;
+
+const BATCHES = asList(sql`select id, class_id as "classId", name, tutor_ids as "tutorIds",
     start_date as "startDate", end_date as "endDate", weekdays, last_marked_on as "lastMarkedOn",
-    present, absent, excused, roll, marks
-  from ${batches} left join ${batchCounts} on batch_id = id where center_id = chosen.id`);
+    coalesce(present, 0) as present, coalesce(absent, 0) as absent, coalesce(excused, 0) as excused, roll,
+    case when last_marked_on >= ${given("marksFrom")} then marks end as marks,
+    case when ${IS_WATCHED} then (select count(*) from (${SLIPPING_IDS}) ids) else 0 end as slipping
+  from ${BATCHES_OF_CENTER}`);
+
 const STAFF = asList(sql`select id, name, role,
     (select last_clean_sync_at from ${staffSyncs} where user_id = id) as "lastCleanSyncAt"
-  from ${users} where status = 'active' and id in (select user_id from ${scopes} where center_id = chosen.id)`);
+  from ${users} where status = 'active' and id in (select user_id from ${scopes} where center_id = center.id)`);
 
-const CLASSES = asList(sql`select id, title from ${skillClasses} where program_id = programs.id order by id`);
-
-// A row for each center, so that the first are parsed while the database writes the rest.
-const readRows = prepareRead<{ classes: ClassRow[] | null; center: CenterRow | null }>(
+/** One statement, so that all is of one moment; a row a center, so that the first are parsed while the rest are written. */
+export const readCenters = prepareRead<CenterRow>(
   "engagement_counts",
-  sql`select ${CLASSES} as classes, null::json as center from ${programs} where id = ${sql.placeholder("programId")}
-    union all
-    select null, to_json(center) from (
-      select id as "centerId", name, district, archived, version, ${STAFF} as staff,
-        case when version in (select unnest(${listOf("heldVersions")})) then '[]' else ${BATCHES} end as batches
-      from (select id, name, district, archived, ${VERSION} from ${centers}
-        where id in (select unnest(coalesce(${listOf("centerIds")}, array(select id from ${centers}))))
-        order by name, id) chosen) center`,
+  sql`select id as "centerId", name, district, archived, ${STAFF} as staff, ${BATCHES} as batches from ${CHOSEN_CENTERS}`,
 );
-
-/**
- * One statement, so that all is of one moment. `centerIds` is null for every center. A center at one of
- * `heldVersions` comes with no batches.
- */
-export async function selectCounts(
-  db: Db,
-  given: { programId: string; centerIds: string[] | null; heldVersions: string[] },
-): Promise<Counts> {
-  const rows = await readRows(db, given);
-  return {
-    classes: rows.find((row) => row.classes)?.classes ?? null,
-    centers: rows.flatMap(({ center }) => center ?? []),
-  };
-}

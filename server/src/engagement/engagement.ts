@@ -1,50 +1,56 @@
-import { reachOf, THRESHOLDS, type DayRange, type User } from "@field/core";
-import { todayOf, type Context } from "../context";
-import { ApiError } from "../http/api";
-import type { CenterRow, ClassRow } from "./counts";
-import { entriesWriter } from "./entries";
-import { countsReader, type ReadCounts } from "./reader";
+import {
+  centerEntries,
+  dayAt,
+  seesBatch,
+  THRESHOLDS,
+  worksAtCenters,
+  type CenterEngagement,
+  type DayRange,
+  type TutorSync,
+  type User,
+} from "@field/core";
+import type { Context } from "../context";
+import { resolveChoice, type Choice } from "./choice";
+import { readCenters, type StaffRow } from "./counts";
+import { BatchCounter } from "./tally";
 
-interface Choice {
-  programId: string;
-  classId: string | null;
-  centerId: string | null;
-  range: DayRange | null;
-  batches?: boolean;
+/** A batch's named tutor can mark it only while they are one of these. */
+function activeTutors(staff: StaffRow[], utcOffsetMinutes: number): Map<string, TutorSync> {
+  return new Map(
+    staff
+      .filter(({ role }) => worksAtCenters(role))
+      .map(({ id: userId, name, lastCleanSyncAt: syncedAt }) => [
+        userId,
+        { userId, name, syncedOn: syncedAt && dayAt(Date.parse(syncedAt), utcOffsetMinutes) },
+      ]),
+  );
 }
 
-/** The user's centers. Which of their batches the user sees is left to `seesBatch`, which saves a query. */
-async function countsInReach(
-  readCounts: ReadCounts,
+/** An entry for each center in the user's reach. `range` is null for all time. */
+export async function engagement(
+  context: Context,
   user: User,
-  choice: Choice,
-): Promise<{ classes: ClassRow[]; centers: CenterRow[] }> {
-  const reach = reachOf(user, [], []);
-  if (!reach.seesEngagement) throw new ApiError(403, "role_not_allowed");
-  const { programId, classId, centerId } = choice;
-  const reached = reach.everything ? null : reach.centerIds;
-  const chosen = centerId ? [centerId].filter((id) => !reached || reached.includes(id)) : reached;
-  const { classes, centers } = await readCounts(programId, chosen);
-  if (!classes) throw new ApiError(404, "unknown_program");
-  if (classId && !classes.some(({ id }) => id === classId)) throw new ApiError(404, "unknown_class");
-  if (centerId && centers.length === 0)
-    throw reach.everything ? new ApiError(404, "unknown_center") : new ApiError(403, "out_of_reach");
-  return { classes, centers };
-}
+  choice: Choice & { range: DayRange | null; batches?: boolean },
+): Promise<CenterEngagement[]> {
+  const { query, titles } = await resolveChoice(context, user, choice);
+  const counter = new BatchCounter(choice.range, query.today);
+  const centers = await readCenters(context.db, { ...query, marksFrom: counter.marksFrom });
+  const entryOf = centerEntries(choice.range, query.today);
+  const listsBatches = choice.batches ?? centers.length <= THRESHOLDS.centersWithBatches;
+  const utcOffsetMinutes = context.utcOffsetMinutes();
 
-/** Gives the function that answers with a list of `CenterEngagement`, as JSON. */
-export function engagementOf(context: Context): (user: User, choice: Choice) => Promise<string> {
-  const readCounts = countsReader(context.db);
-  const writeEntries = entriesWriter();
-  return async (user, choice) => {
-    const { classes, centers } = await countsInReach(readCounts, user, choice);
-    return writeEntries(centers, {
-      viewer: { id: user.id, role: user.role },
-      range: choice.range,
-      today: todayOf(context),
-      utcOffsetMinutes: context.utcOffsetMinutes(),
-      classes: classes.filter(({ id }) => !choice.classId || id === choice.classId),
-      listsBatches: choice.batches ?? centers.length <= THRESHOLDS.centersWithBatches,
+  return centers.map(({ centerId, name, district, archived, batches, staff }) => {
+    const tutors = activeTutors(staff, utcOffsetMinutes);
+    const seen = batches.filter((row) => seesBatch(user, row));
+    const facts = seen.map((row) => {
+      const named = row.tutorIds.map((id) => tutors.get(id)).filter((tutor) => tutor !== undefined);
+      return counter.factsOf(row, titles.get(row.classId) ?? "", named);
     });
-  };
+    const entry: CenterEngagement = entryOf(
+      { centerId, name, district, archived, weeks: counter.weeksOf(seen) },
+      facts,
+    );
+    if (!listsBatches) entry.batches = undefined;
+    return entry;
+  });
 }

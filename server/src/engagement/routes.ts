@@ -3,18 +3,18 @@ import { z } from "zod";
 import type { Context } from "../context";
 import type { Api } from "../http/api";
 import { sendIfChanged } from "../http/etag";
-import { engagementOf } from "./engagement";
+import { engagement } from "./engagement";
+import { slipping } from "./slipping";
 
 const optionalId = fields.orElse(fields.id, null);
 const optionalDay = fields.orElse(fields.day, null);
 
-const querystring = z
-  .object({
-    programId: fields.id,
+const choiceSchema = z.object({ programId: fields.id, classId: optionalId, centerId: optionalId });
+
+const querystring = choiceSchema
+  .extend({
     from: optionalDay,
     to: optionalDay,
-    classId: optionalId,
-    centerId: optionalId,
     batches: z
       .stringbool()
       .optional()
@@ -27,13 +27,23 @@ const querystring = z
   .refine(({ from, to }) => inOrder(from, to), endingAt("to"));
 
 export function engagementRoutes(api: Api, context: Context): void {
-  const engagement = engagementOf(context);
   api.get(
     "/engagement",
     { schema: { summary: "Enrolment, attendance and completion for each center in reach", querystring } },
     async ({ user, query: { from, to, ...choice } }, reply) => {
       const range = from && to ? { from, to } : null;
-      return sendIfChanged(reply, await engagement(user, { ...choice, range }));
+      return sendIfChanged(reply, JSON.stringify(await engagement(context, user, { ...choice, range })));
     },
+  );
+  api.get(
+    "/engagement/slipping",
+    {
+      schema: {
+        summary: "Students in reach who are slipping, with their latest follow-up",
+        querystring: choiceSchema,
+      },
+    },
+    async ({ user, query }, reply) =>
+      sendIfChanged(reply, JSON.stringify(await slipping(context, user, query))),
   );
 }

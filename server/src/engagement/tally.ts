@@ -2,124 +2,140 @@
 import {
   comparedRanges,
   DAY_MS,
-  dayAt,
+  daysOf,
+  isWithin,
+  noCounts,
   runsDuring,
-  stripRange,
   THRESHOLDS,
   trendMondays,
+  watchedRange,
   type BatchFacts,
+  type CountedMarks,
   type Day,
   type DayRange,
-  type MarkCounts,
+  type EngagementCounts,
   type WeeklyMarks,
 } from "@field/core";
+import type { DailyMarks, DailyRoll } from "../db/schema";
 import type { BatchRow } from "./counts";
 
-const MARK_STRIDE = 4;
-const ROLL_STRIDE = 5;
-
-type Span = [first: number, last: number];
 const numberOf = (day: Day): number => Date.parse(day) / DAY_MS;
-const spanOf = ({ from, to }: DayRange): Span => [numberOf(from), numberOf(to)];
+const spanOf = ({ from, to }: DayRange): { first: number; last: number } => ({
+  first: numberOf(from),
+  last: numberOf(to),
+});
 
-/** Thousands of batches share a few hundred dates, and formatting one is slow. */
-const dates = new Map<number, Day>();
-function dateOf(day: number): Day {
-  if (!dates.has(day)) dates.set(day, dayAt(day * DAY_MS, 0));
-  return dates.get(day)!;
+const NO_MARKS: DailyMarks = { day: [], present: [], absent: [], excused: [] };
+const NO_ROLL: DailyRoll = { day: [], joined: [], girls: [], completed: [], dropped: [] };
+
+/** The sum of one of a table's counts over the days from `first` to `last`. */
+function sumOf(days: number[], counts: number[], first: number, last: number): number {
+  let sum = 0;
+  for (let at = 0; at < days.length; at += 1) if (first <= days[at]! && days[at]! <= last) sum += counts[at]!;
+  return sum;
 }
 
-const noMarks = (): MarkCounts => ({ present: 0, absent: 0, excused: 0 });
-const holds = (span: Span, day: number): boolean => span[0] <= day && day <= span[1];
+const marksIn = (
+  { day, present, absent }: DailyMarks,
+  { first, last }: ReturnType<typeof spanOf>,
+): CountedMarks => ({
+  present: sumOf(day, present, first, last),
+  absent: sumOf(day, absent, first, last),
+});
+
+const upTo = (roll: DailyRoll, counts: number[], last: number): number =>
+  sumOf(roll.day, counts, -Infinity, last);
+
+/** A student attends on the day that they complete, but is gone on the day that they drop out. */
+const rollSizeOn = (roll: DailyRoll, day: number): number =>
+  upTo(roll, roll.joined, day) - upTo(roll, roll.dropped, day) - upTo(roll, roll.completed, day - 1);
 
 /** Counts one request's batches, for a period (null is all time) as it stands today. */
-export class Tally {
-  private readonly spans: Record<"latest" | "previous" | "strip", Span>;
+export class BatchCounter {
+  /** No figure needs a day's marks before this. */
+  readonly marksFrom: Day;
+  private readonly spans;
   private readonly firstMonday: number;
-  private readonly lastDay: number;
+  private readonly watched: DayRange;
+  private readonly watchedDays: { day: Day; number: number }[];
 
   constructor(
     private readonly range: DayRange | null,
-    today: Day,
+    private readonly today: Day,
   ) {
-    const { latest, previous } = comparedRanges(range, today);
-    const strip = stripRange(today);
-    this.spans = { latest: spanOf(latest), previous: spanOf(previous), strip: spanOf(strip) };
-    this.firstMonday = numberOf(trendMondays(range, today)[0]!);
-    this.lastDay = range ? numberOf(range.to) : Infinity;
+    const [chosen, recent] = [comparedRanges(range, today), comparedRanges(null, today)];
+    const [monday = today] = trendMondays(range, today);
+    this.marksFrom = [chosen.previous.from, recent.previous.from, monday].sort()[0]!;
+    this.spans = {
+      latest: spanOf(chosen.latest),
+      previous: spanOf(chosen.previous),
+      recentLatest: spanOf(recent.latest),
+      recentPrevious: spanOf(recent.previous),
+    };
+    this.firstMonday = numberOf(monday);
+    this.watched = watchedRange(today);
+    this.watchedDays = daysOf(this.watched).map((day) => ({ day, number: numberOf(day) }));
   }
 
-  /** Also adds the batch's marks to its center's `weeks`. */
-  factsOf(row: BatchRow, weeks: WeeklyMarks, title: string, tutors: BatchFacts["tutors"]): BatchFacts {
-    const marks = row.marks ?? [];
-    const markedDays: Day[] = [];
-    const [latest, previous] = [noMarks(), noMarks()];
-    for (let at = 0; at < marks.length; at += MARK_STRIDE) {
-      const day = marks[at]!;
-      if (day >= this.spans.strip[0]) markedDays.push(dateOf(day));
-      const side = holds(this.spans.latest, day) ? latest : holds(this.spans.previous, day) && previous;
-      if (side) {
-        side.present += marks[at + 1]!;
-        side.absent += marks[at + 2]!;
-        side.excused += marks[at + 3]!;
-      }
-      const week = Math.floor((day - this.firstMonday) / 7);
-      if (week < 0 || week >= THRESHOLDS.trendWeeks) continue;
-      weeks.present[week]! += marks[at + 1]!;
-      weeks.absent[week]! += marks[at + 2]!;
-    }
-    const { present, absent, excused } = this.range ? latest : row;
-    const { enrolled, girls, completed, dropped, continuing, first, last } = this.sumRoll(row);
+  factsOf(row: BatchRow, title: string, tutors: BatchFacts["tutors"]): BatchFacts {
+    const [marks, roll] = [row.marks ?? NO_MARKS, row.roll ?? NO_ROLL];
+    const counts = noCounts();
+    this.countMarks(row, marks, counts);
+    this.countRoll(row, roll, counts);
+    counts.slipping = row.slipping;
+    const watched = runsDuring(row, this.watched) ? this.watchedDays : [];
     return {
       batchId: row.id,
       title,
+      name: row.name,
       startDate: row.startDate,
       endDate: row.endDate,
       weekdays: row.weekdays,
       tutors,
-      markedDays,
       lastMarkedOn: row.lastMarkedOn,
-      firstJoinedOn: first === Infinity ? null : dateOf(first),
-      lastLeftOn: first === Infinity || continuing > 0 ? null : dateOf(last),
-      continuing,
-      counts: {
-        enrolled,
-        girls,
-        completed,
-        dropped,
-        present: present ?? 0,
-        absent: absent ?? 0,
-        excused: excused ?? 0,
-        latest: { present: latest.present, absent: latest.absent },
-        previous: { present: previous.present, absent: previous.absent },
-      },
+      markedDays: watched.filter(({ number }) => marks.day.includes(number)).map(({ day }) => day),
+      rollDays: watched.filter(({ number }) => rollSizeOn(roll, number) > 0).map(({ day }) => day),
+      continuing: rollSizeOn(roll, Infinity),
+      counts,
     };
   }
 
-  /** The roll as it stood on the period's last day; `continuing`, `first` and `last` cover all of it. */
-  private sumRoll(row: BatchRow) {
-    const roll = row.roll ?? [];
-    const upTo = !this.range || runsDuring(row, this.range) ? this.lastDay : -Infinity;
-    const sum = {
-      enrolled: 0,
-      girls: 0,
-      completed: 0,
-      dropped: 0,
-      continuing: 0,
-      first: Infinity,
-      last: -Infinity,
-    };
-    for (let at = 0; at < roll.length; at += ROLL_STRIDE) {
-      const day = roll[at]!;
-      sum.continuing += roll[at + 1]! - roll[at + 3]! - roll[at + 4]!;
-      sum.first = Math.min(sum.first, day);
-      sum.last = Math.max(sum.last, day);
-      if (day > upTo) continue;
-      sum.enrolled += roll[at + 1]!;
-      sum.girls += roll[at + 2]!;
-      sum.completed += roll[at + 3]!;
-      sum.dropped += roll[at + 4]!;
+  weeksOf(rows: BatchRow[]): WeeklyMarks {
+    const noWeeks = (): number[] => Array<number>(THRESHOLDS.trendWeeks).fill(0);
+    const weeks = { present: noWeeks(), absent: noWeeks() };
+    for (const { marks } of rows) {
+      marks?.day.forEach((day, at) => {
+        const week = Math.floor((day - this.firstMonday) / 7);
+        if (week < 0 || week >= THRESHOLDS.trendWeeks) return;
+        weeks.present[week]! += marks.present[at]!;
+        weeks.absent[week]! += marks.absent[at]!;
+      });
     }
-    return sum;
+    return weeks;
+  }
+
+  private countMarks(row: BatchRow, marks: DailyMarks, counts: EngagementCounts): void {
+    const { latest, previous, recentLatest, recentPrevious } = this.spans;
+    counts.latest = marksIn(marks, latest);
+    counts.previous = marksIn(marks, previous);
+    counts.recent = { latest: marksIn(marks, recentLatest), previous: marksIn(marks, recentPrevious) };
+    const inPeriod = this.range ? counts.latest : row;
+    counts.present = inPeriod.present;
+    counts.absent = inPeriod.absent;
+    counts.excused = this.range ? sumOf(marks.day, marks.excused, latest.first, latest.last) : row.excused;
+  }
+
+  /** The roll as it stood on the period's last day. */
+  private countRoll(row: BatchRow, roll: DailyRoll, counts: EngagementCounts): void {
+    const { range, today } = this;
+    if (range && !runsDuring(row, range)) return;
+    const last = range ? this.spans.latest.last : Infinity;
+    counts.enrolled = upTo(roll, roll.joined, last);
+    counts.girls = upTo(roll, roll.girls, last);
+    counts.completed = upTo(roll, roll.completed, last);
+    counts.dropped = upTo(roll, roll.dropped, last);
+    const { enrolled, completed, dropped } = counts;
+    if (row.endDate < today && (!range || isWithin(row.endDate, range)))
+      counts.finished = { enrolled, completed, dropped };
   }
 }

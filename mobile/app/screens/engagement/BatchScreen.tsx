@@ -1,14 +1,17 @@
-import { HELD_DAYS, mayWrite, studentsOfBatch } from "@field/core";
+import { hasEnded, HELD_DAYS, mayWrite, studentsOfBatch } from "@field/core";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/params";
-import { Caveats, HeldPeriod, LastUpdated } from "@/components/engagement/Caveats";
+import { Caveats, LastLoadedPeriod } from "@/components/engagement/Caveats";
+import { Concerns } from "@/components/engagement/Concerns";
 import { DayStrip } from "@/components/engagement/DayStrip";
-import { RemarksCard } from "@/components/engagement/Remarks";
-import { SlippingStudents, StudentRow } from "@/components/engagement/StudentRows";
-import { useFrame } from "@/components/engagement/useFrame";
-import { Working } from "@/components/engagement/Working";
-import { Button, EmptyState, ListScreen, SectionTitle } from "@/components/ui";
+import { FigureDetails } from "@/components/engagement/FigureDetails";
+import { Filters } from "@/components/engagement/Filters";
+import { useFiguresHeader } from "@/components/engagement/header";
+import { SlippingStudents, StudentAttendanceRow } from "@/components/engagement/StudentRows";
+import { useOpenStudent } from "@/components/engagement/useOpenStudent";
+import { useNameOfBatch } from "@/components/engagement/words";
+import { Button, EmptyState, ListScreen, Row, SectionTitle } from "@/components/ui";
 import { useUser } from "@/contexts/services";
 import { useToday } from "@/queries/clock";
 import { useBatchRows, useCenterEngagement } from "@/queries/engagement";
@@ -28,27 +31,51 @@ export function BatchScreen({ route, navigation }: ScreenProps<"EngagementBatch"
     [batch, rows.data, range, today],
   );
   const query = { ...figures, refetch: () => Promise.all([figures.refetch(), rows.refetch()]) };
-  const frame = useFrame(query, {
-    kind: t("engagement.batch.title"),
-    name: batch?.title,
-    place: figures.data?.name ?? "",
-    withoutClassFilter: true,
-  });
+  const nameOfBatch = useNameOfBatch();
+  const openStudent = useOpenStudent();
+
+  function mainAction(): ReactElement | undefined {
+    if (batch?.openStatuses && mayWrite(role, "enrolments"))
+      return (
+        <Button
+          icon="ribbon-outline"
+          label={t("engagement.batch.close")}
+          onPress={() => navigation.navigate("CloseBatch", { batchId })}
+        />
+      );
+    if (figures.data?.archived || !mayWrite(role, "attendance")) return undefined;
+    return (
+      <Button
+        icon="checkmark-done"
+        label={t("engagement.batch.mark")}
+        onPress={() => navigation.navigate("Attendance", { batchId })}
+      />
+    );
+  }
 
   return (
     <ListScreen
-      {...frame}
+      title={batch ? nameOfBatch(batch) : t("engagement.batch.title")}
+      {...useFiguresHeader(query, figures.data?.name ?? "")}
+      toolbar={<Filters withoutClass choice={figures.choice} />}
       query={batch ? rows : figures.data ? figures.withBatches : figures}
       summary={
         <>
           <Caveats query={query} />
           {center && batch && (
             <>
-              <RemarksCard standing={batch} />
-              <SlippingStudents lines={lines} />
-              <Working standing={batch} range={range} asOf={center.asOf} />
-              <DayStrip batch={batch} asOf={center.asOf} />
-              <LastUpdated query={query} />
+              <Concerns summary={batch} centerId={centerId} />
+              <FigureDetails summary={batch} range={range} asOf={center.asOf} />
+              {!center.archived && (
+                <SlippingStudents lines={lines} onOpen={({ id }) => openStudent(batchId, id)} />
+              )}
+              {batch.days.length > 0 && <DayStrip batch={batch} asOf={center.asOf} />}
+              <Row
+                standalone
+                icon="grid"
+                title={t("reports.register.title")}
+                onPress={() => navigation.navigate("Register", { batchId })}
+              />
             </>
           )}
         </>
@@ -67,7 +94,13 @@ export function BatchScreen({ route, navigation }: ScreenProps<"EngagementBatch"
       }
       items={lines}
       keyOf={({ student }) => student.id}
-      renderItem={(line) => <StudentRow line={line} />}
+      renderItem={(line) => (
+        <StudentAttendanceRow
+          line={line}
+          tag={hasEnded(line.completion) ? t(`common.completions.${line.completion}`) : undefined}
+          onPress={() => openStudent(batchId, line.student.id)}
+        />
+      )}
       empty={
         batch ? (
           <EmptyState icon="people-outline" title={t("engagement.batch.noStudents")} />
@@ -79,16 +112,8 @@ export function BatchScreen({ route, navigation }: ScreenProps<"EngagementBatch"
           />
         )
       }
-      after={<HeldPeriod query={query} />}
-      footer={
-        mayWrite(role, "attendance") && (
-          <Button
-            icon="checkmark-done"
-            label={t("engagement.batch.mark")}
-            onPress={() => navigation.navigate("Attendance", { batchId })}
-          />
-        )
-      }
+      after={<LastLoadedPeriod query={query} />}
+      footer={mainAction()}
     />
   );
 }

@@ -2,14 +2,16 @@ import { isHeadOffice, sortBatches } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/params";
-import { Caveats, HeldPeriod, LastUpdated } from "@/components/engagement/Caveats";
-import { RemarksCard } from "@/components/engagement/Remarks";
+import { BatchCard } from "@/components/engagement/Cards";
+import { Caveats, LastLoadedPeriod } from "@/components/engagement/Caveats";
+import { Concerns } from "@/components/engagement/Concerns";
+import { FigureDetails } from "@/components/engagement/FigureDetails";
+import { Filters } from "@/components/engagement/Filters";
+import { useFiguresHeader } from "@/components/engagement/header";
 import { ReportActions } from "@/components/engagement/ReportActions";
-import { BatchCard } from "@/components/engagement/StandingCard";
+import { SlippingLink } from "@/components/engagement/SlippingLink";
 import { Trend } from "@/components/engagement/Trend";
-import { useFrame } from "@/components/engagement/useFrame";
 import { useWords } from "@/components/engagement/words";
-import { Working } from "@/components/engagement/Working";
 import { Card, EmptyState, ListScreen, Segmented, Tag, Text } from "@/components/ui";
 import { useUser } from "@/contexts/services";
 import { useCenterEngagement } from "@/queries/engagement";
@@ -54,15 +56,23 @@ export function CenterScreen({ route }: ScreenProps<"EngagementCenter">): ReactE
 
   return (
     <ListScreen
-      {...useFrame(query, { kind: t("common.center"), name, place: district })}
+      title={name}
+      {...useFiguresHeader(query, district)}
+      toolbar={<Filters choice={choice} />}
       query={showsTrend || !center ? query : query.withBatches}
       summary={
         <>
           <Caveats query={query} />
           {center?.archived && <Tag label={t("common.archived")} />}
-          {center && <RemarksCard standing={center} />}
-          {center && <Working standing={center} range={choice.range} asOf={center.asOf} />}
-          <LastUpdated query={query} />
+          {center && (
+            <>
+              <Concerns summary={center} centerId={centerId} />
+              <FigureDetails summary={center} range={choice.range} asOf={center.asOf} />
+              {center.slipping > 0 && (
+                <SlippingLink count={center.slipping} centerId={centerId} classId={choice.skillClass?.id} />
+              )}
+            </>
+          )}
         </>
       }
       header={
@@ -78,14 +88,14 @@ export function CenterScreen({ route }: ScreenProps<"EngagementCenter">): ReactE
       items={center && !showsTrend ? sortBatches(center) : []}
       keyOf={({ batchId }) => batchId}
       renderItem={(batch) =>
-        center ? <BatchCard batch={batch} centerId={centerId} asOf={center.asOf} /> : null
+        center ? <BatchCard batch={batch} center={center} range={choice.range} /> : null
       }
       empty={inPlaceOfBatches()}
       after={
         center && updatedAt ? (
           <ReportActions centers={[center]} choice={choice} updatedAt={updatedAt} narrowedTo={name} />
         ) : (
-          <HeldPeriod query={query} />
+          <LastLoadedPeriod query={query} />
         )
       }
     />

@@ -1,4 +1,5 @@
 // Counts that triggers keep in step with marks and enrolments, in the writing transaction. Never write to them.
+import type { MarkCounts } from "@field/core";
 import { date, index, integer, json, pgTable, primaryKey, uuid } from "drizzle-orm/pg-core";
 
 export const markDays = pgTable(
@@ -14,22 +15,31 @@ export const markDays = pgTable(
   (table) => [primaryKey({ columns: [table.placeId, table.date] }), index().on(table.date)],
 );
 
+/** A small table stored by column: lists of one length, in no set order. `day` counts days from 1970. */
+export type DailyCounts<Count extends string> = Record<"day" | Count, number[]>;
+export type DailyMarks = DailyCounts<keyof MarkCounts>;
+/** `girls` are among those who joined. A return counts as -1 dropped. */
+export type DailyRoll = DailyCounts<"joined" | "girls" | "completed" | "dropped">;
+
 /** A batch's whole history in one row, ready to send: the engagement view reads it with no aggregation. */
 export const batchCounts = pgTable("batch_counts", {
   batchId: uuid("batch_id").primaryKey(),
-  /** `day, present, absent, excused` for each marked day, in one flat list. Days count from 1970. */
-  marks: json("marks").notNull().default([]),
-  firstMarkedOn: date("first_marked_on"),
+  marks: json("marks").$type<DailyMarks>(),
   lastMarkedOn: date("last_marked_on"),
   present: integer("present").notNull().default(0),
   absent: integer("absent").notNull().default(0),
   excused: integer("excused").notNull().default(0),
-  /** Likewise `day, joined, girls, completed, dropped`, for each day on which the roll changed. */
-  roll: json("roll").notNull().default([]),
+  roll: json("roll").$type<DailyRoll>(),
 });
 
-/** Changes with any of a center's batches or their counts. Random, so that a restored database repeats none. */
-export const centerVersions = pgTable("center_versions", {
-  centerId: uuid("center_id").primaryKey(),
-  version: uuid("version").notNull().defaultRandom(),
-});
+/** Students whose last three counted marks in a batch are absences. */
+export const absenceRuns = pgTable(
+  "absence_runs",
+  {
+    batchId: uuid("batch_id").notNull(),
+    studentId: uuid("student_id").notNull(),
+    /** The first of the three. */
+    countedFrom: date("counted_from").notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.batchId, table.studentId] })],
+);
