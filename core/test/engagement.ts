@@ -1,5 +1,5 @@
 // Engagement entries made from a few facts. TODAY is a Monday.
-import { centerEntries, daysOf, stripRange } from "../src";
+import { centerEntries, daysOf, noCounts, watchedRange } from "../src";
 
 export const TODAY = "2026-10-12";
 
@@ -7,7 +7,6 @@ export const tutor = (name, syncedOn) => ({ userId: name, name, syncedOn });
 
 /** A running batch with nothing wrong, Monday to Saturday. `missed` lists recent days that have no marks. */
 export function batchFacts({ missed = [], counts = {}, ...facts }: Record<string, any> = {}) {
-  const none = { present: 0, absent: 0 };
   return {
     batchId: "batch",
     title: "Digital basics",
@@ -15,24 +14,14 @@ export function batchFacts({ missed = [], counts = {}, ...facts }: Record<string
     endDate: "2026-12-15",
     weekdays: [1, 2, 3, 4, 5, 6],
     tutors: [tutor("Imran", TODAY)],
-    markedDays: daysOf(stripRange(TODAY)).filter(
+    markedDays: daysOf(watchedRange(TODAY)).filter(
       (day) => day !== "2026-10-04" && day !== "2026-10-11" && !missed.includes(day),
     ),
     lastMarkedOn: TODAY,
-    firstJoinedOn: "2026-08-01",
-    lastLeftOn: null,
+    name: null,
+    rollDays: daysOf(watchedRange(TODAY)),
     continuing: 10,
-    counts: {
-      enrolled: 10,
-      girls: 4,
-      completed: 0,
-      dropped: 0,
-      ...none,
-      excused: 0,
-      latest: none,
-      previous: none,
-      ...counts,
-    },
+    counts: { ...noCounts(), enrolled: 10, girls: 4, ...counts },
     ...facts,
   };
 }

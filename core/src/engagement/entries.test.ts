@@ -1,17 +1,18 @@
 import { describe, expect, test } from "vitest";
 import { centerOf, TODAY, tutor } from "../../test/engagement";
-import { attendanceBand } from "./flags";
-import { isUpToDate } from "./freshness";
+import { attendanceBand, needsItsCounts } from "./flags";
+import { hasGaps } from "./freshness";
 import { settlingOf } from "./settling";
 import { changeInPoints, totalOf, weeklyPct } from "./totals";
 
 const flagsOf = (batch, options?) => centerOf([batch], options).flags;
 const marks = (present, absent) => ({ present, absent });
+const lately = (latest, previous = marks(0, 0)) => ({ counts: { recent: { latest, previous } } });
 
 describe("freshness", () => {
   test("a batch with every class day marked is up to date, and Sundays are no gap", () => {
     const center = centerOf([{}]);
-    expect([isUpToDate(center), center.flags]).toEqual([true, []]);
+    expect([hasGaps(center), center.flags]).toEqual([false, []]);
   });
 
   test("the days checked are the seven that end yesterday", () => {
@@ -28,7 +29,7 @@ describe("freshness", () => {
     const center = centerOf([{ missed: ["2026-10-07"], tutors: [tutor("Imran", syncedOn)] }]);
     expect(center.batches[0].days[8]).toBe(state);
     expect([center.waiting.length, center.unmarked.length]).toEqual(state === "waiting" ? [1, 0] : [0, 1]);
-    expect([isUpToDate(center), center.flags]).toEqual([false, []]);
+    expect([hasGaps(center), center.flags]).toEqual([true, []]);
   });
 
   test("one tutor behind keeps a day unknown, and only that tutor is named", () => {
@@ -56,10 +57,12 @@ describe("freshness", () => {
     [{ startDate: "2026-10-10" }, ["2026-10-10"]],
     [{ endDate: "2026-10-05" }, ["2026-10-05"]],
     [{ endDate: "2026-10-04" }, []],
-    [{ weekdays: [3] }, ["2026-10-07"]],
-    [{ firstJoinedOn: "2026-10-10" }, ["2026-10-10"]],
-    [{ firstJoinedOn: null }, []],
-    [{ lastLeftOn: "2026-10-06" }, ["2026-10-05"]],
+    [{ weekdays: [3] }, ["2026-09-30", "2026-10-07"]],
+    [{ weekdays: [1] }, ["2026-09-28", "2026-10-05"]],
+    [{ weekdays: [3, 6] }, ["2026-10-07", "2026-10-10"]],
+    [{ weekdays: [3], endDate: "2026-09-27" }, []],
+    [{ rollDays: ["2026-10-10"] }, ["2026-10-10"]],
+    [{ rollDays: [] }, []],
   ])("%o expects marks on %o", (batch, days) => {
     expect(centerOf([{ ...batch, markedDays: [] }]).unmarked).toEqual(days);
   });
@@ -92,46 +95,77 @@ describe("flags", () => {
     ["two days unknown", { missed, tutors: [tutor("Imran", "2026-10-09")] }, ["not_synced"]],
     ["one day unknown and one not marked", { missed, tutors: [tutor("Imran", "2026-10-10")] }, []],
     ["two days not marked", { missed, tutors: [tutor("Imran", "2026-10-11")] }, ["not_marked"]],
-    ["exactly 60%", { counts: marks(12, 8) }, []],
-    ["59.9%", { counts: marks(599, 401) }, ["low_attendance"]],
-    ["59.95%, which is shown as 60%", { counts: marks(1199, 801) }, []],
-    ["0% of 20 marks", { counts: marks(0, 20) }, ["low_attendance"]],
-    ["0% of 19 marks, however many are excused", { counts: { ...marks(0, 19), excused: 50 } }, []],
-    ["down 10 points", { counts: { previous: marks(18, 2), latest: marks(16, 4) } }, ["falling"]],
-    ["down 9.9 points", { counts: { previous: marks(18, 2), latest: marks(801, 199) } }, []],
-    ["70.1% to 60.1%", { counts: { previous: marks(701, 299), latest: marks(601, 399) } }, ["falling"]],
-    ["a fall from 19 marks", { counts: { previous: marks(19, 0), latest: marks(10, 10) } }, []],
-    ["a fall to 19 marks", { counts: { previous: marks(20, 0), latest: marks(9, 10) } }, []],
-    ["a rise", { counts: { previous: marks(10, 10), latest: marks(20, 0) } }, []],
+    ["a Saturday batch that is never marked", { weekdays: [6], markedDays: [] }, ["not_marked"]],
+    ["a Saturday batch that missed one class", { weekdays: [6], missed }, []],
+    ["exactly 60%", lately(marks(12, 8)), []],
+    ["59.9%", lately(marks(599, 401)), ["low_attendance"]],
+    ["59.95%, which is shown as 60%", lately(marks(1199, 801)), []],
+    ["0% of 20 marks", lately(marks(0, 20)), ["low_attendance"]],
+    ["0% of 19 marks", lately(marks(0, 19)), []],
+    [
+      "a period that was low and falling",
+      { counts: { ...marks(0, 99), latest: marks(0, 99), previous: marks(99, 0) } },
+      [],
+    ],
+    ["down 10 points", lately(marks(16, 4), marks(18, 2)), ["falling"]],
+    ["down 9.9 points", lately(marks(801, 199), marks(18, 2)), []],
+    ["70.1% to 60.1%", lately(marks(601, 399), marks(701, 299)), ["falling"]],
+    ["a fall from 19 marks", lately(marks(14, 6), marks(19, 0)), []],
+    ["a fall to 19 marks", lately(marks(9, 10), marks(20, 0)), []],
+    ["a rise", lately(marks(20, 0), marks(10, 10)), []],
     ["an open status the day after the end", { endDate: "2026-10-11", continuing: 1 }, ["open_statuses"]],
     ["open statuses on the last day", { endDate: TODAY }, []],
   ])("%s", (_, batch, flags) => {
     expect(flagsOf(batch)).toEqual(flags);
   });
 
-  test("a center lists them worst first", () => {
-    const counts = { ...marks(10, 20), previous: marks(20, 0), latest: marks(10, 10) };
-    const batches = [
-      { endDate: "2026-09-01" },
-      { counts },
-      { missed },
-      { missed, tutors: [tutor("Imran", null)] },
-      { tutors: [] },
-    ];
-    expect(centerOf(batches).flags).toEqual([
-      "no_tutor",
-      "not_synced",
-      "not_marked",
-      "low_attendance",
-      "falling",
-      "open_statuses",
+  const [asha, imran] = [tutor("Asha", TODAY), tutor("Imran", null)];
+  const troubled = [
+    { endDate: "2026-09-01" },
+    { ...lately(marks(10, 10), marks(20, 0)), tutors: [asha] },
+    { missed, tutors: [asha] },
+    { missed, tutors: [asha, imran] },
+    { tutors: [] },
+  ];
+  const namesByFlag = ({ tutorsByFlag }) =>
+    Object.entries<any[]>(tutorsByFlag).map(([flag, tutors]) => [flag, ...tutors.map(({ name }) => name)]);
+
+  test("a center lists them worst first, each with the tutors that it concerns", () => {
+    const center = centerOf(troubled);
+    expect(namesByFlag(center)).toEqual([
+      ["no_tutor"],
+      ["low_attendance", "Asha"],
+      ["falling", "Asha"],
+      ["not_marked", "Asha"],
+      ["not_synced", "Imran"],
+      ["open_statuses", "Imran"],
     ]);
+    expect(center.flags).toEqual(Object.keys(center.tutorsByFlag));
+  });
+
+  test("an archived center keeps its figures, and needs no attention", () => {
+    const center = centerOf(troubled, { archived: true });
+    expect(center.enrolled).toBe(50);
+    for (const part of [center, ...center.batches])
+      expect(part).toMatchObject({ flags: [], waiting: [], unmarked: [], running: 0 });
   });
 
   test("a center's attendance is judged pooled, not by its worst batch", () => {
-    const center = centerOf([{ counts: marks(10, 10) }, { counts: marks(90, 10) }]);
+    const center = centerOf([lately(marks(10, 10)), lately(marks(90, 10))]);
     expect([center.flags, center.batches[0].flags]).toEqual([[], ["low_attendance"]]);
-    expect(centerOf([{ counts: marks(5, 5) }, { counts: marks(5, 5) }]).flags).toEqual(["low_attendance"]);
+    expect(namesByFlag(centerOf([lately(marks(5, 5)), lately(marks(5, 5))]))).toEqual([
+      ["low_attendance", "Imran"],
+    ]);
+  });
+
+  test.each([
+    [0, 0, false],
+    [19, 0, true],
+    [20, 0, false],
+    [31, 10, false],
+    [30, 10, true],
+  ])("%i present and %i excused need their counts shown: %s", (present, excused, needed) => {
+    expect(needsItsCounts({ present, absent: 0, excused })).toBe(needed);
   });
 
   test("a ring is good from 75% and on watch from 60%", () => {

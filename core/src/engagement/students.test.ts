@@ -10,11 +10,12 @@ function linesOf(roll: Record<string, any>[], { range = null, endDate = "2026-12
   const rows = {
     students: roll.map(({ name = "Asha", status = "active" }) => ({ id: name, name, status })),
     enrolments: roll.map(
-      ({ name = "Asha", completion = "in_progress", enrolledOn = "2026-08-01", endedOn }) => ({
+      ({ name = "Asha", completion = "in_progress", enrolledOn = "2026-08-01", endedOn, breaks = [] }) => ({
         studentId: name,
         completion,
         enrolledOn,
         endedOn,
+        breaks,
       }),
     ),
     marks: roll.flatMap(({ name = "Asha", letters }) =>
@@ -35,6 +36,8 @@ test.each([
   ["PAEAAE", 3, true],
   ["PAEEE", 1, false],
   ["AAAA", 4, true],
+  [`A${"E".repeat(42)}AA`, 3, true],
+  [`A${"E".repeat(43)}AA`, 2, false],
 ])("%s is %i absences in a row", (letters, absencesInARow, slipping) => {
   expect(linesOf([{ letters }])[0]).toMatchObject({ absencesInARow, slipping });
 });
@@ -74,4 +77,16 @@ test("a status is shown as it stood on the period's last day", () => {
   const student = { letters: "P", completion: "completed", endedOn: "2026-10-01" };
   const statusOn = (to) => linesOf([student], { range: { from: "2026-07-01", to } })[0].completion;
   expect(["2026-09-30", "2026-10-01"].map(statusOn)).toEqual(["in_progress", "completed"]);
+});
+
+test("a student who came back was dropped meanwhile, and starts afresh", () => {
+  const student = { letters: "AAAEEEAA", breaks: [{ droppedOn: "2026-10-08", returnedOn: "2026-10-11" }] };
+  const statusOn = (to) => linesOf([student], { range: { from: "2026-07-01", to } })[0].completion;
+  expect(["2026-10-07", "2026-10-08", "2026-10-10", "2026-10-11"].map(statusOn)).toEqual([
+    "in_progress",
+    "dropped",
+    "dropped",
+    "in_progress",
+  ]);
+  expect(linesOf([student])[0]).toMatchObject({ absencesInARow: 2, slipping: false });
 });

@@ -5,7 +5,7 @@ import { EngagementTile, OwnSlipping, ProgramSummary } from "@/components/engage
 import { Tile } from "@/components/home/Tile";
 import { TodayList } from "@/components/home/TodayList";
 import { LanguageToggle } from "@/components/settings/LanguageToggle";
-import { StuckNotice } from "@/components/sync/StuckNotice";
+import { SyncNotices } from "@/components/sync/SyncNotices";
 import { SyncBadge } from "@/components/sync/SyncBadge";
 import { EmptyState, Screen, SectionTitle, Span } from "@/components/ui";
 import { useEngine, useSyncStatus, useUser } from "@/contexts/services";
@@ -47,7 +47,7 @@ export function HomeTab(): ReactElement {
     >
       <SectionTitle title={t(`common.roles.${user.role}`)} detail={format.weekdayDate(today)} />
       <SyncBadge onPress={() => navigation.navigate("Changes")} />
-      <StuckNotice />
+      <SyncNotices />
       <NothingYet role={user.role} assigned={codes.length > 0} />
       {hasSkills && !isTutor && <ProgramSummary />}
       <TodayList />

@@ -1,7 +1,7 @@
 import { FOLLOW_UP_OUTCOMES, followUpSchema, type FollowUp, type SlippingStudent } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { confirm } from "@/components/modals/confirm";
+import { confirm } from "@/stores/confirm";
 import { Sheet } from "@/components/modals/Sheet";
 import {
   Button,

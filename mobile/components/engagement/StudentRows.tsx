@@ -1,6 +1,6 @@
 // Students' attendance in one batch or group.
 import type { AbsenceRun, Student, StudentAttendance } from "@field/core";
-import type { ReactElement } from "react";
+import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { CallButton, Row, RowGroup, Tag, Text, Touch } from "@/components/ui";
@@ -10,9 +10,10 @@ import { toneOfAttendance, useWords } from "./words";
 export function StudentAttendanceRow(props: {
   line: StudentAttendance;
   tag?: string;
+  children?: ReactNode;
   onPress?: () => void;
 }): ReactElement {
-  const { line, tag, onPress } = props;
+  const { line, tag, children, onPress } = props;
   const format = useFormat();
   const words = useWords();
   return (
@@ -33,6 +34,7 @@ export function StudentAttendanceRow(props: {
           <Tag label={tag} />
         </View>
       ) : null}
+      {children}
     </Row>
   );
 }

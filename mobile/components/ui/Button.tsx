@@ -1,6 +1,6 @@
 import { useRef, useState, type ReactElement } from "react";
 import { ActivityIndicator } from "react-native";
-import { toast } from "@/components/modals/toast";
+import { toast } from "@/stores/toast";
 import { useColors } from "@/contexts/theme";
 import { errorText } from "@/locales/errors";
 import { Icon, type IconName } from "./Icon";

@@ -11,7 +11,7 @@ import {
 } from "react-native";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors, useIsWide } from "@/contexts/theme";
-import { useSyncBadge } from "@/stores/syncBadge";
+import { useSyncBadge } from "@/contexts/syncBadge";
 import { Button, type Action } from "./Button";
 import { Icon } from "./Icon";
 import { Text } from "./Text";

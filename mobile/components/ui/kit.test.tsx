@@ -6,7 +6,7 @@ import { LineChart } from "react-native-gifted-charts/dist/LineChart";
 import { Path } from "react-native-svg";
 import { Overlays } from "@/components/modals/Overlays";
 import { Sheet } from "@/components/modals/Sheet";
-import { useToast } from "@/components/modals/toast";
+import { useToast } from "@/stores/toast";
 import { palettes } from "@/contexts/tokens";
 import { AppError } from "@/locales/errors";
 import { BarChart, Button, DateInput, QueryState, Ring, Select, Text, TrendChart } from ".";

@@ -1,10 +1,11 @@
 // Holds the trigger-kept counts equal to a naive count of the raw rows, whatever is written and in whatever order.
-import { addDays, comparedRanges, mondayOf, startOfDay, totalOf, trendMondays } from "@field/core";
-import { eq } from "drizzle-orm";
+import { addDays, startOfDay, totalOf } from "@field/core";
+import { eq, inArray, sql } from "drizzle-orm";
 import fc from "fast-check";
 import { afterAll, beforeAll, expect, test } from "vitest";
 import { itemOf } from "../../test/client";
-import { createDistrict, IST } from "../../test/district";
+import { createDistrict, createRunningBatch, IST } from "../../test/district";
+import { naiveCounts, naiveSlipping } from "../../test/naive-engagement";
 import { startTestServer } from "../../test/server";
 import { attendance, batches, enrolments, students } from "../db/schema";
 
@@ -23,11 +24,11 @@ afterAll(() => server.close());
 
 // A few close days make corrections likely.
 const day = fc
-  .oneof(fc.integer({ min: -3, max: -1 }), fc.integer({ min: -105, max: 5 }))
+  .oneof(fc.integer({ min: -5, max: 1 }), fc.integer({ min: -105, max: 5 }))
   .map((offset) => addDays(TODAY, offset));
 const student = fc.nat(STUDENTS - 1);
 const batch = fc.nat(SPANS.length - 1);
-const status = fc.constantFrom("present", "absent", "excused");
+const status = fc.constantFrom("present", "absent", "absent", "absent", "excused");
 const completion = fc.constantFrom("enrolled", "in_progress", "completed", "dropped");
 const kind = (name) => fc.constant(name);
 const change = fc.oneof(
@@ -42,6 +43,12 @@ const change = fc.oneof(
       completion,
       days: fc.tuple(fc.option(day), fc.option(day)),
     }),
+  },
+  { weight: 2, arbitrary: fc.record({ kind: kind("absences"), batch, student, day }) },
+  { weight: 2, arbitrary: fc.record({ kind: kind("unmark"), batch, student, day }) },
+  {
+    weight: 2,
+    arbitrary: fc.record({ kind: kind("return"), batch, student, days: fc.tuple(day, day, day) }),
   },
   { weight: 2, arbitrary: fc.record({ kind: kind("unenrol"), batch, student }) },
   {
@@ -76,6 +83,16 @@ async function createWorld() {
     const key = { batchId: places[given.batch]?.id, studentId: people[given.student]?.id };
     const inOrder = days?.includes(null) ? days : days?.toSorted();
     if (what === "mark") return itemOf("attendance", { ...key, date, status: given.status });
+    if (what === "absences")
+      return [0, -1, -2].map((back) =>
+        itemOf("attendance", { ...key, date: addDays(date, back), status: "absent" }),
+      );
+    if (what === "unmark") return itemOf("attendance", { ...key, date }, "delete");
+    if (what === "return") {
+      const [enrolledOn, droppedOn, returnedOn] = inOrder;
+      const breaks = [{ droppedOn, returnedOn }];
+      return itemOf("enrolments", { ...key, completion: "in_progress", enrolledOn, endedOn: null, breaks });
+    }
     if (what === "groupMark")
       return itemOf("attendance", { ...key, groupId: group.id, date, status: given.status });
     if (what === "enrol")
@@ -98,49 +115,16 @@ async function createWorld() {
   return { ...district, people, itemFor };
 }
 
-async function naiveCounts(centerId, period) {
+async function rawRowsOf(centerId) {
   const { db } = server;
-  const marks = (
-    await db
-      .select()
-      .from(attendance)
-      .innerJoin(batches, eq(batches.id, attendance.batchId))
-      .where(eq(batches.centerId, centerId))
-  ).map((row) => row.attendance);
-  const joined = await db
-    .select()
-    .from(enrolments)
-    .innerJoin(batches, eq(batches.id, enrolments.batchId))
-    .innerJoin(students, eq(students.id, enrolments.studentId))
-    .where(eq(batches.centerId, centerId));
-  const { from, to } = period ?? { from: "0000", to: "9999" };
-  const counted = joined.filter(
-    (row) =>
-      !row.enrolments.deleted &&
-      row.batches.startDate <= to &&
-      row.batches.endDate >= from &&
-      row.enrolments.enrolledOn <= to,
-  );
-  const ended = (how) =>
-    counted.filter((row) => row.enrolments.completion === how && row.enrolments.endedOn <= to).length;
-  const marked = (how, when) =>
-    marks.filter((mark) => mark.status === how && when.from <= mark.date && mark.date <= when.to).length;
-  const side = (when) => ({ present: marked("present", when), absent: marked("absent", when) });
-  const weekly = (how) =>
-    trendMondays(period, TODAY).map(
-      (monday) => marks.filter((mark) => mark.status === how && mondayOf(mark.date) === monday).length,
-    );
-  const { latest, previous } = comparedRanges(period, TODAY);
+  const ofCenter = await db.select().from(batches).where(eq(batches.centerId, centerId));
+  const ids = ofCenter.map(({ id }) => id);
   return {
-    enrolled: counted.length,
-    girls: counted.filter((row) => row.students.gender === "f").length,
-    completed: ended("completed"),
-    dropped: ended("dropped"),
-    ...side({ from, to }),
-    excused: marked("excused", { from, to }),
-    latest: side(latest),
-    previous: side(previous),
-    weeks: { present: weekly("present"), absent: weekly("absent") },
+    centers: [{ id: centerId, archived: false }],
+    batches: ofCenter,
+    students: await db.select().from(students),
+    enrolments: await db.select().from(enrolments).where(inArray(enrolments.batchId, ids)),
+    marks: await db.select().from(attendance).where(inArray(attendance.batchId, ids)),
   };
 }
 
@@ -155,7 +139,18 @@ test("the API equals a naive count after random marks, corrections, enrolment ch
         const query = { programId, ...period };
         const centers = await coordinator.get("/engagement", query);
         for (const center of centers) {
-          expect(center).toMatchObject(await naiveCounts(center.centerId, period));
+          const rows = await rawRowsOf(center.centerId);
+          expect(center).toMatchObject(naiveCounts(rows, rows.batches, period, TODAY));
+          const listed = await coordinator.get("/engagement/slipping", {
+            programId,
+            centerId: center.centerId,
+          });
+          expect(listed.map(({ batchId, studentId }) => batchId + studentId).sort()).toEqual(
+            naiveSlipping(rows, rows.batches, TODAY)
+              .map(({ batchId, studentId }) => batchId + studentId)
+              .sort(),
+          );
+          if (listed.length > 0) accepted.add("someone slipping");
           expect(center).toMatchObject(totalOf(center.batches));
         }
         expect(await server.admin.get("/engagement", { ...query, batches: true })).toEqual(
@@ -163,10 +158,12 @@ test("the API equals a naive count after random marks, corrections, enrolment ch
         );
       }
       for (const { changes, thenDelete } of pushes) {
-        // Read between writes too, so that the server holds figures that then go stale.
+        const made = changes.flatMap((one) =>
+          [itemFor(one)].flat().map((item) => ({ item, what: one.kind })),
+        );
+        const results = await coordinator.push(made.map(({ item }) => item));
+        made.forEach(({ what }, at) => results[at].result === "ok" && accepted.add(what));
         await expectNaiveCounts(null);
-        const results = await coordinator.push(changes.map(itemFor));
-        changes.forEach((made, at) => results[at].result === "ok" && accepted.add(made.kind));
         if (thenDelete !== null && people[thenDelete].status !== "deleted") {
           await deleteStudent(people[thenDelete]);
           people[thenDelete].status = "deleted";
@@ -176,7 +173,18 @@ test("the API equals a naive count after random marks, corrections, enrolment ch
     },
   );
   await fc.assert(property, { seed: 3, numRuns: 20, endOnFailure: true });
-  expect([...accepted].sort()).toEqual(["enrol", "gender", "groupMark", "mark", "reschedule", "unenrol"]);
+  expect([...accepted].sort()).toEqual([
+    "absences",
+    "enrol",
+    "gender",
+    "groupMark",
+    "mark",
+    "reschedule",
+    "return",
+    "someone slipping",
+    "unenrol",
+    "unmark",
+  ]);
 });
 
 test("rows that an operator moves or deletes with SQL leave the counts too", async () => {
@@ -193,9 +201,28 @@ test("rows that an operator moves or deletes with SQL leave the counts too", asy
   await server.db.delete(attendance).where(eq(attendance.date, TODAY));
   await server.db.delete(enrolments).where(eq(enrolments.studentId, people[2].id));
   const [center] = await coordinator.get("/engagement", { programId });
-  expect(center).toMatchObject({ ...(await naiveCounts(centers[0].id, null)), present: 1, enrolled: 6 });
+  const rows = await rawRowsOf(centers[0].id);
+  expect(center).toMatchObject({ ...naiveCounts(rows, rows.batches, null, TODAY), present: 1, enrolled: 6 });
   expect(center.batches[0]).toMatchObject({
     lastMarkedOn: "2026-09-01",
     days: expect.not.arrayContaining(["marked"]),
   });
+});
+
+test("edits of many students' gender recount their batch once", async () => {
+  const district = await createRunningBatch(server.admin, 40);
+  const recounts = async () =>
+    (await server.db.execute(sql`select last_value from recounts`)).rows[0].last_value;
+  for (const statement of [
+    sql`create sequence recounts`,
+    sql`create function note_recount() returns trigger language plpgsql as $$ begin perform nextval('recounts'); return null; end $$`,
+    sql`create trigger note_recount after update on batch_counts for each row execute function note_recount()`,
+  ])
+    await server.db.execute(statement);
+  await district.coordinator.saveAll(
+    "students",
+    district.students.map((row) => ({ ...row, updatedAt: undefined, gender: "m" })),
+  );
+  const [center] = await district.coordinator.get("/engagement", { programId: district.programId });
+  expect([center.enrolled, center.girls, Number(await recounts())]).toEqual([40, 0, 1]);
 });

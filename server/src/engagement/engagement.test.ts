@@ -1,4 +1,4 @@
-import { addDays, startOfDay, THRESHOLDS, totalOf } from "@field/core";
+import { addDays, daysOf, isClassDay, startOfDay, THRESHOLDS, totalOf } from "@field/core";
 import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, beforeEach, describe, expect, test } from "vitest";
 import { signIn } from "../../test/client";
@@ -174,6 +174,62 @@ describe("freshness", () => {
     await signIn(server, invitation.email);
     expect((await centerOf(district)).flags).toEqual([]);
   });
+});
+
+describe("attention is about now", () => {
+  test("eight weeks at 40% after five months at 100% raise a flag, whatever the period", async () => {
+    const district = await createDistrict(server.admin);
+    const batch = await district.addBatch({ startDate: district.day(-210), weekdays: [1, 4] });
+    const students = await district.addStudents(5);
+    await district.enrol(batch, students);
+    const days = daysOf({ from: batch.startDate, to: TODAY }).filter((day) => isClassDay(batch, day));
+    const statusOf = (date, seat) => (date > district.day(-56) && seat >= 2 ? "absent" : "present");
+    await district.coordinator.saveAll(
+      "attendance",
+      days.flatMap((date) =>
+        students.map(({ id }, seat) => ({
+          batchId: batch.id,
+          studentId: id,
+          date,
+          status: statusOf(date, seat),
+        })),
+      ),
+    );
+    const flagged = {
+      flags: ["low_attendance"],
+      tutorsByFlag: { low_attendance: [{ name: "Test tutor" }] },
+      slipping: 3,
+    };
+    expect(await centerOf(district)).toMatchObject({ avgAttendancePct: 84.3, ...flagged });
+    expect(await centerOf(district, { from: "2026-04-01", to: "2026-06-30" })).toMatchObject({
+      avgAttendancePct: 100,
+      ...flagged,
+    });
+  });
+
+  test("a Saturday batch that nobody marks needs a call, until its center is archived", async () => {
+    const district = await createDistrict(server.admin);
+    await district.enrol(await district.addBatch({ weekdays: [6] }), await district.addStudents(1));
+    await district.tutor.pull();
+    expect(await centerOf(district)).toMatchObject({
+      flags: ["not_marked"],
+      unmarked: ["2026-10-03", "2026-10-10"],
+    });
+    await server.admin.edit("centers", district.centers[0], { archived: true });
+    expect(await centerOf(district)).toMatchObject({ enrolled: 1, flags: [], unmarked: [], running: 0 });
+  });
+});
+
+test("a closed period holds still when a student who dropped comes back", async () => {
+  const { coordinator, enrolments, ...district } = await createRunningBatch(server.admin, 4);
+  for (const [at, completion] of ["completed", "completed", "dropped"].entries())
+    await coordinator.edit("enrolments", enrolments[at], { completion, endedOn: "2026-09-20" });
+  const completionIn = async (range?) => (await centerOf({ ...district, coordinator }, range)).completionPct;
+  const closed = { from: "2026-07-01", to: "2026-09-30" };
+  expect(await completionIn(closed)).toBe(66.7);
+  const breaks = [{ droppedOn: "2026-09-20", returnedOn: TODAY }];
+  await coordinator.edit("enrolments", enrolments[2], { completion: "in_progress", endedOn: null, breaks });
+  expect([await completionIn(closed), await completionIn()]).toEqual([66.7, 50]);
 });
 
 test("a refresh is a 304 until a figure changes, through other writes and repeated syncs", async () => {
