@@ -58,6 +58,28 @@ export default defineConfig(
       ],
     },
   },
+  {
+    // These run on the phone, under Hermes.
+    files: ["{core,sync}/src/**/*.ts", "mobile/**/*.{ts,tsx}"],
+    ignores: TESTS,
+    rules: {
+      "no-restricted-properties": [
+        "error",
+        { property: "toSorted", message: "Hermes lacks it: sort a copy." },
+        { object: "Object", property: "groupBy", message: "Hermes lacks it." },
+        { object: "Map", property: "groupBy", message: "Hermes lacks it." },
+      ],
+      "no-restricted-globals": ["error", { name: "Iterator", message: "Hermes lacks it." }],
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector:
+            "MemberExpression[object.callee.property.name=/^(keys|values|entries|matchAll)$/][object.callee.object.name!='Object'][property.name=/^(map|filter|take|drop|flatMap|reduce|toArray|forEach|some|every|find)$/]",
+          message: "Hermes has no iterator helpers: spread into an array first.",
+        },
+      ],
+    },
+  },
   boundary("core", ["@field/*", "node:*", "axios", ...DEVICE]),
   boundary("sync", ["@field/server", "@field/mobile", "node:*", ...DEVICE]),
   boundary("server", ["@field/sync", "@field/mobile", ...DEVICE]),

@@ -50,6 +50,9 @@ export const errors = {
   photo_refused: "The server did not accept the photo.",
 
   offline: "No connection to the server.",
+  certificate:
+    "Could not connect securely. Check this phone's date and time. The app needs Android 7.1.1 or later.",
+  overloaded: "The server is busy. Try again in a minute.",
   timeout: "The server took too long to answer.",
   busy: "Too many tries. Wait a while and try again.",
   server: "The server has a problem. Try again later.",
