@@ -1,43 +1,58 @@
-import { sortedByName } from "@field/core";
+import { schoolLabels, sortedByName } from "@field/core";
 import { useMemo, type ReactElement } from "react";
-import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { offered, placeChoices, type Wording } from "@/components/admin/metadataKinds";
 import { PeriodChips } from "@/components/engagement/PeriodChips";
-import { Select } from "@/components/ui";
+import { Select, type Option } from "@/components/ui";
+import { inOneLine } from "@/locales/format";
+import type { Metadata } from "@/queries/metadata";
 import { useReach } from "@/queries/reach";
+import { useRows } from "@/queries/rows";
 import { useDashboardFilters } from "@/stores/dashboardFilters";
 
-export function DashboardFilters({ metadata: { rows, format } }: { metadata: Wording }): ReactElement {
-  const { t } = useTranslation();
+/** Reports keep what is archived, so it is offered too: last, and saying so. */
+function archivedLast(options: (Option<string> & { archived: boolean })[], word: string): Option<string>[] {
+  return sortedByName(options, ({ archived, label }) => `${Number(archived)} ${label}`).map(
+    ({ value, label, archived }) => ({ value, label: inOneLine([label, archived && word]) }),
+  );
+}
+
+export function DashboardFilters({ metadata: { t, rows, format } }: { metadata: Metadata }): ReactElement {
   const reach = useReach();
   const { program, school, period } = useDashboardFilters();
+  const archived = t("common.archived");
   const programs = rows.programs.map((row) => ({
     value: row.id,
     label: format.label(row),
     archived: !row.active,
   }));
+  // A center's students come from any school.
+  const ofStudents = useRows(
+    ["schoolsOfStudents"],
+    async (source) => [...new Set((await source.read("students")).map(({ schoolId }) => schoolId))],
+    { enabled: !reach.everything },
+  ).data;
   const schools = useMemo(() => {
-    const hosts = rows.centers
-      .filter(({ id }) => reach.centerIds.includes(id))
-      .map(({ schoolId }) => schoolId);
-    const reached = new Set([...reach.schoolIds, ...hosts]);
-    return placeChoices(rows.schools.filter(({ id }) => reach.everything || reached.has(id)));
-  }, [rows, reach]);
+    const reached = new Set([...reach.schoolIds, ...(ofStudents ?? [])]);
+    const offered = rows.schools.filter(({ id }) => reach.everything || reached.has(id));
+    const labels = schoolLabels(offered);
+    const options = offered.map((row) => ({
+      value: row.id,
+      label: labels.get(row.id) ?? row.name,
+      archived: row.archived,
+    }));
+    return archivedLast(options, archived);
+  }, [rows, reach, ofStudents, archived]);
   return (
     <View className="gap-2">
       <Select
         label={t("admin.fields.program")}
-        options={[
-          { value: "", label: t("dashboard.allPrograms") },
-          ...sortedByName(offered(programs, program), ({ label }) => label),
-        ]}
+        options={[{ value: "", label: t("dashboard.allPrograms") }, ...archivedLast(programs, archived)]}
         value={program}
         onChange={(id) => useDashboardFilters.setState({ program: id })}
       />
       <Select
         label={t("common.school")}
-        options={[{ value: "", label: t("dashboard.allSchools") }, ...offered(schools, school)]}
+        options={[{ value: "", label: t("dashboard.allSchools") }, ...schools]}
         value={school}
         onChange={(id) => useDashboardFilters.setState({ school: id })}
       />

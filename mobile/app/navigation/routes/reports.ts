@@ -1,4 +1,5 @@
+import { FunderReportScreen } from "@/app/screens/reports/FunderReportScreen";
 import { RegisterScreen } from "@/app/screens/reports/RegisterScreen";
 import type { Routes } from "../params";
 
-export const reportRoutes: Routes = { Register: RegisterScreen };
+export const reportRoutes: Routes = { FunderReport: FunderReportScreen, Register: RegisterScreen };
