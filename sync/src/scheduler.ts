@@ -14,6 +14,8 @@ export class Scheduler {
   retryAt: number | null = null;
   private running: Promise<void> | null = null;
   private wanted = false;
+  /** The user asked, so the next sync does not wait for a busy server. */
+  private insisted = false;
   private stopped = false;
   private retries = 0;
   /** Until then the server has asked to be left alone, and only `syncNow` calls it. */
@@ -39,8 +41,8 @@ export class Scheduler {
 
   /** Always tries, and starts the retries afresh. Resolves after a sync that began after this call. */
   syncNow(): Promise<void> {
-    this.retries = 0;
-    return this.run();
+    this.insisted = true;
+    return this.runAfresh();
   }
 
   afterSave(): void {
@@ -54,7 +56,7 @@ export class Scheduler {
     // Time offline spends no retries: the reconnect will sync.
     if (!online) this.clearTimer();
     else if (this.busyForMs > 0) this.syncAfter(0);
-    else void this.syncNow();
+    else void this.runAfresh();
     this.onChange();
   }
 
@@ -77,7 +79,12 @@ export class Scheduler {
     if (this.stopped) return;
     this.clearTimer();
     if (this.busyForMs > 0) this.retryAt = this.timers.now() + this.busyForMs;
-    this.cancelTimer = this.timers.after(Math.max(delayMs, this.busyForMs), () => void this.syncNow());
+    this.cancelTimer = this.timers.after(Math.max(delayMs, this.busyForMs), () => void this.runAfresh());
+  }
+
+  private runAfresh(): Promise<void> {
+    this.retries = 0;
+    return this.run();
   }
 
   private run(): Promise<void> {
@@ -93,7 +100,7 @@ export class Scheduler {
 
   private async syncWhileWanted(): Promise<void> {
     while (this.wanted && !this.stopped) {
-      this.wanted = false;
+      this.wanted = this.insisted = false;
       this.clearTimer();
       try {
         await this.syncOnce();
@@ -104,6 +111,7 @@ export class Scheduler {
         this.failure = error instanceof RequestError ? error.failure : "storage";
         this.askedToWaitMs = error instanceof RequestError ? error.retryAfterMs : 0;
         this.busyUntil = this.timers.now() + this.askedToWaitMs;
+        if (this.askedToWaitMs > 0) this.wanted = this.insisted;
       }
     }
     this.running = null;
