@@ -1,10 +1,10 @@
 // The funder's report, as a page to print on A4. It names centers and districts, and never a person.
 import {
   attendancePct,
-  comparedRanges,
   completionPct,
   isHeadOffice,
   percent,
+  settlingOf,
   trendMondays,
   weeklyPct,
   type Day,
@@ -13,7 +13,6 @@ import {
   type Program,
   type Role,
 } from "@field/core";
-import { wordsFor } from "@/components/engagement/words";
 import { formatIn, inOneLine } from "@/locales/format";
 import { i18n } from "@/locales/i18n";
 import type { FunderFigures } from "@/queries/reports";
@@ -37,7 +36,7 @@ type Page = FunderReport & FunderTotals & PageLanguage;
 /** With more centers than this, districts get a table of their own, and the centers follow the method. */
 const MOST_CENTERS_UP_FRONT = 40;
 
-function headline({ total, range, countedOn, t, format }: Page): Html {
+function headline({ total, range, t, format }: Page): Html {
   const { figures } = total;
   const { count } = format;
   const card = (title: string, figure: string, pct: number | null, notes: (string | false)[]): Html =>
@@ -54,35 +53,38 @@ function headline({ total, range, countedOn, t, format }: Page): Html {
   ];
   const stayed = figures.enrolled - figures.dropped;
   const comparison = range
-    ? before !== null &&
-      t("reports.page.before", {
-        pct: format.percent(before),
-        range: format.range(comparedRanges(range, countedOn).previous),
-      })
+    ? before !== null && t("reports.page.before", { pct: format.percent(before) })
     : recent !== null && t("reports.page.recent", { pct: format.percent(recent) });
-  return html`<div class="cards">
-    ${card(t("reports.page.children"), count(total.children), girlsPct, [
-      t("reports.page.girls", { girls: count(total.girls), pct: format.percent(girlsPct) }),
-      t("reports.page.boys", { boys: count(total.boys) }),
-    ])}
-    ${card(t("reports.page.columns.enrolled"), count(figures.enrolled), percent(stayed, figures.enrolled), [
-      t("reports.page.stayed", { stayed: count(stayed) }),
-      t("reports.page.dropped", { dropped: count(figures.dropped) }),
-    ])}
-    ${card(t("engagement.attendance"), format.percent(figures.avgAttendancePct), figures.avgAttendancePct, [
-      t("reports.page.present", {
-        present: count(figures.present),
-        times: count(figures.present + figures.absent),
-      }),
-      comparison,
-    ])}
-    ${card(t("engagement.completion"), format.percent(figures.completionPct), figures.completionPct, [
-      t("reports.page.completed", { completed: count(figures.completed), stayed: count(stayed) }),
-      finished === null
-        ? t("reports.page.noneFinished")
-        : t("reports.page.finished", { pct: format.percent(finished) }),
-    ])}
-  </div>`;
+  const lead = [
+    t("reports.page.lead.children", { count: total.children, children: count(total.children) }),
+    figures.avgAttendancePct !== null &&
+      t("reports.page.lead.attendance", { pct: format.percent(figures.avgAttendancePct) }),
+    finished !== null && t("reports.page.lead.finished", { pct: format.percent(finished) }),
+  ];
+  return html`<p class="lead">${lead.filter(Boolean).join(" ")}</p>
+    <div class="cards">
+      ${card(t("reports.page.children"), count(total.children), girlsPct, [
+        t("reports.page.girls", { girls: count(total.girls), pct: format.percent(girlsPct) }),
+        t("reports.page.boys", { boys: count(total.boys) }),
+      ])}
+      ${card(t("reports.page.columns.enrolled"), count(figures.enrolled), percent(stayed, figures.enrolled), [
+        t("reports.page.stayed", { stayed: count(stayed) }),
+        t("reports.page.dropped", { dropped: count(figures.dropped) }),
+      ])}
+      ${card(t("engagement.attendance"), format.percent(figures.avgAttendancePct), figures.avgAttendancePct, [
+        t("reports.page.present", {
+          present: count(figures.present),
+          times: count(figures.present + figures.absent),
+        }),
+        comparison,
+      ])}
+      ${card(t("engagement.completion"), format.percent(figures.completionPct), figures.completionPct, [
+        t("reports.page.completed", { completed: count(figures.completed), stayed: count(stayed) }),
+        finished === null
+          ? t("reports.page.noneFinished")
+          : t("reports.page.finished", { pct: format.percent(finished) }),
+      ])}
+    </div>`;
 }
 
 function trend({ entries, range, countedOn, t, format }: Page): Html | null {
@@ -117,15 +119,23 @@ function placesTable(page: Page, by: "district" | "center"): Html {
 }
 
 function mayStillMove({ entries, range, countedOn, behindCount, t, format }: Page): Html {
-  const { message, causes } = range
-    ? wordsFor(t, format).settling(range, countedOn, entries)
-    : { message: t("reports.page.allTime"), causes: [] };
-  const isRunning = !range || range.to >= countedOn;
-  const notes =
-    isRunning && behindCount > 0 ? [...causes, t("reports.page.behind", { count: behindCount })] : causes;
+  const settling = range && settlingOf(range, countedOn, entries);
+  const notes = (
+    settling
+      ? [
+          settling.markableUntil &&
+            t("reports.page.change.markable", { date: format.fullDate(settling.markableUntil) }),
+          settling.batches > 0 && t("reports.page.change.batches", { count: settling.batches }),
+          settling.statuses > 0 && t("reports.page.change.results", { count: settling.statuses }),
+        ]
+      : [
+          t("reports.page.change.running"),
+          behindCount > 0 && t("reports.page.change.behind", { count: behindCount }),
+        ]
+  ).filter(Boolean);
   return html`<section class="whole">
-    <h2>${t("reports.page.mayMove")}</h2>
-    <p>${message}</p>
+    <h2>${t("reports.page.change.title")}</h2>
+    ${notes.length === 0 && html`<p>${t("reports.page.change.nothing")}</p>`}
     <ul>
       ${notes.map((note) => html`<li>${note}</li>`)}
     </ul>

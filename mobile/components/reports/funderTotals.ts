@@ -28,13 +28,11 @@ export function funderTotals({ entries, children }: FunderFigures): FunderTotals
       ...(inDistrict.get(foldName(name)) ?? NOBODY),
       name,
       figures: total,
-      centers: centers
-        .filter(hasWork)
-        .map((center) => ({
-          ...(atCenter.get(center.centerId) ?? NOBODY),
-          name: center.name,
-          figures: center,
-        })),
+      centers: centers.filter(hasWork).map((center) => ({
+        ...(atCenter.get(center.centerId) ?? NOBODY),
+        name: center.name,
+        figures: center,
+      })),
     }));
   return {
     total: { ...children.total, figures: overview.total },

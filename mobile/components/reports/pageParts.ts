@@ -14,7 +14,7 @@ export interface PageLanguage {
 export const bar = (pct: number | null): Html =>
   html`<div class="bar"><div style="width: ${pct ?? 0}%"></div></div>`;
 
-const CHART = { width: 690, top: 16, plot: 84, left: 34, foot: 20 };
+const CHART = { width: 690, top: 8, plot: 84, left: 34, foot: 20 };
 
 /** A week with no figure is a gap in the line. */
 export function trendChart(weeks: readonly { label: string; pct: number | null }[]): Html {
@@ -41,7 +41,7 @@ export function trendChart(weeks: readonly { label: string; pct: number | null }
       (point) =>
         point &&
         html`<circle class="dot" cx="${point.x}" cy="${point.y}" r="3.5" />
-          <text class="value" x="${point.x}" y="${point.y - 7}">${point.pct}</text>`,
+          <text class="value" x="${point.x}" y="${point.y + (point.pct > 25 ? 15 : -7)}">${point.pct}</text>`,
     )}
     ${weeks.map(({ label }, week) => week % 2 === 0 && html`<text x="${x(week)}" y="${y(0) + 15}">${label}</text>`)}
   </svg>`;
@@ -54,12 +54,12 @@ export interface TableLine extends ReportLine {
 /** Each column's share of the width, after the names'. */
 const COLUMNS = {
   children: 9,
-  girls: 8,
+  girls: 9,
   boys: 8,
-  enrolled: 10,
+  enrolled: 11,
   attendance: 15,
   completion: 11,
-  finished: 12,
+  finished: 11,
 };
 
 export function figuresTable(place: string, lines: readonly TableLine[], { t, format }: PageLanguage): Html {

@@ -14,9 +14,10 @@ h2 { font-size: 11.5pt; margin: 13pt 0 3pt; page-break-after: avoid }
 h3 { font-size: 9pt }
 .period { font-size: 13pt; font-weight: 600; color: ${accentText} }
 .muted { color: ${muted}; font-weight: 400 }
+.lead { margin-top: 7pt; font-size: 10.5pt }
 .whole { page-break-inside: avoid }
 .cards { display: flex; margin-top: 10pt }
-.card { flex: 1; min-width: 0; padding: 9pt 10pt; border: 1px solid ${line}; border-radius: 9pt }
+.card { flex: 1 1 auto; min-width: 0; padding: 9pt 10pt; border: 1px solid ${line}; border-radius: 9pt }
 .card + .card { margin-left: 7pt }
 .card:first-child { background: ${accentTint}; border-color: ${accentTint} }
 .card p { font-size: 8pt }
@@ -30,7 +31,7 @@ svg .line { fill: none; stroke: ${accent}; stroke-width: 2.5; stroke-linejoin: r
 svg .dot { fill: ${accent} }
 svg .value { fill: ${ink}; font-weight: 600 }
 table { width: 100%; border-collapse: collapse; table-layout: fixed; font-size: 8.5pt }
-th, td { padding: 2pt 5pt; text-align: right; border-bottom: 1px solid ${card} }
+th, td { padding: 1.5pt 4pt; text-align: right; border-bottom: 1px solid ${card} }
 th:first-child { text-align: left }
 thead th { color: ${muted}; font-size: 7.5pt; line-height: 1.35; vertical-align: bottom; border-bottom-color: ${muted} }
 tr { page-break-inside: avoid }

@@ -32,6 +32,7 @@ export function FunderReportScreen(): ReactElement {
     <Screen
       title={t("reports.funder.title")}
       subtitle={words.period(range)}
+      toolbar={<Filters choice={choice} />}
       onRefresh={query.refetch}
       footer={
         report && (
@@ -43,7 +44,6 @@ export function FunderReportScreen(): ReactElement {
         )
       }
     >
-      <Filters choice={choice} />
       <Caveats query={query} />
       <QueryState query={query}>
         {() =>

@@ -84,7 +84,7 @@ test("it follows the period, is made in the other language, and works offline fr
   await tap("हिन्दी", "radio");
   const { text } = await shared("Make the PDF");
   expect(rowsOf(text).at(-1)).toBe("कुल 3 2 1 3 66.7% 0.0% —");
-  expect(text).toContain("यह अवधि अभी खत्म नहीं हुई");
+  expect(text).toContain("आँकड़े रोज़ बदलते हैं");
   await tap("Last week", "radio");
   await screen.findByText("Not loaded on this phone");
   expect(screen.queryByText("Make the PDF")).toBeNull();
