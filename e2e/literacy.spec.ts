@@ -1,5 +1,6 @@
 import { LIMITS } from "@field/core";
 import { createDistrict, expect, test } from "./harness";
+import { layoutFaults } from "./harness/layout";
 
 async function fillStudent(phone, { name = "Asha Verma", dob }) {
   await phone.field("Name").fill(name);
@@ -87,7 +88,7 @@ test("Attendance %", async ({ phone, server }) => {
   await phone.signIn(teacher);
   await openStudent(phone, "Asha Verma");
   await expect(phone.control("Attendance: 75%", "img")).toBeVisible();
-  await expect(phone.text("Present in 3 of 4 marks")).toBeVisible();
+  await expect(phone.text("Present 3 of 4 times")).toBeVisible();
   await expect(phone.text("1 excused, not counted")).toBeVisible();
 });
 
@@ -137,6 +138,164 @@ test("Single active group", async ({ phone, server }) => {
   const leftAt = Object.fromEntries(memberships.map((row) => [row.groupId, row.leftAt]));
   expect(memberships).toHaveLength(2);
   expect(leftAt).toEqual({ [from.id]: day(), [to.id]: null });
+});
+
+/** Scrolls, as a thumb would, until the list has drawn the line. */
+async function scrollTo(phone, line) {
+  await phone.page.mouse.move(160, 400);
+  await expect(async () => {
+    if ((await line.count()) === 0) await phone.page.mouse.wheel(0, 300);
+    await expect(line).toBeAttached({ timeout: 200 });
+  }).toPass({ intervals: [0] });
+}
+
+/** Counts the taps that the page gets from now on. */
+async function countTaps({ page }) {
+  let taps = 0;
+  await page.exposeFunction("tapped", () => (taps += 1));
+  await page.evaluate(() => addEventListener("pointerdown", () => (window as any).tapped(), true));
+  return () => page.evaluate(() => null).then(() => taps);
+}
+
+test("offline, 30 children are assessed in 35 taps and the 20 who rose are moved in 6", async ({
+  newPhone,
+  server,
+}) => {
+  const { addStudents, addGroup, addToGroup, coordinator, teacher, level, day } = await createDistrict(
+    server.admin,
+  );
+  const children = await addStudents(30);
+  await addToGroup(await addGroup(), children);
+  await addGroup({ name: "Marigolds", levelId: level(2).id });
+  const baseline = { subject: "literacy", type: "baseline", levelId: level(1).id, assessedAt: day(-90) };
+  await coordinator.saveAll(
+    "assessments",
+    children.map(({ id }) => ({ ...baseline, studentId: id })),
+  );
+
+  const tutor = await newPhone();
+  await tutor.signIn(teacher);
+  await tutor.goOffline();
+  const tutorTaps = await countTaps(tutor);
+  await tutor.tab("Literacy");
+  await tutor.tap("Groups", "radio");
+  await tutor.tap(/Sunflowers/);
+  await tutor.tap("Assess the group");
+  for (const [at, { name }] of children.entries()) {
+    const line = tutor.control(name, "radiogroup");
+    await scrollTo(tutor, line);
+    await line.getByRole("radio", { name: at < 20 ? "Letter" : "Beginner" }).click();
+  }
+  await expect(tutor.text("30 of 30 assessed")).toBeVisible();
+  await tutor.expectAccessible();
+  await tutor.tap("Save");
+  await expect(tutor.text("Saved on this phone")).toBeVisible();
+  expect(await tutorTaps()).toBe(35);
+  await tutor.goOnline();
+  await tutor.sync();
+
+  const organiser = await newPhone();
+  await organiser.signIn(coordinator);
+  await organiser.goOffline();
+  const organiserTaps = await countTaps(organiser);
+  await organiser.tab("Literacy");
+  await organiser.tap("Groups", "radio");
+  await organiser.tap(/Marigolds/);
+  await organiser.tap("Suggest");
+  await organiser.tap("Select all");
+  await organiser.tap("Add 20 students");
+  await expect(organiser.text("20 students added to Marigolds")).toBeVisible();
+  expect(await organiserTaps()).toBe(6);
+
+  async function expectBothReports(phone) {
+    for (const [name, progressed, levels] of [
+      ["Sunflowers", "20 of 30 progressed", /^Students by level: Beginner 10, Letter 0,/],
+      ["Marigolds", "0 of 20 progressed", /^Students by level: Beginner 0, Letter 20,/],
+    ]) {
+      await openGroup(phone, name);
+      await phone.tap("Progress report");
+      await expect(phone.text(progressed)).toBeVisible();
+      await expect(phone.control(levels, "img")).toBeVisible();
+    }
+  }
+  await expectBothReports(organiser);
+  await organiser.goOnline();
+  await organiser.sync();
+  await tutor.sync();
+  await expectBothReports(tutor);
+});
+
+test("assessing, regrouping, the group's report and merging hold in Hindi at 320 wide", async ({
+  phone,
+  page,
+  server,
+}) => {
+  const { addStudents, addGroup, addToGroup, coordinator, level, day } = await createDistrict(server.admin);
+  const names = ["आरती देवी", "Aarti Devi", "मोहम्मद अब्दुल रहमान अंसारी सिद्दीक़ी", "Venkatalakshminarasimha Rao"];
+  const children = await addStudents(names);
+  await coordinator.save("students", { ...children[0], guardianPhone: "0000012345", updatedAt: undefined });
+  const sums = (order) => ({ subject: "numeracy", levelId: level(order, "numeracy").id });
+  const group = await addGroup({ name: "सूरज", ...sums(2) });
+  await addGroup({ name: "चाँद", ...sums(3), tutorId: null });
+  await addToGroup(group, children);
+  await coordinator.saveAll(
+    "assessments",
+    children
+      .slice(0, 3)
+      .map(({ id }) => ({ studentId: id, type: "baseline", assessedAt: day(-40), ...sums(2) })),
+  );
+  await coordinator.saveAll(
+    "attendance",
+    [1, 2, 3].map((ago) => ({
+      groupId: group.id,
+      studentId: children[0].id,
+      date: day(-ago),
+      status: "absent",
+    })),
+  );
+  await coordinator.call("PATCH", "/me", { language: "hi" });
+  await page.setViewportSize({ width: 320, height: 740 });
+  await phone.signIn(coordinator);
+
+  async function look(name: string, shown) {
+    await shown.first().scrollIntoViewIfNeeded();
+    await phone.screenshot(`literacy-${name}`);
+    await expect.poll(() => page.evaluate(layoutFaults), name).toEqual([]);
+  }
+  async function open(name: RegExp) {
+    await phone.home();
+    await phone.tab("पढ़ाई");
+    await phone.tap("ग्रुप", "radio");
+    await phone.tap(name);
+  }
+
+  await open(/सूरज/);
+  await look("group", phone.control("ग्रुप का टेस्ट"));
+  await phone.tap("ग्रुप का टेस्ट");
+  for (const name of names.slice(0, 2))
+    await phone.control(name, "radiogroup").getByRole("radio").nth(2).click();
+  await look("assess", phone.text("4 में से 2 का टेस्ट हुआ"));
+  await phone.tap("सेव करें");
+  await expect(phone.text(/^फ़ोन में सेव/)).toBeVisible();
+  await expect(phone.text(/^फ़ोन में सेव/)).toBeHidden();
+  await phone.tap("प्रगति रिपोर्ट");
+  await look("report", phone.text("4 में से 2 का लेवल बढ़ा"));
+  await page.mouse.wheel(0, 600);
+  await look("report-students", phone.control(/^Aarti Devi/));
+  await open(/चाँद/);
+  await phone.tap("सुझाव देखें");
+  await phone.tap("सभी चुनें");
+  await look("regroup", phone.control("2 बच्चे जोड़ें"));
+  await phone.tap("वापस");
+  await page.getByRole("dialog").getByRole("button").first().click();
+
+  await open(/सूरज/);
+  await phone.tap(/^आरती देवी/);
+  await look("student", phone.text("0000012345"));
+  await phone.tap("दूसरे रिकॉर्ड से मिलाएँ");
+  await look("merge-search", phone.control(/^Aarti Devi/));
+  await phone.tap(/^Aarti Devi/);
+  await look("merge", phone.control("मिलाएँ"));
 });
 
 test("Scope for volunteers", async ({ phone, server }) => {

@@ -33,6 +33,7 @@ export const member = (groupId, studentId, fields = {}): any => ({
   studentId,
   joinedAt: day(-100),
   leftAt: null,
+  updatedAt: `${TODAY}T09:00:00.000Z`,
   ...fields,
 });
 
@@ -48,6 +49,7 @@ export const assessed = (
   type: "level",
   levelId: `${subject}${order}`,
   assessedAt,
+  createdAt: `${assessedAt}T06:00:00.000Z`,
   updatedAt: `${assessedAt}T06:00:00.000Z`,
   ...fields,
 });
@@ -56,6 +58,7 @@ export const assessed = (
 export const marks = (studentId, letters: string): any[] =>
   [...letters].map((letter, at) => ({
     studentId,
+    groupId: "old",
     date: day(at + 1 - letters.length),
     updatedAt: `${TODAY}T06:00:00.000Z`,
     status: { p: "present", a: "absent", e: "excused" }[letter],

@@ -2,16 +2,12 @@ import { isHeadOffice, LIMITS, studentFinder, type Student } from "@field/core";
 import type { RowSource, SliceRequest } from "@field/sync";
 import { useEffect, useMemo, useState } from "react";
 import { useUser } from "@/contexts/services";
+import type { StudentFilter } from "@/stores/literacyFilter";
 import { useRows, type RowsQuery } from "./rows";
 
 /** Head office searches the whole organisation on the server, where fewer letters would match most of it. */
 export const SERVER_SEARCH_FROM = 3;
 const TYPING_PAUSE_MS = 350;
-
-export interface StudentFilter {
-  schoolId?: string;
-  groupId?: string;
-}
 
 interface StudentSearch extends RowsQuery<Student[]> {
   /** Head office must choose a filter, or type more, before there is anything to show. */
@@ -40,7 +36,7 @@ export function useAfterPause(text: string): string {
   return settled;
 }
 
-/** The students whom the user sees, of every status and by name, that match a name or an ID. */
+/** The students whom the user sees, of every status, that match a name or an ID: the nearest first. */
 export function useStudentSearch(text: string, filter: StudentFilter = {}): StudentSearch {
   const onServer = isHeadOffice(useUser().role) && !filter.schoolId && !filter.groupId;
   const q = onServer ? text.replace(/\s+/g, " ").trim() : "";

@@ -14,7 +14,7 @@ import {
 import type { RowSource } from "@field/sync";
 import { fromByteArray } from "base64-js";
 import { useTranslation } from "react-i18next";
-import { toast } from "@/components/modals/toast";
+import { toast } from "@/stores/toast";
 import { useServices } from "@/contexts/services";
 import { useToday } from "./clock";
 import { ROWS, SLICE } from "./freshness";
@@ -42,18 +42,20 @@ export function useStudentRecord(studentId: string): RowsQuery<StudentRecord | n
     async (source) => {
       const [student] = await source.read("students", { id: studentId });
       if (!student) return null;
-      const open = (await source.read("groupMembers", { studentId })).filter(({ leftAt }) => !leftAt);
+      const memberships = await source.read("groupMembers", { studentId });
+      const open = memberships.filter(({ leftAt }) => !leftAt).map(({ groupId }) => groupId);
       const rows = {
         attendance: await source.read("attendance", { studentId, date: range }),
         assessments: await source.read("assessments", { studentId }),
         levels: await source.read("levels"),
+        groups: await source.read("groups", { id: memberships.map(({ groupId }) => groupId) }),
       };
       return {
         ...studentReport(rows, today),
         student,
         school: (await source.read("schools", { id: student.schoolId }))[0],
         cohort: (await source.read("cohorts")).find(({ id }) => id === student.cohortId),
-        groups: await source.read("groups", { id: open.map(({ groupId }) => groupId) }),
+        groups: rows.groups.filter(({ id }) => open.includes(id)),
         deletionRequested: (await source.read("deletionRequests")).some(
           (request) => request.studentId === studentId && request.status === "open",
         ),

@@ -1,5 +1,9 @@
 import { create } from "zustand";
-import type { StudentFilter } from "@/queries/studentSearch";
+
+export interface StudentFilter {
+  schoolId?: string;
+  groupId?: string;
+}
 
 /** The lists of students and of groups share the school. */
 export const useLiteracyFilter = create<StudentFilter>(() => ({}));

@@ -1,5 +1,5 @@
 import type { Day } from "../dates";
-import { staffOfGroup } from "../reach";
+import { scopedIds, staffOfGroup } from "../reach";
 import type { Group, GroupMember, Level, Student } from "../rows";
 import { laterDay } from "../rules";
 import type { Subject } from "../schemas";
@@ -55,6 +55,14 @@ export function isSuggestedFor(group: Group, candidate: Candidate): boolean {
   return !candidate.group && candidate.level?.id === group.levelId;
 }
 
+/** At the group's level now, but in a group of another. */
+export function isDueToMoveTo(group: Group, candidate: Candidate): boolean {
+  return (
+    candidate.level?.id === group.levelId &&
+    Boolean(candidate.group && candidate.group.levelId !== group.levelId)
+  );
+}
+
 /** The open ones among these memberships, ended on `day`. */
 export function closedOn(day: Day, memberships: readonly GroupMember[]): GroupMember[] {
   return memberships
@@ -62,21 +70,50 @@ export function closedOn(day: Day, memberships: readonly GroupMember[]): GroupMe
     .map((membership) => ({ ...membership, leftAt: laterDay(day, membership.joinedAt) }));
 }
 
-/** The rows to save when students join a group: each leaves any other group of its subject that day. */
+/**
+ * The rows to save when students join a group: each leaves any other group of its subject that day.
+ * Nobody joins before their last move, which would put them in two groups at once.
+ */
 export function membershipsToJoin(
   group: Group,
   studentIds: readonly string[],
-  held: { groups: readonly Group[]; memberships: readonly GroupMember[] },
+  known: { groups: readonly Group[]; memberships: readonly GroupMember[] },
   day: Day,
-): Fields<"groupMembers">[] {
-  const rivals = new Set(held.groups.filter(({ subject }) => subject === group.subject).map(({ id }) => id));
-  return studentIds.flatMap((studentId) => {
-    const open = held.memberships.filter(
-      (other) => other.studentId === studentId && !other.leftAt && rivals.has(other.groupId),
-    );
-    if (open.some(({ groupId }) => groupId === group.id)) return [];
-    return [...closedOn(day, open), { groupId: group.id, studentId, joinedAt: day, leftAt: null }];
-  });
+): { ended: GroupMember[]; begun: Fields<"groupMembers">[] } {
+  const ofStudent = new Map(studentIds.map((id) => [id, [] as GroupMember[]]));
+  for (const membership of membershipsInSubject(group.subject, known.groups, known.memberships))
+    ofStudent.get(membership.studentId)?.push(membership);
+  const moves = [...ofStudent]
+    .filter(([, own]) => !own.some(({ groupId, leftAt }) => groupId === group.id && !leftAt))
+    .map(([studentId, own]) => {
+      const joinedAt = own.reduce((latest, other) => laterDay(latest, other.leftAt ?? other.joinedAt), day);
+      return {
+        ended: closedOn(joinedAt, own),
+        begun: { groupId: group.id, studentId, joinedAt, leftAt: null },
+      };
+    });
+  return { ended: moves.flatMap(({ ended }) => ended), begun: moves.map(({ begun }) => begun) };
+}
+
+export function membershipsInSubject(
+  subject: Subject,
+  groups: readonly Group[],
+  memberships: readonly GroupMember[],
+): GroupMember[] {
+  const groupIds = new Set(groups.filter((group) => group.subject === subject).map(({ id }) => id));
+  return memberships.filter(({ groupId }) => groupIds.has(groupId));
+}
+
+type GroupDuty = "tutor" | "volunteer";
+
+/** Someone who was disabled, moved or given another role is still named on a group, but no longer does the job. */
+export function canServeAs(
+  duty: GroupDuty,
+  user: Pick<StaffMember, "role" | "status" | "scopes">,
+  schoolId: string,
+): boolean {
+  const hasRole = user.role === duty || (duty === "tutor" && user.role === "coordinator");
+  return hasRole && user.status !== "disabled" && scopedIds(user, "schoolId").includes(schoolId);
 }
 
 /** A report shows levels, which volunteers do not see. A tutor gets those of their own groups. */

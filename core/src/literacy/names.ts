@@ -26,28 +26,25 @@ export function wordsOf(name: string): NameWord[] {
   });
 }
 
-/** What is searched of a name, here Ram Kumar. Its words also stand run together, since spacing varies. */
+/** What is searched: spellings, and sounds with their outlines. Each stands between spaces. */
 export interface NameIndex {
-  /** " ram kumar  ramkumar." */
   searchName: string;
-  /** " rm RM kumr KMR rmkumr ": sounds, with outlines in capitals. */
   searchKey: string;
 }
 
-export function nameIndexOf(words: readonly NameWord[]): NameIndex {
-  if (words.length === 0) return { searchName: "", searchKey: "" };
-  let spellings = "";
-  let keys = "";
-  let wholeSpelling = "";
-  let wholeSound = "";
-  for (const { spelling, sounds, outlines } of words) {
-    spellings += ` ${spelling}`;
-    for (const key of sounds) keys += ` ${key}`;
-    for (const key of outlines) keys += ` ${key}`;
-    wholeSpelling += spelling;
-    wholeSound += sounds[0];
+export function indexOfWord({ spelling, sounds, outlines }: NameWord): NameIndex {
+  return { searchName: ` ${spelling} `, searchKey: ` ${sounds.join(" ")} ${outlines.join(" ")} ` };
+}
+
+/** The words run together, since Ram Kumar is also Ramkumar. The full stop marks it as the whole name. */
+export function indexOfWhole(words: readonly NameWord[]): NameIndex {
+  let spelling = "";
+  let sound = "";
+  for (const word of words) {
+    spelling += word.spelling;
+    sound += word.sounds[0];
   }
-  return { searchName: `${spellings}  ${wholeSpelling}.`, searchKey: `${keys} ${wholeSound} ` };
+  return { searchName: ` ${spelling}.`, searchKey: ` ${sound} ` };
 }
 
 /** A text to look for, and how far a name is from what was typed when it is found. Without a distance, no match. */
@@ -62,7 +59,7 @@ export interface Probe {
 export interface SearchQuery {
   /** A name must match a probe of each typed word. Its distance is the sum of the nearest for each. */
   words: Probe[][];
-  /** The end of `searchName` in a name that is just what was typed. Those come first. */
+  /** The whole `searchName` of a name that is just what was typed. Those come first. */
   wholeName: string;
   /** What was typed, if it could be the start of an ID. Matches by ID come last. */
   idStart: string | null;
@@ -93,7 +90,7 @@ export function readQuery(typed: string): SearchQuery {
   const whole = words.map(({ spelling }) => spelling).join("");
   return {
     words: words.map((word) => probesOf(word, words.length === 1)),
-    wholeName: ` ${whole}.`,
+    wholeName: indexOfWhole(words).searchName,
     // As it is shown, "ID 69b6f3cd", or in full, as in an export.
     idStart: /^(?:id(?=.{3}))?([0-9a-f]{1,8})(?:[0-9a-f]{24})?$/.exec(whole)?.[1] ?? null,
   };

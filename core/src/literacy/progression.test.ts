@@ -12,18 +12,28 @@ describe("steps", () => {
     expect(directions(history)).toEqual([null, "up", "down", "same", "up"]);
   });
 
-  test("a later baseline is no step, and the next assessment starts from it", () => {
+  test("a second baseline is a level assessment, so a fall is flagged", () => {
     const history = [
-      assessed("asha", 1, day(-3)),
-      assessed("asha", 3, day(-2), { type: "baseline" }),
-      assessed("asha", 2, day(-1)),
+      assessed("asha", 2, day(-3), { type: "baseline" }),
+      assessed("asha", 3, day(-2)),
+      assessed("asha", 1, day(-1), { type: "baseline" }),
     ];
-    expect(directions(history)).toEqual([null, null, "down"]);
+    expect(directions(history)).toEqual([null, "up", "down"]);
+    expect(stepsOf(history, levels).map(({ type }) => type)).toEqual(["baseline", "level", "level"]);
+  });
+
+  test("correcting the first of a day's two assessments leaves it first", () => {
+    const word = assessed("asha", 3, day(0), { score: 40, updatedAt: `${day(0)}T12:00:00.000Z` });
+    const letter = assessed("asha", 2, day(0), { createdAt: `${day(0)}T07:00:00.000Z` });
+    const steps = stepsOf([letter, word], levels);
+    expect(steps.at(-1)).toMatchObject({ assessment: letter, direction: "down" });
+    expect(stepBefore(word, steps)).toBeUndefined();
+    expect(stepBefore(letter, steps).assessment).toBe(word);
   });
 
   test("a baseline that is corrected later stays before the same day's test", () => {
     const test = assessed("asha", 3, day(0));
-    const baseline = assessed("asha", 1, day(0), { type: "baseline", updatedAt: `${day(0)}T12:00:00.000Z` });
+    const baseline = assessed("asha", 1, day(0), { type: "baseline", createdAt: `${day(0)}T12:00:00.000Z` });
     const steps = stepsOf([test, baseline], levels);
     expect(steps.map(({ direction }) => direction)).toEqual([null, "up"]);
     expect(stepBefore(baseline, steps)).toBeUndefined();
@@ -39,11 +49,11 @@ describe("steps", () => {
     expect(directions(history)).toEqual([null, null, null]);
   });
 
-  test("they go by the date assessed, then the time saved, in whatever order rows arrive", () => {
+  test("they go by the date assessed, then the time first saved, in whatever order rows arrive", () => {
     const history = [
-      assessed("asha", 2, day(-9), { updatedAt: `${day(0)}T12:00:00.000Z` }),
-      assessed("asha", 3, day(0), { updatedAt: `${day(0)}T07:00:00.000Z` }),
-      assessed("asha", 1, day(0), { updatedAt: `${day(0)}T08:00:00.000Z` }),
+      assessed("asha", 2, day(-9), { createdAt: `${day(0)}T12:00:00.000Z` }),
+      assessed("asha", 3, day(0), { createdAt: `${day(0)}T07:00:00.000Z` }),
+      assessed("asha", 1, day(0), { createdAt: `${day(0)}T08:00:00.000Z` }),
     ];
     fc.assert(
       fc.property(fc.shuffledSubarray(history, { minLength: 3 }), (rows) => {

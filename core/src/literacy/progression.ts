@@ -1,4 +1,4 @@
-import { isWithin, type Day, type DayRange } from "../dates";
+import { isWithin, type Day, type DayRange, type Instant } from "../dates";
 import type { Assessment, Cohort, Level } from "../rows";
 import type { Subject } from "../schemas";
 import { compareText } from "../text";
@@ -10,7 +10,9 @@ export interface Step {
   assessment: Assessment;
   level: Level;
   previous: Level | null;
-  /** Null for a baseline, and when nothing came before. */
+  /** Only the first can be a baseline: a second one, as from another offline phone, counts as a level assessment. */
+  type: Assessment["type"];
+  /** Null when nothing came before. */
   direction: Direction | null;
 }
 
@@ -26,7 +28,7 @@ const byOccasion = (a: Occasion, b: Occasion): number =>
   compareText(a.assessedAt, b.assessedAt) || Number(a.type === "level") - Number(b.type === "level");
 
 const oldestFirst = (a: Assessment, b: Assessment): number =>
-  byOccasion(a, b) || compareText(a.updatedAt, b.updatedAt) || compareText(a.id, b.id);
+  byOccasion(a, b) || compareText(a.createdAt, b.createdAt) || compareText(a.id, b.id);
 
 /** Oldest first. Takes any number of students and both subjects. */
 export function stepsOf(assessments: readonly Assessment[], levels: readonly Level[]): Step[] {
@@ -39,8 +41,8 @@ export function stepsOf(assessments: readonly Assessment[], levels: readonly Lev
     const ladder = `${assessment.studentId}/${assessment.subject}`;
     const previous = reached.get(ladder) ?? null;
     reached.set(ladder, level);
-    const direction = previous && assessment.type === "level" ? directionOf(previous, level) : null;
-    return { assessment, level, previous, direction };
+    const type = previous ? "level" : assessment.type;
+    return { assessment, level, previous, type, direction: previous && directionOf(previous, level) };
   });
 }
 
@@ -48,13 +50,15 @@ export function inSubject(steps: readonly Step[], subject: Subject): Step[] {
   return steps.filter(({ assessment }) => assessment.subject === subject);
 }
 
-/** Of one student's steps, the one that an assessment would follow if it were saved now. */
+/** Of one student's steps, the one that an assessment would follow. One that is not saved yet has no `createdAt`. */
 export function stepBefore(
-  draft: Occasion & Pick<Assessment, "id" | "subject">,
+  draft: Occasion & Pick<Assessment, "id" | "subject"> & { createdAt?: Instant },
   steps: readonly Step[],
 ): Step | undefined {
+  const comesFirst = (other: Assessment): boolean =>
+    (byOccasion(other, draft) || compareText(other.createdAt, draft.createdAt ?? other.createdAt)) <= 0;
   return inSubject(steps, draft.subject)
-    .filter(({ assessment }) => assessment.id !== draft.id && byOccasion(assessment, draft) <= 0)
+    .filter(({ assessment }) => assessment.id !== draft.id && comesFirst(assessment))
     .at(-1);
 }
 

@@ -1,71 +1,108 @@
 import type { Student } from "../rows";
 import { sortedByFolded } from "../text";
-import { nameIndexOf, readQuery, wordsOf, type NameIndex, type NameWord, type Probe } from "./names";
+import {
+  indexOfWhole,
+  indexOfWord,
+  readQuery,
+  wordsOf,
+  type NameIndex,
+  type NameWord,
+  type Probe,
+} from "./names";
 
 type Named = Pick<Student, "id" | "name">;
 
-/** Everyone's text as one, since one long scan is far quicker than thousands of short ones. */
-interface Column {
-  text: string;
-  /** Where each student's part ends. */
-  ends: number[];
-}
+/** Many texts as one, since one long scan is far quicker than thousands of short ones. */
+type Columns = Record<keyof NameIndex, { text: string; ends: number[] }>;
 
 const NO_MATCH = 10_000;
 const BY_ID = NO_MATCH - 1;
 const WHOLE_NAME = -1;
+const SPACE = " ".charCodeAt(0);
+/** A shorter text is not two words run together. */
+const RUN_TOGETHER_FROM = 4;
 
-function columnOf(parts: readonly string[]): Column {
-  let end = 0;
-  return { text: parts.join(""), ends: parts.map(({ length }) => (end += length)) };
+function columnsOf(indexes: readonly NameIndex[]): Columns {
+  function column(within: keyof NameIndex): Columns[keyof NameIndex] {
+    const parts = indexes.map((index) => index[within]);
+    let end = 0;
+    return { text: parts.join(""), ends: parts.map(({ length }) => (end += length)) };
+  }
+  return { searchName: column("searchName"), searchKey: column("searchKey") };
 }
 
-/** Lowers the distance of each student in whose text the probe is found. */
-function scan({ text, ends }: Column, probe: Probe, distances: Int32Array): void {
-  const { asWord, asStart = NO_MATCH, inside = NO_MATCH } = probe;
-  let student = 0;
-  for (let at = text.indexOf(probe.text); at >= 0; at = text.indexOf(probe.text, at + 1)) {
-    while (ends[student]! <= at) student += 1;
-    const distance = text[at - 1] !== " " ? inside : text[at + probe.text.length] === " " ? asWord : asStart;
-    if (distance < distances[student]!) distances[student] = distance;
+/** Lowers the distance of each of the columns' texts in which the probe is found. */
+function scan(columns: Columns, probe: Probe, distances: Int32Array): void {
+  const { text, ends } = columns[probe.within];
+  const { text: wanted, asWord, asStart = NO_MATCH, inside = NO_MATCH } = probe;
+  const isSpace = (at: number): boolean => text.charCodeAt(at) === SPACE;
+  let part = 0;
+  for (let at = text.indexOf(wanted); at >= 0; at = text.indexOf(wanted, at + 1)) {
+    while (ends[part]! <= at) part += 1;
+    const distance = !isSpace(at - 1) ? inside : isSpace(at + wanted.length) ? asWord : asStart;
+    if (distance < distances[part]!) distances[part] = distance;
   }
 }
 
 /** Indexes the names once. A search gives the nearest first, then by name; deleted students come last. */
 export function studentFinder<Item extends Named>(students: readonly Item[]): (typed: string) => Item[] {
-  // Most names in a school share their words with others.
-  const known = new Map<string, NameWord[]>();
-  function indexed(student: Item): NameIndex & { student: Item } {
-    const words: NameWord[] = [];
+  // A school's names share most of their words, so each is read and searched once.
+  const vocabulary: NameWord[] = [];
+  const numbersOf = new Map<string, number[]>();
+  function entryOf(student: Item): { student: Item; numbers: number[]; words: NameWord[] } {
+    const numbers: number[] = [];
     for (const part of student.name.split(" ")) {
-      if (!known.has(part)) known.set(part, wordsOf(part));
-      words.push(...known.get(part)!);
+      if (!numbersOf.has(part))
+        numbersOf.set(
+          part,
+          wordsOf(part).map((word) => vocabulary.push(word) - 1),
+        );
+      numbers.push(...numbersOf.get(part)!);
     }
-    const { searchName, searchKey } = nameIndexOf(words);
-    return { searchName, searchKey, student };
+    return { student, numbers, words: numbers.map((number) => vocabulary[number]!) };
   }
-  const entries = sortedByFolded(students.map(indexed), ({ searchName }) => searchName || "\uffff");
-  const columns = {
-    searchName: columnOf(entries.map(({ searchName }) => searchName)),
-    searchKey: columnOf(entries.map(({ searchKey }) => searchKey)),
-  };
+  const entries = sortedByFolded(
+    students.map(entryOf),
+    ({ words }) => words.map(({ spelling }) => spelling).join(" ") || "\uffff",
+  );
+  const wholes = entries.map(({ words }) => indexOfWhole(words));
+  const wordColumns = columnsOf(vocabulary.map(indexOfWord));
+  const wholeColumns = columnsOf(wholes);
+
+  /** Each student's distance from one typed word. */
+  function distancesFrom(probes: readonly Probe[]): Int32Array {
+    const ofWord = new Int32Array(vocabulary.length).fill(NO_MATCH);
+    const ofStudent = new Int32Array(entries.length).fill(NO_MATCH);
+    for (const probe of probes) {
+      scan(wordColumns, probe, ofWord);
+      if (probe.text.length >= RUN_TOGETHER_FROM) scan(wholeColumns, probe, ofStudent);
+    }
+    for (let at = 0; at < entries.length; at += 1) {
+      for (const number of entries[at]!.numbers) ofStudent[at] = Math.min(ofStudent[at]!, ofWord[number]!);
+    }
+    return ofStudent;
+  }
 
   return (typed) => {
     const { words, wholeName, idStart } = readQuery(typed);
     const sums = new Int32Array(entries.length);
-    for (const probes of words) {
-      const nearest = new Int32Array(entries.length).fill(NO_MATCH);
-      for (const probe of probes) scan(columns[probe.within], probe, nearest);
-      for (let at = 0; at < sums.length; at += 1) sums[at]! += nearest[at]!;
+    for (const distances of words.map(distancesFrom)) {
+      for (let at = 0; at < sums.length; at += 1) sums[at]! += distances[at]!;
     }
-    const found: { student: Item; distance: number }[] = [];
-    entries.forEach(({ student, searchName }, at) => {
-      const sum = sums[at]!;
-      if (sum < NO_MATCH)
-        found.push({ student, distance: searchName.endsWith(wholeName) ? WHOLE_NAME : sum });
-      else if (idStart && student.id.startsWith(idStart)) found.push({ student, distance: BY_ID });
-    });
-    return found.sort((a, b) => a.distance - b.distance).map(({ student }) => student);
+    const byDistance = new Map<number, Item[]>();
+    for (let at = 0; at < entries.length; at += 1) {
+      const byName = sums[at]! < NO_MATCH;
+      if (!byName && !(idStart && entries[at]!.student.id.startsWith(idStart))) continue;
+      const distance = !byName
+        ? BY_ID
+        : words.length > 0 && wholes[at]!.searchName === wholeName
+          ? WHOLE_NAME
+          : sums[at]!;
+      if (!byDistance.has(distance)) byDistance.set(distance, []);
+      byDistance.get(distance)!.push(entries[at]!.student);
+    }
+    const nearestFirst = [...byDistance].sort(([a], [b]) => a - b).map(([, found]) => found);
+    return ([] as Item[]).concat(...nearestFirst);
   };
 }
 

@@ -1,13 +1,12 @@
-import { isHeadOffice, sortedByName, type School } from "@field/core";
+import { isHeadOffice, schoolLabels, type School } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
 import { Select, type Option } from "@/components/ui";
 import { useUser } from "@/contexts/services";
-import { useOwnSchools } from "@/queries/groups";
-import { useTable } from "@/queries/rows";
-import type { StudentFilter } from "@/queries/studentSearch";
-import { useLiteracyFilter } from "@/stores/literacyFilter";
+import { inOneLine } from "@/locales/format";
+import { useGroupChoices, useOwnSchools } from "@/queries/groups";
+import { useLiteracyFilter, type StudentFilter } from "@/stores/literacyFilter";
 
 const ALL = "";
 const ROOM_FOR_TWO = 350;
@@ -17,34 +16,38 @@ export const namedOption = ({ id, name }: { id: string; name: string }): Option<
   label: name,
 });
 
-/** Schools often share a name, so the district follows where they do. */
+/** Schools often share a name, so what tells them apart follows where they do. */
 export function schoolOptions(schools: readonly School[]): Option<string>[] {
-  const uses = new Map<string, number>();
-  for (const { name } of schools) uses.set(name, (uses.get(name) ?? 0) + 1);
-  return schools.map(({ id, name, district }) => ({
-    value: id,
-    label: uses.get(name) === 1 ? name : `${name}, ${district}`,
-  }));
+  const labels = schoolLabels(schools);
+  return schools.map(({ id, name }) => ({ value: id, label: labels.get(id) ?? name }));
 }
 
 interface Filters extends StudentFilter {
+  /** The chosen school, for something new: not if it is archived. */
+  openSchoolId?: string;
   schools: Option<string>[];
   groups: Option<string>[];
 }
 
 /** The chosen school and group, for as long as they are still among the choices. */
 export function useFilters(): Filters {
+  const { t } = useTranslation();
   const chosen = useLiteracyFilter();
   const headOffice = isHeadOffice(useUser().role);
-  const schools = (useOwnSchools() ?? []).filter(({ archived }) => !archived);
-  const schoolId = schools.find(({ id }) => id === chosen.schoolId)?.id;
-  const held = useTable("groups", { schoolId: schoolId ?? (headOffice ? [] : undefined) }).data ?? [];
-  const groups = held.filter(({ archived }) => !archived);
+  const own = useOwnSchools() ?? [];
+  const school = own.find(({ id }) => id === chosen.schoolId);
+  const groups = useGroupChoices(school?.id ?? (headOffice ? [] : undefined));
+  const options = schoolOptions(own);
+  // These lists are the way to an archived school's reports, so it stays, at the end.
+  const archived = options
+    .filter((_, at) => own[at]?.archived)
+    .map(({ value, label }) => ({ value, label: inOneLine([label, t("common.archived")]) }));
   return {
-    schoolId,
+    schoolId: school?.id,
+    openSchoolId: school?.archived ? undefined : school?.id,
     groupId: groups.find(({ id }) => id === chosen.groupId)?.id,
-    schools: schoolOptions(schools),
-    groups: sortedByName(groups, ({ name }) => name).map(namedOption),
+    schools: [...options.filter((_, at) => !own[at]?.archived), ...archived],
+    groups: groups.map(namedOption),
   };
 }
 

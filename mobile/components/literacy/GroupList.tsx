@@ -1,22 +1,32 @@
-import { isHeadOffice, mayWrite, type School } from "@field/core";
+import { isHeadOffice, mayWrite } from "@field/core";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useNav } from "@/app/navigation/params";
-import { Card, EmptyState, Icon, ListScreen, SectionTitle, StatusDot, Tag, Text } from "@/components/ui";
+import {
+  Card,
+  EmptyState,
+  Icon,
+  ListScreen,
+  SectionTitle,
+  StatusDot,
+  Tag,
+  Text,
+  type Option,
+} from "@/components/ui";
 import { useEngine, useUser } from "@/contexts/services";
 import { inOneLine, useFormat } from "@/locales/format";
-import { useGroupSummaries, useOwnSchools, type GroupSummary } from "@/queries/groups";
+import { useGroupSummaries, type GroupSummary } from "@/queries/groups";
 import { FilterBar, useFilters } from "./Filters";
 
 /** `heading` is set on each school's first group. */
 type Line = GroupSummary & { heading: string | null };
 
-function bySchool(summaries: readonly GroupSummary[], schools: readonly School[]): Line[] {
-  return schools.flatMap(({ id, name }) =>
+function bySchool(summaries: readonly GroupSummary[], schools: readonly Option<string>[]): Line[] {
+  return schools.flatMap(({ value, label }) =>
     summaries
-      .filter(({ group }) => group.schoolId === id)
-      .map((summary, at) => ({ ...summary, heading: at === 0 ? name : null })),
+      .filter(({ group }) => group.schoolId === value)
+      .map((summary, at) => ({ ...summary, heading: at === 0 ? label : null })),
   );
 }
 
@@ -29,9 +39,11 @@ export function GroupList({ title, switcher }: { title: string; switcher: ReactN
   const { schoolId } = filters;
   const needsSchool = isHeadOffice(role) && !schoolId;
   const query = useGroupSummaries(schoolId, !needsSchool);
-  const schools = useOwnSchools();
   const create = mayWrite(role, "groups")
-    ? { label: t("literacy.groupForm.new"), onPress: () => navigation.navigate("GroupForm", { schoolId }) }
+    ? {
+        label: t("literacy.groupForm.new"),
+        onPress: () => navigation.navigate("GroupForm", { schoolId: filters.openSchoolId }),
+      }
     : undefined;
 
   return (
@@ -46,7 +58,7 @@ export function GroupList({ title, switcher }: { title: string; switcher: ReactN
         </>
       }
       query={needsSchool ? undefined : query}
-      items={query.data && schools && bySchool(query.data, schools)}
+      items={query.data && bySchool(query.data, filters.schools)}
       keyOf={({ group }) => group.id}
       renderItem={(line) => (
         <View className="gap-3">
@@ -74,7 +86,7 @@ export function GroupList({ title, switcher }: { title: string; switcher: ReactN
   );
 }
 
-function GroupCard({ group, level, size }: GroupSummary): ReactElement {
+function GroupCard({ group, level, size, tutor }: GroupSummary): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNav();
@@ -95,7 +107,13 @@ function GroupCard({ group, level, size }: GroupSummary): ReactElement {
             t("literacy.students.count", { count: size, shown: size }),
           ])}
         </Text>
-        {group.archived && <Tag label={t("common.archived")} />}
+        {group.archived ? (
+          <Tag label={t("common.archived")} />
+        ) : (
+          <Text variant="label" tone={tutor ? "muted" : "watch"}>
+            {tutor?.name ?? t("literacy.group.noTutor")}
+          </Text>
+        )}
       </View>
       <Icon name="chevron-forward" size={18} tone="muted" />
     </Card>

@@ -1,9 +1,10 @@
-import type { Assessment, Direction, Step, Timeline } from "@field/core";
+import { mayChange, type Direction, type Step, type Timeline } from "@field/core";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card, Row, RowGroup, Tag, Text } from "@/components/ui";
 import { FILLS } from "@/components/ui/tones";
+import { useUser } from "@/contexts/services";
 import { inOneLine, useFormat } from "@/locales/format";
 import { useTable } from "@/queries/rows";
 
@@ -57,7 +58,7 @@ export function LevelTimeline(props: { timeline: Timeline; children?: ReactNode 
 }
 
 function TimelineStep({ step, last }: { step: Step; last: boolean }): ReactElement {
-  const { assessment, level, previous, direction } = step;
+  const { assessment, level, previous, type, direction } = step;
   const { t } = useTranslation();
   const format = useFormat();
   return (
@@ -74,11 +75,7 @@ function TimelineStep({ step, last }: { step: Step; last: boolean }): ReactEleme
           <Text variant="label" tone="muted">
             {format.fullDate(assessment.assessedAt)}
           </Text>
-          {direction ? (
-            <DirectionTag direction={direction} />
-          ) : (
-            <Tag label={t(`literacy.types.${assessment.type}`)} />
-          )}
+          {direction ? <DirectionTag direction={direction} /> : <Tag label={t(`literacy.types.${type}`)} />}
         </View>
       </View>
     </View>
@@ -87,17 +84,19 @@ function TimelineStep({ step, last }: { step: Step; last: boolean }): ReactEleme
 
 export function AssessmentList(props: {
   steps: readonly Step[];
-  /** Left out, the list is read-only. */
-  onEdit?: (assessment: Assessment) => void;
+  /** Offered on those that the user may change. Left out, the list is read-only. */
+  onEdit?: (step: Step) => void;
 }): ReactElement {
   const { steps, onEdit } = props;
   const { t } = useTranslation();
   const format = useFormat();
+  const user = useUser();
   const staff = useTable("users").data;
   return (
     <RowGroup title={t("literacy.report.assessments")}>
-      {steps.map(({ assessment, level, direction }) => {
-        const { id, subject, type, score, notes, assessedAt, assessorId } = assessment;
+      {steps.map((step) => {
+        const { assessment, level, type, direction } = step;
+        const { id, subject, score, notes, assessedAt, assessorId } = assessment;
         return (
           <Row
             key={id}
@@ -105,9 +104,9 @@ export function AssessmentList(props: {
             detail={inOneLine([
               t(`literacy.types.${type}`),
               format.fullDate(assessedAt),
-              staff?.find((user) => user.id === assessorId)?.name,
+              staff?.find((member) => member.id === assessorId)?.name,
             ])}
-            onPress={onEdit && (() => onEdit(assessment))}
+            onPress={onEdit && mayChange(user, "assessments", assessment) ? () => onEdit(step) : undefined}
           >
             {score !== null && (
               <Text variant="label" tone="accent">

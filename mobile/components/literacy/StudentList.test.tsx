@@ -1,5 +1,5 @@
 import { LIMITS } from "@field/core";
-import { screen, waitFor } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { choose, createDistrict, openApp, server, setOnline, tap, type } from "@/test/app";
 
 const SEARCH = "Search by name or ID";
@@ -25,6 +25,31 @@ test("the list narrows by name, ID and group", async () => {
   await choose("Group", "Sunflowers");
   await screen.findByText("Nothing matches");
   await tap("Clear");
+  await expectListed(["Asha"]);
+});
+
+test("a row's size that is reported after the search has shortened the list is ignored", async () => {
+  await district.addStudents(["Asha", "Mina", "Ravi"]);
+  await openApp(district.teacher, "Students");
+  await expectListed(["Asha", "Mina", "Ravi"]);
+  const [lastRow] = screen.root.findAll(({ props }) => props.index === 2 && props.onLayout);
+  const { onLayout } = lastRow.find(({ type }) => typeof type === "string").props;
+  await type(SEARCH, "आशा");
+  await expectListed(["Asha"]);
+  await act(async () => onLayout({ nativeEvent: { layout: { width: 360, height: 80 } } }));
+  await expectListed(["Asha"]);
+});
+
+test("an archived school can be chosen, and two groups of one name are told apart", async () => {
+  const { school, addGroup, addStudents, addToGroup, level } = district;
+  await addGroup({ name: "Sun" });
+  await addToGroup(await addGroup({ name: "Sun", levelId: level(2).id }), await addStudents(["Asha"]));
+  await addStudents(["Ravi"]);
+  await server.admin.save("schools", { ...school, name: "GPS Pali", archived: true, updatedAt: undefined });
+  await openApp(await server.admin.invite("director"), "Students");
+  await choose("School", "GPS Pali · Archived");
+  await expectListed(["Asha", "Ravi"]);
+  await choose("Group", "Sun · Letter");
   await expectListed(["Asha"]);
 });
 

@@ -1,8 +1,9 @@
-import { isHeadOffice, mayWrite } from "@field/core";
+import { isHeadOffice, mayImport, mayWrite, schoolLabels } from "@field/core";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
+import { View } from "react-native";
 import { useNav } from "@/app/navigation/params";
-import { EmptyState, ListScreen, SearchBox, Text } from "@/components/ui";
+import { Button, EmptyState, ListScreen, SearchBox, Text } from "@/components/ui";
 import { useEngine, useSyncStatus, useUser } from "@/contexts/services";
 import { useFormat } from "@/locales/format";
 import { useTable } from "@/queries/rows";
@@ -18,13 +19,13 @@ export function StudentList({ title, switcher }: { title: string; switcher?: Rea
   const { role } = useUser();
   const [text, setText] = useState("");
   const filters = useFilters();
-  const { schoolId, groupId } = filters;
+  const { schoolId, openSchoolId, groupId } = filters;
   const search = useStudentSearch(text, { schoolId, groupId });
   const schools = useTable("schools").data;
-  const schoolNames = useMemo(() => new Map(schools?.map(({ id, name }) => [id, name])), [schools]);
+  const schoolNames = useMemo(() => schoolLabels(schools ?? []), [schools]);
   const oneSchool = schoolId !== undefined || (filters.schools.length === 1 && !isHeadOffice(role));
   const register = mayWrite(role, "students")
-    ? (): void => navigation.navigate("StudentForm", { schoolId })
+    ? (): void => navigation.navigate("StudentForm", { schoolId: openSchoolId })
     : undefined;
   const count = search.data?.length ?? 0;
 
@@ -39,13 +40,22 @@ export function StudentList({ title, switcher }: { title: string; switcher?: Rea
           {switcher}
           <SearchBox label={t("literacy.students.search")} value={text} onChange={setText} />
           <FilterBar filters={filters} byGroup />
-          {count > 0 && (
+          <View className="flex-row flex-wrap items-center justify-between gap-x-2">
             <Text variant="label" tone="muted" aria-live="polite">
-              {search.capped
-                ? t("literacy.students.capped", { shown: format.count(count) })
-                : t("literacy.students.count", { count, shown: format.count(count) })}
+              {count > 0 &&
+                t(search.capped ? "literacy.students.capped" : "literacy.students.count", {
+                  count,
+                  shown: format.count(count),
+                })}
             </Text>
-          )}
+            {mayImport(role) && (
+              <Button
+                variant="quiet"
+                label={t("imports.title")}
+                onPress={() => navigation.navigate("ImportStudents", { schoolId: openSchoolId })}
+              />
+            )}
+          </View>
         </>
       }
       query={search.needsNarrowing ? undefined : search}

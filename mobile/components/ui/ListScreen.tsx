@@ -1,6 +1,6 @@
 import { FlashList } from "@shopify/flash-list";
-import type { ReactElement, ReactNode } from "react";
-import { ScrollView, View } from "react-native";
+import { useLayoutEffect, useRef, type ReactElement, type ReactNode } from "react";
+import { ScrollView, View, type ViewProps } from "react-native";
 import { useIsWide } from "@/contexts/theme";
 import { ScreenFrame, useRefreshControl, type FrameProps } from "./ScreenFrame";
 import { QueryState, type Loadable } from "./States";
@@ -27,6 +27,19 @@ interface Props<Item> extends FrameProps {
 // The list would otherwise scroll to follow its first row through a change of sort or filter.
 const STAY_PUT = { disabled: true };
 
+/**
+ * A row's size is reported a moment after it is drawn. If the list has shrunk meanwhile, as it does while someone
+ * types, FlashList 2.0 looks up the row's old index and throws. So a report for an index that it has left is dropped.
+ */
+function Cell({ index, onLayout, ...view }: ViewProps & { index: number }): ReactElement {
+  const drawnAt = useRef<number>(null);
+  useLayoutEffect(() => {
+    drawnAt.current = index;
+    return () => void (drawnAt.current = null);
+  }, [index]);
+  return <View {...view} onLayout={(event) => drawnAt.current === index && onLayout?.(event)} />;
+}
+
 /** A screen whose body is a virtualised list. Rows are recycled, so they must hold no state of their own. */
 export function ListScreen<Item>(props: Props<Item>): ReactElement {
   const { items, keyOf, renderItem, query, empty, filters, summary, header, after, dense, ...frame } = props;
@@ -47,6 +60,7 @@ export function ListScreen<Item>(props: Props<Item>): ReactElement {
           <FlashList
             data={items}
             keyExtractor={keyOf}
+            CellRendererComponent={Cell}
             renderItem={({ item, index }) => (
               <View className={dense ? "px-5 pb-1.5" : "px-5 pb-3"}>{renderItem(item, index)}</View>
             )}

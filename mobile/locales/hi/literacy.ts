@@ -93,6 +93,10 @@ export const literacy: typeof english = {
     score: "नंबर (ज़रूरी नहीं)",
     scoreHint: "0 से 100",
     notes: "नोट (ज़रूरी नहीं)",
+    remove: "टेस्ट हटाएँ",
+    removeTitle: "यह टेस्ट हटाएँ?",
+    removeMessage: "यह किसी भी रिपोर्ट में नहीं गिना जाएगा।",
+    removed: "टेस्ट हटा दिया",
     noPrevious: "तुलना के लिए इस विषय का कोई पिछला टेस्ट नहीं है।",
     previous: "पिछला लेवल: {{level}}, {{date}} को।",
     now: {
@@ -100,6 +104,11 @@ export const literacy: typeof english = {
       same: "लेवल अब भी {{level}} है।",
       down: "लेवल घटकर {{level}} हुआ। यह रिपोर्ट में दिखेगा।",
     },
+  },
+  assess: {
+    title: "ग्रुप का टेस्ट",
+    last: "पिछला: {{level}}, {{date}}",
+    progress: "{{count}} में से {{assessed}} का टेस्ट हुआ",
   },
   groups: {
     title: "ग्रुप",
@@ -112,6 +121,8 @@ export const literacy: typeof english = {
   group: {
     one: "ग्रुप",
     volunteers: "वॉलंटियर",
+    noTutor: "कोई ट्यूटर नहीं",
+    joinedOn: "जुड़ने की तारीख",
     views: { students: "बच्चे", sessions: "क्लास में क्या हुआ" },
     archived: "यह ग्रुप आर्काइव है। इसकी पुरानी हाज़िरी बनी रहेगी।",
     empty: "इस ग्रुप में कोई बच्चा नहीं है",
@@ -129,6 +140,8 @@ export const literacy: typeof english = {
   groupForm: {
     new: "नया ग्रुप",
     edit: "ग्रुप की जानकारी बदलें",
+    namesake: "इस स्कूल में इस नाम का ग्रुप पहले से है। दूसरा नाम रखेंगे तो पहचानना आसान होगा।",
+    tutorHasLeft: "ये अब इस स्कूल में नहीं पढ़ाते। दूसरा ट्यूटर चुनें।",
     noVolunteers: "इस स्कूल में कोई वॉलंटियर नहीं है।",
     archiveHint: "आर्काइव ग्रुप होम और फ़िल्टर में नहीं दिखता।",
     archiveTitle: "यह ग्रुप आर्काइव करें?",
@@ -139,7 +152,10 @@ export const literacy: typeof english = {
     title: "बच्चे जोड़ें",
     suggest: "सुझाव देखें",
     views: { suggested: "सुझाव", all: "पूरा स्कूल" },
-    suggestedHelp: "इसी लेवल के, जो इस विषय के किसी ग्रुप में नहीं हैं",
+    kinds: {
+      ungrouped: "इसी लेवल के, जो इस विषय के किसी ग्रुप में नहीं हैं",
+      elsewhere: "दूसरे ग्रुप के, जो अब इस लेवल पर हैं",
+    },
     selectAll: "सभी चुनें",
     inGroup: "अभी {{group}} में",
     willMove: "{{group}} से हटकर यहाँ आएँगे",
@@ -148,7 +164,7 @@ export const literacy: typeof english = {
     save_other: "{{count}} बच्चे जोड़ें",
     empty: "जोड़ने के लिए कोई नहीं है",
     emptyHelp: {
-      suggested: "बिना ग्रुप वाला कोई बच्चा इस लेवल पर नहीं है। पूरे स्कूल में देखें।",
+      suggested: "इस लेवल के किसी और बच्चे को ग्रुप की ज़रूरत नहीं है। पूरे स्कूल में देखें।",
       all: "इस स्कूल के सभी बच्चे पहले से यहाँ हैं। पहले नया नाम जोड़ें।",
       searched: "नाम या ID की स्पेलिंग जाँचें।",
     },
@@ -168,6 +184,8 @@ export const literacy: typeof english = {
     score: "100 में से {{score}} नंबर",
     term: "इस सत्र में",
     progressed: "{{count}} में से {{progressed}} का लेवल बढ़ा",
+    termHelp: "{{range}} में इस ग्रुप में रहे सभी बच्चे",
+    lowestFirst: "पिछले 30 दिन, कम हाज़िरी वाले पहले",
     regressed: "{{count}} का लेवल घटा",
     distribution: "किस लेवल पर कितने बच्चे",
     notAssessed: "{{count}} का टेस्ट अभी नहीं हुआ",

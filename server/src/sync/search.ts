@@ -1,4 +1,12 @@
-import { LIMITS, nameIndexOf, readQuery, wordsOf, type NameIndex, type Probe } from "@field/core";
+import {
+  LIMITS,
+  indexOfWhole,
+  indexOfWord,
+  readQuery,
+  wordsOf,
+  type NameIndex,
+  type Probe,
+} from "@field/core";
 import { and, gt, isNull, or, sql, type SQL } from "drizzle-orm";
 import { visibleTo, type Sight } from "../access/visibility";
 import type { Db } from "../db/database";
@@ -8,7 +16,10 @@ const FILLED_AT_ONCE = 2000;
 
 /** What is stored beside a student's name, for search. */
 export function searchFieldsOf(name: string): NameIndex {
-  return nameIndexOf(wordsOf(name));
+  const words = wordsOf(name);
+  const indexes = words.length > 0 ? [...words.map(indexOfWord), indexOfWhole(words)] : [];
+  const textOf = (within: keyof NameIndex): string => indexes.map((index) => index[within]).join("");
+  return { searchName: textOf("searchName"), searchKey: textOf("searchKey") };
 }
 
 /** Indexes the names that have no key yet. Phones never see these columns, so no row is stamped. */

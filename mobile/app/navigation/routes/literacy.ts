@@ -1,3 +1,4 @@
+import { AssessGroupScreen } from "../../screens/literacy/AssessGroupScreen";
 import { AssessmentScreen } from "../../screens/literacy/AssessmentScreen";
 import { GroupAddScreen } from "../../screens/literacy/GroupAddScreen";
 import { GroupFormScreen } from "../../screens/literacy/GroupFormScreen";
@@ -18,5 +19,6 @@ export const literacyRoutes: Routes = {
   Group: GroupScreen,
   GroupForm: GroupFormScreen,
   GroupAdd: GroupAddScreen,
+  AssessGroup: AssessGroupScreen,
   GroupReport: GroupReportScreen,
 };

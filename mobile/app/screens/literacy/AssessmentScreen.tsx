@@ -2,6 +2,7 @@ import {
   assessmentSchema,
   directionOf,
   ladderOf,
+  mayChange,
   stepBefore,
   stepsOf,
   SUBJECTS,
@@ -28,7 +29,7 @@ import {
   useZodForm,
   WithRecord,
 } from "@/components/ui";
-import { useEngine } from "@/contexts/services";
+import { useEngine, useUser } from "@/contexts/services";
 import { useFormat } from "@/locales/format";
 import { useToday } from "@/queries/clock";
 import { useRows } from "@/queries/rows";
@@ -39,20 +40,21 @@ interface Rows {
   levels: Level[];
   steps: Step[];
   /** The one being corrected. */
-  held?: Assessment;
+  stored?: Assessment;
 }
 
 export function AssessmentScreen(props: ScreenProps<"Assessment">): ReactElement {
   const { studentId, type, assessmentId } = props.route.params;
   const { t } = useTranslation();
-  const query = useRows<Rows | null>(["assessmentForm", studentId, assessmentId], async (source) => {
+  const { id: userId, role } = useUser();
+  const query = useRows<Rows | null>(["assessmentForm", studentId, assessmentId, role], async (source) => {
     const [student] = await source.read("students", { id: studentId });
     if (!student || student.status === "deleted") return null;
     const assessments = await source.read("assessments", { studentId });
-    const held = assessments.find(({ id }) => id === assessmentId);
-    if (assessmentId && !held) return null;
+    const stored = assessments.find(({ id }) => id === assessmentId);
+    if (assessmentId && !(stored && mayChange({ id: userId, role }, "assessments", stored))) return null;
     const levels = await source.read("levels");
-    return { student, levels, steps: stepsOf(assessments, levels), held };
+    return { student, levels, steps: stepsOf(assessments, levels), stored };
   });
   const title = t(assessmentId ? `literacy.assessment.edit.${type}` : `literacy.types.${type}`);
   return (
@@ -63,45 +65,68 @@ export function AssessmentScreen(props: ScreenProps<"Assessment">): ReactElement
 }
 
 function AssessmentForm(props: ScreenProps<"Assessment"> & Rows & { title: string }): ReactElement {
-  const { route, navigation, title, student, levels, steps, held } = props;
-  const { type } = route.params;
+  const { route, navigation, title, student, levels, steps, stored } = props;
   const { t } = useTranslation();
   const engine = useEngine();
   const today = useToday();
   const save = useSave();
-  const [id] = useState(() => held?.id ?? engine.newId());
-  const assessedAt = assessmentSchema.shape.assessedAt.refine((day) => day <= today, "date_in_future");
+  const [id] = useState(() => stored?.id ?? engine.newId());
+  const assessedAt = assessmentSchema.shape.assessedAt
+    .refine((day) => day <= today, "date_in_future")
+    .refine((day) => day >= (student.dob ?? ""), "date_before_birth");
   const form = useZodForm(
     assessmentSchema.extend({ assessedAt }),
-    held ?? {
+    stored ?? {
       studentId: student.id,
-      type,
+      type: route.params.type,
       subject: route.params.subject ?? "literacy",
       levelId: "",
       score: null,
       notes: "",
       assessedAt: today,
     },
+    { editing: Boolean(stored) },
   );
   const { control } = form;
   const [subject, levelId, day] = useWatch({ control, name: ["subject", "levelId", "assessedAt"] });
-  const ladder = ladderOf(levels, subject, held ? [held.levelId] : []);
+  const ladder = ladderOf(levels, subject, stored ? [stored.levelId] : []);
   useWhenChanged(subject, () => form.setValue("levelId", ""));
-  const previous = stepBefore({ id, subject, type, assessedAt: day }, steps);
+  const occasion = { id, subject, assessedAt: day, createdAt: stored?.createdAt };
+  // Only a student's first assessment in a subject is a baseline.
+  const type =
+    stored?.type ?? (stepBefore({ ...occasion, type: "baseline" }, steps) ? "level" : route.params.type);
+  const previous = stepBefore({ ...occasion, type }, steps);
+
+  async function remove(): Promise<void> {
+    await save([{ table: "assessments", remove: { id } }], t("literacy.assessment.removed"));
+    navigation.goBack();
+  }
 
   return (
     <FormScreen
       title={title}
       subtitle={student.name}
       headerRight={
-        type === "baseline" &&
-        !held && <Button variant="quiet" label={t("common.skip")} onPress={() => navigation.goBack()} />
+        route.params.type === "baseline" &&
+        !stored && <Button variant="quiet" label={t("common.skip")} onPress={() => navigation.goBack()} />
       }
       form={form}
-      onSave={async (fields) => {
-        await save([{ table: "assessments", row: { ...fields, id } }]);
+      onSave={async (fields, touched) => {
+        await save([
+          stored
+            ? { table: "assessments", edit: { ...touched, id } }
+            : { table: "assessments", row: { ...fields, type, id } },
+        ]);
         navigation.goBack();
       }}
+      removal={
+        Boolean(stored) && {
+          label: t("literacy.assessment.remove"),
+          title: t("literacy.assessment.removeTitle"),
+          message: t("literacy.assessment.removeMessage"),
+          onRemove: remove,
+        }
+      }
     >
       <ChoiceField
         control={control}
@@ -111,10 +136,7 @@ function AssessmentForm(props: ScreenProps<"Assessment"> & Rows & { title: strin
       />
       <LevelField control={control} name="levelId" ladder={ladder} />
       {(type === "level" || previous) && (
-        <Comparison
-          previous={previous}
-          chosen={type === "level" ? ladder.find((level) => level.id === levelId) : undefined}
-        />
+        <Comparison previous={previous} chosen={ladder.find((level) => level.id === levelId)} />
       )}
       <NumberField
         control={control}

@@ -1,19 +1,18 @@
 import {
+  canServeAs,
   closedOn,
+  foldName,
   groupSchema,
   ladderOf,
-  scopedIds,
   sortedByName,
   staffOfGroup,
   SUBJECTS,
   type Fields,
   type Group,
   type Level,
-  type Role,
   type School,
   type StaffMember,
 } from "@field/core";
-import type { Change } from "@field/sync";
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -21,20 +20,21 @@ import { useNav, type ScreenProps } from "@/app/navigation/params";
 import { namedOption, schoolOptions } from "@/components/literacy/Filters";
 import { LevelField } from "@/components/literacy/LevelField";
 import { useWhenChanged } from "@/components/literacy/useWhenChanged";
-import { confirm } from "@/components/modals/confirm";
+import { confirm } from "@/stores/confirm";
 import { LastSynced } from "@/components/sync/LastSynced";
 import {
   CheckboxField,
   FormScreen,
   MultiChoiceField,
+  Notice,
   SelectField,
   TextField,
   useZodForm,
   WithRecord,
 } from "@/components/ui";
 import { useEngine } from "@/contexts/services";
-import { useOwnSchools } from "@/queries/groups";
-import { useRows } from "@/queries/rows";
+import { leavingChanges, useOwnSchools } from "@/queries/groups";
+import { useRows, useTable } from "@/queries/rows";
 import { useSave } from "@/queries/save";
 
 interface Rows {
@@ -77,11 +77,12 @@ function GroupForm(props: Rows & { title: string; schools: School[]; schoolId?: 
       tutorId: null,
       volunteerIds: [],
     },
+    { editing: group !== null },
   );
   const { control } = form;
-  const [schoolId, subject, tutorId, volunteerIds] = useWatch({
+  const [name, schoolId, subject, tutorId, volunteerIds] = useWatch({
     control,
-    name: ["schoolId", "subject", "tutorId", "volunteerIds"],
+    name: ["name", "schoolId", "subject", "tutorId", "volunteerIds"],
   });
   const ladder = ladderOf(levels, subject, group ? [group.levelId] : []);
   useWhenChanged(subject, () => form.setValue("levelId", ""));
@@ -93,16 +94,16 @@ function GroupForm(props: Rows & { title: string; schools: School[]; schoolId?: 
   const before = group ? staffOfGroup(group) : [];
   const now = staffOfGroup({ tutorId: tutorId ?? null, volunteerIds: volunteerIds ?? [] });
   // Someone already named stays on the list, so that they can be taken off.
-  const choices = (roles: Role[], named: readonly (string | null | undefined)[]): StaffMember[] =>
-    staff.filter(
-      (user) =>
-        named.includes(user.id) ||
-        (roles.includes(user.role) &&
-          user.status !== "disabled" &&
-          scopedIds(user, "schoolId").includes(schoolId)),
-    );
-  const volunteers = choices(["volunteer"], [...(volunteerIds ?? []), ...(group?.volunteerIds ?? [])]);
-  // A tutor keeps their school's groups; a volunteer loses this one, and any marks not yet sent.
+  const choices = (
+    duty: "tutor" | "volunteer",
+    named: readonly (string | null | undefined)[],
+  ): StaffMember[] => staff.filter((user) => named.includes(user.id) || canServeAs(duty, user, schoolId));
+  const volunteers = choices("volunteer", [...(volunteerIds ?? []), ...(group?.volunteerIds ?? [])]);
+  const tutorHasLeft = Boolean(tutorId) && !choices("tutor", []).some(({ id }) => id === tutorId);
+  const hasNamesake = useTable("groups", { schoolId: schoolId ?? [] }).data?.some(
+    (other) => other.id !== group?.id && !other.archived && foldName(other.name) === foldName(name),
+  );
+  // A tutor keeps their school's groups; a volunteer loses this one.
   const losing = staff.filter(
     ({ id, role }) => role === "volunteer" && before.includes(id) && !now.includes(id),
   );
@@ -110,6 +111,7 @@ function GroupForm(props: Rows & { title: string; schools: School[]; schoolId?: 
   return (
     <FormScreen title={title} form={form} onSave={saveGroup}>
       <TextField control={control} name="name" label={t("common.name")} />
+      {hasNamesake && <Notice tone="watch" message={t("literacy.groupForm.namesake")} />}
       <SelectField
         control={control}
         name="schoolId"
@@ -129,8 +131,9 @@ function GroupForm(props: Rows & { title: string; schools: School[]; schoolId?: 
         control={control}
         name="tutorId"
         label={t("common.roles.tutor")}
-        noneLabel={t("common.none")}
-        options={choices(["tutor", "coordinator"], [tutorId, group?.tutorId]).map(namedOption)}
+        noneLabel={t("literacy.group.noTutor")}
+        hint={tutorHasLeft ? t("literacy.groupForm.tutorHasLeft") : undefined}
+        options={choices("tutor", [tutorId, group?.tutorId]).map(namedOption)}
       />
       <MultiChoiceField
         control={control}
@@ -155,14 +158,16 @@ function GroupForm(props: Rows & { title: string; schools: School[]; schoolId?: 
 }
 
 /** Archiving also ends the memberships, which frees the students for another group. */
-function useSaveGroup(group: Group | null): (fields: Fields<"groups">) => Promise<boolean> {
+function useSaveGroup(
+  group: Group | null,
+): (fields: Fields<"groups">, touched: Partial<Fields<"groups">>) => Promise<boolean> {
   const { t } = useTranslation();
   const navigation = useNav();
   const engine = useEngine();
   const save = useSave();
   const [id] = useState(() => group?.id ?? engine.newId());
-  return async (fields) => {
-    const leaving = fields.archived
+  return async (fields, touched) => {
+    const leaving = touched.archived
       ? closedOn(engine.today(), await engine.read("groupMembers", { groupId: id }))
       : [];
     const question = {
@@ -172,8 +177,10 @@ function useSaveGroup(group: Group | null): (fields: Fields<"groups">) => Promis
       destructive: true,
     };
     if (leaving.length > 0 && !(await confirm(question))) return false;
-    const changes: Change[] = leaving.map((row) => ({ table: "groupMembers", row }));
-    await save([{ table: "groups", row: { ...fields, id } }, ...changes]);
+    await save([
+      group ? { table: "groups", edit: { ...touched, id } } : { table: "groups", row: { ...fields, id } },
+      ...leavingChanges(leaving),
+    ]);
     if (group) navigation.goBack();
     else navigation.replace("Group", { groupId: id });
     return true;

@@ -1,11 +1,11 @@
-import { seesGroupReport, type Group, type GroupReport } from "@field/core";
+import { seesGroupReport, type Group, type GroupReport, type Student } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { SlippingStudents, StudentAttendanceRow } from "@/components/engagement/StudentRows";
 import { AttendanceCard } from "@/components/literacy/AttendanceCard";
 import { DirectionTag } from "@/components/literacy/Progression";
-import { StudentRow } from "@/components/literacy/StudentRow";
 import {
   BarChart,
   Card,
@@ -41,6 +41,8 @@ function Report({
 }): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
+  const navigation = useNav();
+  const open = ({ id }: Student): void => navigation.navigate("StudentReport", { studentId: id });
   return (
     <ListScreen
       dense
@@ -54,32 +56,42 @@ function Report({
           {report.members.length > 0 && <Distribution {...report} />}
         </>
       }
-      header={<SectionTitle title={t("literacy.students.title")} />}
+      header={
+        <>
+          <SlippingStudents lines={report.members} onOpen={open} />
+          <SectionTitle title={t("literacy.students.title")} detail={t("literacy.report.lowestFirst")} />
+        </>
+      }
       items={report.members}
       keyOf={({ student }) => student.id}
-      renderItem={({ student, level, progressed, regressed }) => (
-        <StudentRow student={student} subline={level ? format.label(level) : t("literacy.notAssessed")}>
-          {progressed && <DirectionTag direction="up" />}
-          {regressed && <DirectionTag direction="down" />}
-        </StudentRow>
+      renderItem={(line) => (
+        <StudentAttendanceRow line={line} onPress={() => open(line.student)}>
+          <View className="flex-row flex-wrap items-center gap-x-2 gap-y-1">
+            <Text variant="label" tone="accent">
+              {line.level ? format.label(line.level) : t("literacy.notAssessed")}
+            </Text>
+            {line.progressed && <DirectionTag direction="up" />}
+            {line.regressed && <DirectionTag direction="down" />}
+          </View>
+        </StudentAttendanceRow>
       )}
       empty={<EmptyState icon="people-outline" title={t("literacy.group.empty")} />}
     />
   );
 }
 
-function TermCard({ term, members, progressed, regressed }: GroupReport): ReactElement {
+function TermCard({ term, taught, progressed, regressed }: GroupReport): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   return (
     <Card compact>
       <Text weight="semibold">{t("literacy.report.term")}</Text>
       <Text variant="name" tone={progressed > 0 ? "good" : "ink"}>
-        {t("literacy.report.progressed", { progressed, count: members.length })}
+        {t("literacy.report.progressed", { progressed, count: taught })}
       </Text>
       {regressed > 0 && <StatusDot tone="low" label={t("literacy.report.regressed", { count: regressed })} />}
       <Text variant="caption" tone="muted">
-        {format.range(term)}
+        {t("literacy.report.termHelp", { range: format.range(term) })}
       </Text>
     </Card>
   );

@@ -12,7 +12,6 @@ import { useUser } from "@/contexts/services";
 import { useFormat } from "@/locales/format";
 import { useGroupDetail, type GroupDetail } from "@/queries/groups";
 import { useReach } from "@/queries/reach";
-import { useTable } from "@/queries/rows";
 
 const VIEWS = ["students", "sessions"] as const;
 
@@ -123,13 +122,11 @@ function Members({ detail, onRefresh }: { detail: GroupDetail; onRefresh: () => 
   );
 }
 
-function Summary({ group, level, members }: GroupDetail): ReactElement {
+function Summary({ group, level, members, tutor, volunteers }: GroupDetail): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const navigation = useNav();
   const user = useUser();
-  const staff = useTable("users").data;
-  const nameOf = (id: string): string => staff?.find((row) => row.id === id)?.name ?? "";
   const groupId = group.id;
   return (
     <>
@@ -140,8 +137,8 @@ function Summary({ group, level, members }: GroupDetail): ReactElement {
             [t("literacy.subject"), t(`common.subjects.${group.subject}`)],
             [t("literacy.level"), level && format.label(level)],
             [t("literacy.students.title"), format.count(members.length)],
-            [t("common.roles.tutor"), group.tutorId ? nameOf(group.tutorId) : t("common.none")],
-            [t("literacy.group.volunteers"), group.volunteerIds.map(nameOf).filter(Boolean).join(", ")],
+            [t("common.roles.tutor"), tutor?.name ?? t("literacy.group.noTutor")],
+            [t("literacy.group.volunteers"), volunteers.map(({ name }) => name).join(", ")],
           ]}
         />
       </Card>
@@ -150,13 +147,29 @@ function Summary({ group, level, members }: GroupDetail): ReactElement {
         label={t(mayWrite(user.role, "attendance") ? "roll.open" : "roll.title")}
         onPress={() => navigation.navigate("Attendance", { groupId })}
       />
-      {seesGroupReport(user, group) && (
+      {mayWrite(user.role, "assessments") && members.length > 0 && (
         <Button
           variant="secondary"
-          icon="bar-chart-outline"
-          label={t("literacy.report.title")}
-          onPress={() => navigation.navigate("GroupReport", { groupId })}
+          icon="clipboard-outline"
+          label={t("literacy.assess.title")}
+          onPress={() => navigation.navigate("AssessGroup", { groupId })}
         />
+      )}
+      {seesGroupReport(user, group) && (
+        <View className="flex-row flex-wrap gap-2">
+          <Button
+            variant="secondary"
+            className="grow"
+            label={t("literacy.report.title")}
+            onPress={() => navigation.navigate("GroupReport", { groupId })}
+          />
+          <Button
+            variant="secondary"
+            className="grow"
+            label={t("reports.register.title")}
+            onPress={() => navigation.navigate("Register", { groupId })}
+          />
+        </View>
       )}
     </>
   );

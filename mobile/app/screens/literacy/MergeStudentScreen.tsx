@@ -4,7 +4,7 @@ import { useTranslation } from "react-i18next";
 import { useNav, type ScreenProps } from "@/app/navigation/params";
 import { NeedsConnection } from "@/components/admin/NeedsConnection";
 import { StudentProfile } from "@/components/literacy/StudentProfile";
-import { confirm } from "@/components/modals/confirm";
+import { confirm } from "@/stores/confirm";
 import { StudentSearchPicker } from "@/components/settings/StudentPicker";
 import { Button, Notice, QueryState, Screen, SectionTitle, WithRecord } from "@/components/ui";
 import { errorText } from "@/locales/errors";

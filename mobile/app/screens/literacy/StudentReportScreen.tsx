@@ -1,4 +1,4 @@
-import { mayMerge, mayWrite, type Assessment } from "@field/core";
+import { mayMerge, mayWrite, type Step } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useNav, type ScreenProps } from "@/app/navigation/params";
@@ -30,8 +30,8 @@ function Report({ record, onRefresh }: { record: StudentRecord; onRefresh: () =>
   const deleted = student.status === "deleted";
   const edit = (): void => navigation.navigate("StudentForm", { studentId });
   const mayAssess = !deleted && mayWrite(role, "assessments");
-  const correct = ({ id, type }: Assessment): void =>
-    navigation.navigate("Assessment", { studentId, type, assessmentId: id });
+  const correct = ({ assessment, type }: Step): void =>
+    navigation.navigate("Assessment", { studentId, type, assessmentId: assessment.id });
   return (
     <Screen
       title={t("literacy.report.title")}
