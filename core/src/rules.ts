@@ -1,5 +1,5 @@
 // Rules that depend on the day or on another row. The phone and the server both apply them.
-import { addDays, ageOn, isoWeekday, type Day } from "./dates";
+import { ageOn, daysBetween, isoWeekday, type Day } from "./dates";
 import type { Reason } from "./reasons";
 import type { Batch, Enrolment } from "./rows";
 import { hasEnded } from "./schemas";
@@ -18,7 +18,7 @@ export function ageFault(dob: Day, today: Day): Reason | null {
 export function markDateFault(role: Role, date: Day, madeOn: Day): Reason | null {
   if (role === "coordinator") return null;
   if (date > madeOn) return "date_in_future";
-  return date < addDays(madeOn, -MARKING_WINDOW_DAYS) ? "date_too_old" : null;
+  return daysBetween(date, madeOn) > MARKING_WINDOW_DAYS ? "date_too_old" : null;
 }
 
 type Schedule = Pick<Batch, "startDate" | "endDate" | "weekdays">;

@@ -1,5 +1,5 @@
 // What a write must meet beyond its schema. The phone checks it at a save, and the server again.
-import { addDays, type Day } from "./dates";
+import { daysBetween, type Day } from "./dates";
 import { changedFields, fieldOf } from "./edits";
 import type { Fault, Reason } from "./reasons";
 import type { Batch, GroupMember, Rows, Student, WritableTable } from "./rows";
@@ -27,14 +27,14 @@ export interface WriteFacts {
 type DateCheck = (date: Day, facts: WriteFacts) => Reason | null;
 
 const isNear = (date: Day, from: Day, to: Day): boolean =>
-  addDays(from, -SLACK_DAYS) <= date && date <= addDays(to, SLACK_DAYS);
+  daysBetween(date, from) <= SLACK_DAYS && daysBetween(to, date) <= SLACK_DAYS;
 
 const inWindow: DateCheck = (date, { user, madeOn }) => markDateFault(user.role, date, madeOn);
 const notFuture: DateCheck = (date, { madeOn }) => (date > madeOn ? "date_in_future" : null);
 const afterBirth: DateCheck = (date, { student }) =>
   date < (student?.dob ?? "") ? "date_before_birth" : null;
 const notYearsAhead: DateCheck = (date, { madeOn }) =>
-  date > addDays(madeOn, SLACK_DAYS) ? "date_too_far" : null;
+  daysBetween(madeOn, date) > SLACK_DAYS ? "date_too_far" : null;
 
 const nearBatch: DateCheck = (date, { batch }) =>
   batch && !isNear(date, batch.startDate, batch.endDate) ? "date_too_far" : null;

@@ -45,8 +45,8 @@ export class PageBudget {
   private bytesOf(table: TableName, row: object): number {
     if (this.form !== "columns")
       return table === "attendance" ? 0 : Buffer.byteLength(JSON.stringify(row)) / JSON_COMPRESSION;
-    // By column, a value costs next to nothing after its first use, and at most about half its length then.
-    let bytes = 0;
+    // By column, a value costs about half its length at first, and half a byte when it comes again.
+    let bytes = table === "attendance" ? 0 : Object.keys(row).length / 2;
     for (const value of Object.values(row)) {
       const text =
         typeof value === "string" ? value : value && typeof value === "object" ? JSON.stringify(value) : "";
