@@ -1,10 +1,13 @@
 // The server reaches PostgreSQL through a relay on loopback, which can drop or freeze its connections.
 import { sql } from "drizzle-orm";
 import { once } from "node:events";
+import { appendFileSync, cpSync } from "node:fs";
 import { connect, createServer, type AddressInfo, type Socket } from "node:net";
+import { join } from "node:path";
 import pg from "pg";
 import { expect, onTestFinished, test, vi } from "vitest";
 import { itemOf } from "../../test/client";
+import { scratchFolder } from "../../test/command";
 import { createDatabase, lockChangeClock } from "../../test/postgres";
 import { MIGRATIONS, startTestServer } from "../../test/server";
 import { openPostgres } from "./database";
@@ -41,13 +44,13 @@ async function startRelay(url: string) {
 }
 
 /** `changes` shortens limits, lane by lane. */
-async function start(changes = {}) {
+async function start(changes = {}, migrations = MIGRATIONS) {
   const url = await createDatabase(process.env.TEST_DATABASE_URL);
   const relay = await startRelay(url);
   const limits = structuredClone(SERVER_LIMITS);
   for (const [lane, { settings, ...rest }] of Object.entries<any>(changes))
     Object.assign(Object.assign(limits[lane], rest).settings, settings);
-  const database = await openPostgres(relay.url, MIGRATIONS, limits);
+  const database = await openPostgres(relay.url, migrations, limits);
   const server = await startTestServer({ context: { db: database.db } });
   const { admin } = server;
   const push = () =>
@@ -155,8 +158,12 @@ test("while PostgreSQL is frozen every call is told to wait, and afterwards all 
   await close();
 });
 
-test("a query that runs too long is ended", async () => {
-  const { db, close } = await start({ reads: { settings: { statement_timeout: "1s" } } });
+test("a query that runs too long is ended, though never a migration", async () => {
+  const migrations = scratchFolder();
+  cpSync(MIGRATIONS, migrations, { recursive: true });
+  appendFileSync(join(migrations, "0001_defaults.sql"), "--> statement-breakpoint\nselect pg_sleep(2.5)");
+  const hurried = { settings: { statement_timeout: "2s" } };
+  const { db, close } = await start({ reads: hurried, writes: hurried }, migrations);
   await expect(db.execute(sql`select pg_sleep(60)`)).rejects.toMatchObject({ cause: { code: "57014" } });
   await close();
 });

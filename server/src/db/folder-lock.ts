@@ -24,9 +24,9 @@ export async function lockFolder(folder: string): Promise<() => Promise<void>> {
   const refusal = new Error(
     `Another server is using DATA_DIR (${folder}). Stop it, or choose another folder.`,
   );
-  const heldPort = await readFile(file, "utf8").then(Number, () => null);
-  if (heldPort && (await isListening(heldPort))) throw refusal;
-  if (heldPort !== null) await rm(file, { force: true });
+  const holderPort = await readFile(file, "utf8").then(Number, () => null);
+  if (holderPort && (await isListening(holderPort))) throw refusal;
+  if (holderPort !== null) await rm(file, { force: true });
 
   const beacon = createServer((socket) => socket.destroy())
     .listen(0, LOOPBACK)
