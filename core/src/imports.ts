@@ -38,7 +38,7 @@ export const DATE_COLUMNS: readonly StudentColumn[] = ["dob", "assessedOn", "joi
 
 /** How the values of the columns that hold a choice are written. */
 export const CHOICE_WORDS: { [Column in StudentColumn]?: Record<string, Record<Language, string>> } = {
-  gender: { f: { en: "F", hi: "लड़की" }, m: { en: "M", hi: "लड़का" }, other: { en: "Other", hi: "अन्य" } },
+  gender: { f: { en: "Girl", hi: "लड़की" }, m: { en: "Boy", hi: "लड़का" }, other: { en: "Other", hi: "अन्य" } },
   consent: { yes: { en: "Yes", hi: "हाँ" }, no: { en: "No", hi: "नहीं" } },
   status: { active: { en: "Active", hi: "सक्रिय" }, dropped: { en: "Dropped", hi: "छोड़ दिया" } },
 };

@@ -53,7 +53,8 @@ function fieldsOf(child: Child, directory: Directory, language: Language): Impor
 export async function exportStudents(
   context: Context,
   user: User,
-  { schoolId, language }: { schoolId?: string; language: Language },
+  language: Language,
+  schoolId?: string,
 ): Promise<Readable> {
   const { db } = context;
   // Taken before any row is read, so whatever is edited meanwhile is newer than the file.

@@ -89,7 +89,7 @@ export async function loadDirectory(db: Db, reach: Reach, today: Day): Promise<D
     ["", ...SUBJECT_WORDS[subject]].map((word) => `${schoolId}: ${name} ${word}`),
   );
   const batchesNamed = indexBy(batches, (batch) =>
-    [batch.name ?? titleOf(batch), titleOf(batch)].flatMap((name) =>
+    [batch.name ?? titleOf(batch), titleOf(batch), `${titleOf(batch)} ${batch.name ?? ""}`].flatMap((name) =>
       [1, 2, 3].map((parts) => fullName(batch, name).slice(0, parts).join(", ")),
     ),
   );

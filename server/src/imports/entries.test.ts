@@ -29,7 +29,7 @@ describe("gives the same children", () => {
       "semicolons under a title": `Class list\n\n${CSV.replaceAll(",", ";")}`,
       "spaces around values": CSV.replaceAll(",", " ,\u00a0"),
       "a title that holds headings' words": `School,GPS Rampur,Class,6\n${CSV}`,
-      "empty, numbering and total rows": `${LINES[0]}\n1,2,3,4,5\n${LINES[1]}\n,,,,\n \n${LINES[2]}\nTotal,2,,10,`,
+      "empty, numbering and total rows": `${LINES[0]}\n1,2,3,4,5\n${LINES[1]}\n,,,,\n \n=====\n${LINES[2]}\nTotal,2,,10,`,
       "headings repeated for a second page": [LINES[0], LINES[1], LINES[0], LINES[2]].join("\n"),
       "the organisation's own numbers under ID": `ID,${LINES[0]}\n1,${LINES[1]}\n2,${LINES[2]}\n3,,,,,`,
       "other headings": CSV.replace(LINES[0], "NAME OF STUDENT*,Sex (M/F),D.O.B.,Std.,Father’s Name"),

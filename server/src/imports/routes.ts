@@ -1,9 +1,10 @@
-import { fields, IMPORT_LIMITS, LANGUAGES, mayImport, type ImportProgress } from "@field/core";
+import { fields, IMPORT_LIMITS, mayImport, type ImportProgress } from "@field/core";
 import PQueue from "p-queue";
 import { z } from "zod";
 import type { Context } from "../context";
 import { exportStudents } from "../export/students";
 import { ApiError, type Api } from "../http/api";
+import { csvLanguage, sendCsv } from "../reports/csv-reply";
 import { importStudents } from "./import";
 
 const MOST_WAITING = 4;
@@ -64,12 +65,12 @@ export function importRoutes(signedIn: Api, context: Context): void {
           produces: ["text/csv"],
           querystring: z.object({
             schoolId: fields.id.optional(),
-            language: z.enum(LANGUAGES).default("en"),
+            language: csvLanguage,
           }),
         },
       },
-      async ({ user, query }, reply) =>
-        reply.type("text/csv; charset=utf-8").send(await exportStudents(context, user, query)),
+      async ({ user, query: { schoolId, language } }, reply) =>
+        sendCsv(reply, "students", await exportStudents(context, user, language ?? user.language, schoolId)),
     );
   });
 }

@@ -18,7 +18,8 @@ const MOST_FILLED_ROWS = IMPORT_LIMITS.rows * 1.1;
 const MOST_LINES = 2 ** 20;
 const MOST_COLUMNS = 200;
 
-const isFilled = (cells: string[]): boolean => cells.some((cell) => cell.trim());
+/** A row of rules or other marks counts as empty. */
+const isFilled = (cells: string[]): boolean => cells.some((cell) => /[\p{L}\p{N}]/u.test(cell));
 
 function readCsv(bytes: Buffer): SheetRow[] {
   const text = legacyHookDecode(bytes, "utf-8");

@@ -1,3 +1,4 @@
+import { ImportScreen } from "../../screens/imports/ImportScreen";
 import type { Routes } from "../params";
 
-export const importRoutes: Routes = {};
+export const importRoutes: Routes = { ImportStudents: ImportScreen };
