@@ -184,8 +184,9 @@ export function funderPage(report: FunderReport, language: Language): string {
         <p class="muted">${covers}</p>
         ${headline(page)} ${trend(page)} ${placesTable(page, isLong ? "district" : "center")}
         ${mayStillMove(page)} ${method(page)}
-        ${isLong && html`<section class="annex">${placesTable(page, "center")}</section>`}
+
         <footer class="muted">${t("reports.page.footer", { date })}</footer>
+        ${isLong && html`<section class="annex">${placesTable(page, "center")}</section>`}
       </body>
     </html>`.markup;
 }
