@@ -1,18 +1,7 @@
-import type { Page } from "@playwright/test";
 import { createDistrict, createRunningBatch, expect, test } from "./harness";
+import { phoneStorage } from "./harness/traces";
 
-/** Everything that this origin keeps: localStorage, and the bytes of every file. */
-function storedText(page: Page) {
-  return page.evaluate(async () => {
-    async function read(folder) {
-      let text = "";
-      for await (const entry of folder.values())
-        text += entry.kind === "file" ? await (await entry.getFile()).text() : await read(entry);
-      return text;
-    }
-    return JSON.stringify(localStorage) + (await read(await navigator.storage.getDirectory()));
-  });
-}
+const storedText = async (phone) => Object.values(await phoneStorage(phone)).join("\n");
 
 async function markAllPresent(phone) {
   await phone.tap(/^Digital basics/);
@@ -31,7 +20,7 @@ test("Uninvited sign-in", async ({ phone, page }) => {
 
   await page.reload();
   await expect(phone.field("Email")).toBeVisible();
-  expect(await storedText(page)).not.toMatch(/session|token/i);
+  expect(await storedText(phone)).not.toMatch(/session|token/i);
 });
 
 test("First use", async ({ phone, server: { admin } }) => {
@@ -78,7 +67,6 @@ test("Language switch", async ({ phone, page, server }) => {
 
 test("on a shared phone, the next user sees and sends nothing of the last one's", async ({
   phone,
-  page,
   server,
 }) => {
   const { admin, tutor, coordinator } = await createRunningBatch(server.admin, 5);
@@ -94,9 +82,9 @@ test("on a shared phone, the next user sees and sends nothing of the last one's"
   await expect(phone.control("Saved")).toBeVisible();
   await phone.home();
   await expect(phone.badge).toContainText("5 pending");
-  expect(await storedText(page)).toContain("Child 1");
+  expect(await storedText(phone)).toContain("Child 1");
   await phone.signOut();
-  expect((await storedText(page)).match(/Child \d|Kamla|Rampur|"token"/)).toBeNull();
+  expect((await storedText(phone)).match(/Child \d|Kamla|Rampur|"token"/)).toBeNull();
 
   await phone.goOnline();
   await phone.signIn(other);
@@ -173,7 +161,7 @@ test("reloading keeps unsent work, and finishes a sign-out that it cut short", a
   await phone.tap("Sign out anyway");
   await page.reload();
   await expect(phone.field("Email")).toBeVisible();
-  expect(await storedText(page)).not.toContain("Child 1");
+  expect(await storedText(phone)).not.toContain("Child 1");
 });
 
 test.describe("in the demo", () => {

@@ -15,6 +15,7 @@ import {
 } from "node:fs";
 import { availableParallelism } from "node:os";
 import { join } from "node:path";
+import { addServiceWorker, precompress } from "./offline.js";
 import { expo, readJson, ROOT } from "./run.js";
 
 const NOT_INPUT = /^(\..*|node_modules|android|ios|dist|test|.*\.test\.tsx?)$/;
@@ -22,10 +23,10 @@ const NOT_INPUT = /^(\..*|node_modules|android|ios|dist|test|.*\.test\.tsx?)$/;
 const EVERY_CORE = ["--max-workers", String(Math.min(availableParallelism(), 4))];
 const COMMON_INPUTS = ["core", "package-lock.json", "scripts/build.js"];
 
-function replace(folder, fill) {
+async function replace(folder, fill) {
   const draft = join(".cache/build", `draft-${process.pid}`);
   rmSync(draft, { recursive: true, force: true });
-  fill(draft);
+  await fill(draft);
   rmSync(folder, { recursive: true, force: true });
   renameSync(draft, folder);
 }
@@ -47,18 +48,22 @@ const PARTS = {
         external: Object.keys(readJson("package.json").dependencies),
       });
       const filter = (path) => !path.endsWith("_snapshot.json");
-      replace("dist/migrations", (draft) => cpSync("server/migrations", draft, { recursive: true, filter }));
+      await replace("dist/migrations", (draft) =>
+        cpSync("server/migrations", draft, { recursive: true, filter }),
+      );
     },
   },
   web: {
-    inputs: ["mobile", "sync"],
+    inputs: ["mobile", "sync", "scripts/offline.js"],
     outputs: ["dist/web/index.html"],
     make: () =>
-      replace("dist/web", (draft) =>
+      replace("dist/web", async (draft) => {
         expo(["export", "--platform", "web", "--output-dir", join(ROOT, draft), ...EVERY_CORE], {
           stdio: "pipe",
-        }),
-      ),
+        });
+        await addServiceWorker(draft);
+        precompress(draft);
+      }),
   },
 };
 

@@ -3,7 +3,7 @@ import plugins from "expo/config-plugins.js";
 import assert from "node:assert/strict";
 import { cpSync, existsSync, readdirSync, readFileSync, rmSync, symlinkSync } from "node:fs";
 import { join } from "node:path";
-import { expo, readJson, ROOT } from "./run.js";
+import { expo, readJson, ROOT, run } from "./run.js";
 
 const { Manifest } = plugins.AndroidConfig;
 const API_URL = "https://staff.example.org";
@@ -49,9 +49,28 @@ assert.match(rules, /<device-transfer>.*<exclude domain="file".*<exclude domain=
 assert.doesNotMatch(rules, /<include/);
 
 assert.match(text("gradle.properties"), /^AsyncStorage_db_size_in_MB=100$/m);
+// This compresses the native libraries in the APK.
+assert.match(text("gradle.properties"), /^expo.useLegacyPackaging=true$/m);
 assert.match(text("app/src/main/res/values/strings.xml"), /"app_name">Field Staff</);
 assert.match(text("app/src/main/res/mipmap-anydpi-v26/ic_launcher.xml"), /ic_launcher_foreground/);
 assert(readdirSync(generated("app/src/main/res/drawable-xhdpi")).includes("splashscreen_logo.png"));
+
+// The question that Gradle asks.
+const autolinking = join(ROOT, "node_modules/expo/bin/autolinking");
+const linking = run(
+  process.execPath,
+  [autolinking, "react-native-config", "--platform", "android", "--json"],
+  {
+    cwd: join(ROOT, "mobile"),
+    stdio: "pipe",
+  },
+);
+const linked = Object.keys(JSON.parse(linking).dependencies);
+assert(linked.includes("react-native-screens"), "The linked libraries were not listed");
+assert.deepEqual(
+  linked.filter((name) => /reanimated|worklets/.test(name)),
+  [],
+);
 
 const config = expo(["config", "--type", "public", "--json"], { env: { API_URL }, stdio: "pipe" });
 assert.equal(JSON.parse(config).extra.apiUrl, API_URL);

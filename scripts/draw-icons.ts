@@ -1,9 +1,8 @@
-// Draws mobile/assets: an attendance ring around a tick. Run with `npm run icons`.
+// Draws the app's icons: an attendance ring around a tick. Run with `npm run icons`.
 import { chromium } from "@playwright/test";
 import { palettes } from "../mobile/contexts/tokens";
 import browserTests from "../playwright.config";
 
-const SIDE = 1024;
 const { accent, onAccent } = palettes.light;
 
 /** In a box of 100, centred on 0. */
@@ -14,16 +13,24 @@ const mark = (scale: number): string => `
     <path d="M-13 1 L-4 10 L13 -9" />
   </g>`;
 
-const PICTURES = {
-  icon: `<rect x="-50" y="-50" width="100" height="100" rx="24" fill="${accent}" />${mark(0.9)}`,
+const tile = (radius: number): string =>
+  `<rect x="-50" y="-50" width="100" height="100" rx="${radius}" fill="${accent}" />`;
+const icon = tile(24) + mark(0.9);
+
+const PICTURES: [path: string, side: number, shapes: string][] = [
+  ["assets/icon", 1024, icon],
   // A launcher may crop all but the middle 61%.
-  "icon-foreground": mark(0.62),
-};
+  ["assets/icon-foreground", 1024, mark(0.62)],
+  ["public/icon-192", 192, icon],
+  ["public/icon-512", 512, icon],
+  ["public/icon-maskable", 192, tile(0) + mark(0.75)],
+];
 
 const browser = await chromium.launch(browserTests.use?.launchOptions);
-const page = await browser.newPage({ viewport: { width: SIDE, height: SIDE } });
-for (const [name, shapes] of Object.entries(PICTURES)) {
+const page = await browser.newPage();
+for (const [path, side, shapes] of PICTURES) {
+  await page.setViewportSize({ width: side, height: side });
   await page.setContent(`<svg viewBox="-50 -50 100 100" style="position: fixed; inset: 0">${shapes}</svg>`);
-  await page.screenshot({ path: `mobile/assets/${name}.png`, omitBackground: true });
+  await page.screenshot({ path: `mobile/${path}.png`, omitBackground: true });
 }
 await browser.close();

@@ -3,7 +3,7 @@ import { expect, type Page } from "@playwright/test";
 import type { Staff } from "../../server/test/client";
 import type { Server } from "./server";
 
-const isApi = ({ pathname }: URL) => !/^\/($|_expo\/|assets\/|favicon)/.test(pathname);
+const isApi = ({ pathname }: URL) => !/^\/$|\.(js|css|html|ttf|wasm|png|ico|webmanifest)$/.test(pathname);
 const refuse = (route) => route.abort("connectionrefused");
 
 /** The app in one browser profile. Screens under the top one stay in the page, so locators keep to what is visible. */
@@ -38,7 +38,9 @@ export class Phone {
   /** From a dropdown. */
   async choose(label: string, option: string | RegExp) {
     await this.tap(new RegExp(`^${label}:`));
-    await this.page.getByRole("dialog").getByRole("radio", { name: option, exact: true }).click();
+    await this.control(new RegExp(`^${label}$`), "dialog")
+      .getByRole("radio", { name: option, exact: true })
+      .click();
   }
 
   /** Goes back to the tabs, and to the first of them. */
@@ -91,7 +93,12 @@ export class Phone {
     await this.home();
   }
 
-  /** Airplane mode. The page itself cannot be reloaded in it: use `cutApi` for that. */
+  /** Waits until the service worker has the whole build, and answers for this page. */
+  async untilCached() {
+    await this.page.waitForFunction(() => navigator.serviceWorker.controller?.state === "activated");
+  }
+
+  /** Airplane mode. To reload in it, wait for `untilCached` first. */
   goOffline() {
     return this.page.context().setOffline(true);
   }

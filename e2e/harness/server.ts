@@ -10,10 +10,10 @@ import { createInterface } from "node:readline";
 import { ADMIN_EMAIL, signIn, type Backend } from "../../server/test/client";
 import { IST } from "../../server/test/district";
 
-async function launch(command: "serve" | "demo", dataDir: string) {
+async function launch(command: "serve" | "demo", dataDir: string, installed = ".") {
   const child = spawn(
     process.execPath,
-    ["--import", "./e2e/harness/movable-clock.js", "dist/bin/field-staff.js", command],
+    ["--import", "./e2e/harness/movable-clock.js", join(installed, "dist/bin/field-staff.js"), command],
     {
       // Nothing is inherited: a DATABASE_URL in the shell must not become a test's database.
       env: { PORT: "0", DATA_DIR: dataDir, ...(command === "serve" && { ADMIN_EMAIL }) },
@@ -50,7 +50,10 @@ async function madeDemo() {
 export async function startServer({ demo }: { demo: boolean }) {
   const dataDir = mkdtempSync(join(tmpdir(), "field-staff-e2e-"));
   if (demo) cpSync(await madeDemo(), dataDir, { recursive: true });
-  const { url, codes, child, stop } = await launch(demo ? "demo" : "serve", dataDir);
+  // A copy of the build, which a test may upgrade. From here it still finds the packages.
+  const installed = mkdtempSync(".cache/e2e-install-");
+  for (const path of ["dist", "package.json"]) cpSync(path, join(installed, path), { recursive: true });
+  const { url, codes, child, stop } = await launch(demo ? "demo" : "serve", dataDir, installed);
 
   let ahead = 0;
   const backend: Backend = {
@@ -86,6 +89,7 @@ export async function startServer({ demo }: { demo: boolean }) {
     ...backend,
     url,
     dataDir,
+    web: join(installed, "dist/web"),
     admin: await signIn(backend),
     /** An API client for anyone invited. */
     as: (email: string) => signIn(backend, email),
@@ -96,7 +100,7 @@ export async function startServer({ demo }: { demo: boolean }) {
     },
     async close() {
       await stop();
-      rmSync(dataDir, { recursive: true, force: true });
+      for (const folder of [dataDir, installed]) rmSync(folder, { recursive: true, force: true });
     },
   };
 }

@@ -1,6 +1,6 @@
 // Everything that a server or a phone has stored, as bytes by place, and a search through it.
 import { PGlite } from "@electric-sql/pglite";
-import { cpSync, mkdtempSync, rmSync } from "node:fs";
+import { cpSync, mkdtempSync, readdirSync, rmSync } from "node:fs";
 import { tmpdir } from "node:os";
 import { join } from "node:path";
 import type { Phone } from "./phone";
@@ -27,29 +27,39 @@ export async function serverTables({ dataDir }: Server): Promise<Stored> {
   }
 }
 
-/** Web storage, and each SQLite file whole, its free pages included. */
+/** Web storage, each SQLite file whole with its free pages, and what the service worker keeps besides the build. */
 export async function phoneStorage({ page }: Phone): Promise<Stored> {
-  const encoded = await page.evaluate(async () => {
-    const blobs = { webStorage: new Blob([JSON.stringify([localStorage, sessionStorage])]) };
-    const folders = [await navigator.storage.getDirectory()];
-    for (const folder of folders) {
-      for await (const entry of folder.values()) {
-        if (entry.kind === "directory") folders.push(entry);
-        else blobs[`file ${entry.name}`] = await entry.getFile();
+  const encoded = await page.evaluate(
+    async (build) => {
+      const blobs = { webStorage: new Blob([JSON.stringify([localStorage, sessionStorage])]) };
+      const folders = [await navigator.storage.getDirectory()];
+      for (const folder of folders) {
+        for await (const entry of folder.values()) {
+          if (entry.kind === "directory") folders.push(entry);
+          else blobs[`file ${entry.name}`] = await entry.getFile();
+        }
       }
-    }
-    const unread = [...(await indexedDB.databases()), ...(await caches.keys())];
-    if (unread.length > 0) throw new Error(`Storage that is not searched: ${JSON.stringify(unread)}`);
-    const asUrl = (blob) =>
-      new Promise<string>((resolve, reject) => {
-        const reader = Object.assign(new FileReader(), {
-          onload: () => resolve(reader.result as string),
-          onerror: reject,
+      for (const name of await caches.keys()) {
+        const cache = await caches.open(name);
+        for (const request of await cache.keys()) {
+          const isBuild = build.includes(decodeURI(new URL(request.url).pathname).slice(1));
+          if (!isBuild) blobs[`cached ${request.url}`] = await (await cache.match(request)).blob();
+        }
+      }
+      const unread = await indexedDB.databases();
+      if (unread.length > 0) throw new Error(`Storage that is not searched: ${JSON.stringify(unread)}`);
+      const asUrl = (blob) =>
+        new Promise<string>((resolve, reject) => {
+          const reader = Object.assign(new FileReader(), {
+            onload: () => resolve(reader.result as string),
+            onerror: reject,
+          });
+          reader.readAsDataURL(blob);
         });
-        reader.readAsDataURL(blob);
-      });
-    return Promise.all(Object.entries(blobs).map(async ([name, blob]) => [name, await asUrl(blob)]));
-  });
+      return Promise.all(Object.entries(blobs).map(async ([name, blob]) => [name, await asUrl(blob)]));
+    },
+    readdirSync("dist/web", { recursive: true }),
+  );
   return Object.fromEntries(
     encoded.map(([name, url]) => [name, Buffer.from(url.split(",")[1] ?? "", "base64")]),
   );

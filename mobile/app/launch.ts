@@ -47,6 +47,7 @@ export async function startSession(session: Session): Promise<void> {
   await keepTokens(session);
   await keepProfile(session);
   adoptLanguage(session.user.language);
-  await open(session).catch((error: unknown) => setSession({ phase: "failed", error }));
+  setSession({ phase: "opening" });
   forgetCodeSent();
+  await open(session).catch((error: unknown) => setSession({ phase: "failed", error }));
 }

@@ -1,8 +1,8 @@
 // The app's wiring: one user's engine and caches, tied to the device and the stores.
 import { openEngine, type Session, type SyncEngine } from "@field/sync";
 import { QueryClient } from "@tanstack/react-query";
-import { useQuestion } from "@/components/modals/confirm";
-import { toast } from "@/components/modals/toast";
+import { useQuestion } from "@/stores/confirm";
+import { toast } from "@/stores/toast";
 import type { Services, SignOutReason } from "@/contexts/services";
 import { onSynced, useSyncBadge } from "@/contexts/syncBadge";
 import { i18n } from "@/locales/i18n";

@@ -1,4 +1,4 @@
-import { ApiError, InvalidChange, StorageError } from "@field/sync";
+import { RequestError, InvalidChange, StorageError } from "@field/sync";
 import type { ParseKeys } from "i18next";
 import { SetupError } from "@/utils/setupError";
 import { errors } from "./en/errors";
@@ -16,7 +16,7 @@ export class AppError extends Error {
 const isKnown = (code: string | null | undefined): code is ErrorCode => Object.hasOwn(errors, code ?? "");
 
 export function errorCode(error: unknown): ErrorCode {
-  if (error instanceof ApiError) return isKnown(error.code) ? error.code : error.failure;
+  if (error instanceof RequestError) return isKnown(error.code) ? error.code : error.failure;
   if (error instanceof InvalidChange) return error.reason;
   if (error instanceof StorageError) return "storage";
   return error instanceof AppError || error instanceof SetupError ? error.code : "unexpected";

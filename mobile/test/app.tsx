@@ -7,7 +7,7 @@ import { getDocumentAsync } from "expo-document-picker";
 import { App } from "@/app/App";
 import { restoreSession } from "@/app/launch";
 import { navigationRef } from "@/app/navigation/params";
-import { useToast } from "@/components/modals/toast";
+import { useToast } from "@/stores/toast";
 import { keepProfile, keepTokens } from "@/stores/cachedSession";
 import { useCodeSent } from "@/stores/codeSent";
 import { useLanguage } from "@/stores/language";

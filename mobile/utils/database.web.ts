@@ -1,5 +1,6 @@
 import type { SqlDatabase } from "@field/sync";
 import { openDatabaseAsync } from "expo-sqlite";
+import { pageIsOutdated } from "./serviceWorker.web";
 import { SetupError } from "./setupError";
 
 export { deleteDatabaseAsync as deleteDatabase } from "expo-sqlite";
@@ -33,6 +34,8 @@ async function claimFiles(): Promise<void> {
 export async function openDatabase(fileName: string): Promise<SqlDatabase> {
   // Browsers keep their file system from plain-HTTP pages, other than on this machine.
   if (!isSecureContext) throw new SetupError("insecure_address");
+  // SQLite is the one part that loads late, at sign-in. The session is saved by then, so a reload goes on to Home.
+  if (!claimed && pageIsOutdated()) return new Promise(() => location.reload());
   if (!claimed) await claimFiles();
   // Otherwise a browser that is short of space may clear unsent work. It may also say no.
   void navigator.storage.persist();

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { useNav } from "@/app/navigation/params";
-import { confirm } from "@/components/modals/confirm";
+import { confirm } from "@/stores/confirm";
 import { Button, Card, StatusDot, Text } from "@/components/ui";
 import { errorText } from "@/locales/errors";
 import { useFormat } from "@/locales/format";

@@ -1,5 +1,5 @@
-import { ApiError, type Api } from "@field/sync";
-import { toast } from "@/components/modals/toast";
+import { RequestError, type Api } from "@field/sync";
+import { toast } from "@/stores/toast";
 import { useEngine } from "@/contexts/services";
 
 /** Runs a change that only the server can make, and says `done` once this phone has tried to fetch its result. */
@@ -12,7 +12,7 @@ export function useAdminCall(): (call: (api: Api) => Promise<unknown>, done: str
       await call(engine.api);
     } catch (error) {
       // Another admin may have acted first. With no connection, a sync would only delay the message.
-      if (error instanceof ApiError && error.failure === "refused") await engine.sync();
+      if (error instanceof RequestError && error.failure === "refused") await engine.sync();
       throw error;
     }
     await engine.sync();

@@ -2,7 +2,7 @@ import { fields } from "@field/core";
 import { requestCode, verifyCode, type Session } from "@field/sync";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { toast } from "@/components/modals/toast";
+import { toast } from "@/stores/toast";
 import { Button, Field, Input, Text } from "@/components/ui";
 import { AppError } from "@/locales/errors";
 import { forgetCodeSent, noteCodeSent } from "@/stores/codeSent";

@@ -5,6 +5,7 @@ import { useWindowDimensions, View } from "react-native";
 import { Dropdown, type IDropdownRef } from "react-native-element-dropdown";
 import { useSafeAreaInsets } from "react-native-safe-area-context";
 import { useColors } from "@/contexts/theme";
+import { nameDialogAround } from "@/utils/dialogName";
 import type { ChoiceProps, Option } from "./Chips";
 import { Icon } from "./Icon";
 import { inputBox, SearchBox } from "./Input";
@@ -74,6 +75,7 @@ export function Select<Value extends string | number>(props: Props<Value>): Reac
           }}
           flatListProps={{
             accessibilityLabel: label,
+            ListHeaderComponent: <View ref={(view) => nameDialogAround(view, label)} />,
             ListEmptyComponent: (
               <Text tone="muted" className="p-4">
                 {t("common.noMatches")}

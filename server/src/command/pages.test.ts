@@ -1,5 +1,6 @@
 import { mkdirSync, writeFileSync } from "node:fs";
 import { join } from "node:path";
+import { brotliCompressSync } from "node:zlib";
 import { expect, onTestFinished, test } from "vitest";
 import { scratchFolder } from "../../test/command";
 import { MIGRATIONS, openTestDatabase } from "../../test/server";
@@ -16,11 +17,12 @@ test("pages get security headers and caching, and the API stays lean", async () 
   writeFileSync(join(home, "private.txt"), "not a page");
   writeFileSync(join(web, "index.html"), "<title>Field Staff</title>");
   writeFileSync(join(web, SCRIPT), "start();".repeat(500));
+  writeFileSync(join(web, `${SCRIPT}.br`), brotliCompressSync("start();".repeat(500)));
   const { db, close } = await openTestDatabase();
   onTestFinished(close);
   const context = liveContext(db, "UTC", printCode);
   const app = await buildSite(context, readSettings({}), { web, migrations: MIGRATIONS }, "error");
-  const get = (url) => app.inject({ url, headers: { "accept-encoding": "gzip" } });
+  const get = (url, accepted = "gzip") => app.inject({ url, headers: { "accept-encoding": accepted } });
 
   const page = await get("/");
   expect(page.headers).toMatchObject({ "cache-control": "no-cache", "x-content-type-options": "nosniff" });
@@ -28,6 +30,12 @@ test("pages get security headers and caching, and the API stays lean", async () 
   expect((await get(`/${SCRIPT}`)).headers).toMatchObject({
     "cache-control": "public, max-age=31536000, immutable",
     "content-encoding": "gzip",
+  });
+  expect((await get(`/${SCRIPT}`, "gzip, deflate, br")).headers).toMatchObject({
+    "cache-control": "public, max-age=31536000, immutable",
+    "content-encoding": "br",
+    "content-type": expect.stringContaining("javascript"),
+    vary: "accept-encoding",
   });
   expect(Object.keys((await get("/health")).headers).sort()).toEqual([
     "cache-control",

@@ -3,7 +3,7 @@ import staticFiles from "@fastify/static";
 import type { FastifyInstance } from "fastify";
 
 /** Expo puts a hash of the content in these names. */
-const HASHED = /[.-][\da-f]{32}(@\dx)?\.\w+$/;
+const HASHED = /[.-][\da-f]{32}(@\dx)?\.\w+(\.br)?$/;
 
 /** The app's web build. Its headers stay off the API, where they would outweigh an idle sync. */
 export async function pages(app: FastifyInstance, { folder }: { folder: string }): Promise<void> {
@@ -30,10 +30,13 @@ export async function pages(app: FastifyInstance, { folder }: { folder: string }
   await app.register(staticFiles, {
     root: folder,
     cacheControl: false,
-    setHeaders: (response, path) =>
+    preCompressed: true,
+    setHeaders(response, path) {
+      response.setHeader("vary", "accept-encoding");
       response.setHeader(
         "cache-control",
         HASHED.test(path) ? "public, max-age=31536000, immutable" : "no-cache",
-      ),
+      );
+    },
   });
 }

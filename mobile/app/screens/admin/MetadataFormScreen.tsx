@@ -13,7 +13,7 @@ import {
   withArchived,
   type MetadataRow,
 } from "@/components/admin/metadataKinds";
-import { confirm } from "@/components/modals/confirm";
+import { confirm } from "@/stores/confirm";
 import { Button, FormScreen, Notice, useZodForm, WithRecord } from "@/components/ui";
 import { useMetadata, type Metadata, type MetadataTable } from "@/queries/metadata";
 import { useSave } from "@/queries/save";

@@ -9,7 +9,7 @@ import {
   type StaffMember,
   type UserChange,
 } from "@field/core";
-import { ApiError } from "@field/sync";
+import { RequestError } from "@field/sync";
 import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -88,7 +88,7 @@ function UserForm({ user }: { user: StaffMember | undefined }): ReactElement {
         t("admin.users.invited", { name: values.name }),
       );
     } catch (error) {
-      if (!(error instanceof ApiError && error.code === "email_taken")) throw error;
+      if (!(error instanceof RequestError && error.code === "email_taken")) throw error;
       form.setError("email", { message: error.code }, { shouldFocus: true });
       return false;
     }

@@ -1,0 +1,2 @@
+/** An APK holds its own files. */
+export function registerServiceWorker(): void {}
