@@ -19,11 +19,15 @@ import { FigureCache } from "@/utils/figureCache";
 import { onBackground, onForeground } from "@/utils/foreground";
 import { notifier } from "@/utils/notifier";
 import { ports } from "@/utils/ports";
+import { clearSharedFiles } from "@/utils/shareFile";
 import { bestEffort } from "@/utils/storage";
 
 type Account = Pick<Services, "serverUrl" | "engine" | "figures">;
 
 const figuresOf = ({ serverUrl, user }: Profile): FigureCache => new FigureCache(`${serverUrl} ${user.id}`);
+
+/** The file system throws at once, and a file that will not go must not stop the rest. */
+const deleteFiles = (remove: () => void): Promise<unknown> => bestEffort(Promise.resolve().then(remove));
 
 async function wipe({ serverUrl, engine, figures }: Account, reason: SignOutReason): Promise<void> {
   forgetEngagementFilter();
@@ -32,7 +36,8 @@ async function wipe({ serverUrl, engine, figures }: Account, reason: SignOutReas
     figures.close(),
     // Whoever's session merely ended will be back for their half-done forms.
     reason !== "ended" && wipeDrafts({ serverUrl, user: engine.user }),
-    bestEffort(Promise.resolve().then(deleteCameraFiles)),
+    deleteFiles(deleteCameraFiles),
+    deleteFiles(clearSharedFiles),
   ]);
 }
 
@@ -76,7 +81,8 @@ export async function openServices(session: Session): Promise<Services> {
     engine.on("discarded", ({ refused }) =>
       toast(i18n.t(refused > 0 ? "settings.sync.refused" : "settings.sync.conflicts"), "low"),
     ),
-    engine.on("signedOut", () => void signOut("ended")),
+    engine.on("signedOut", ({ reason }) => void signOut(reason)),
+    engine.on("forget", () => void deleteFiles(clearSharedFiles)),
     ...keepQueriesFresh(engine, queryClient, figures),
     onSynced(tellLanguage),
     useLanguage.subscribe(tellLanguage),

@@ -7,11 +7,17 @@ import { bestEffort, readJson, writeJson } from "@/utils/storage";
 const KEY = "code sent";
 const CODE_LASTS_MS = 10 * MINUTE_MS;
 
-/** Where a sign-in code has just been sent. */
-export const useCodeSent = create<{ email: string | null }>(() => ({ email: null }));
+interface CodeSent {
+  /** Where a sign-in code has just been sent. */
+  email: string | null;
+  /** Set when the server will send no further code for this long. */
+  waitMinutes?: number;
+}
 
-export function noteCodeSent(email: string): void {
-  useCodeSent.setState({ email });
+export const useCodeSent = create<CodeSent>(() => ({ email: null }));
+
+export function noteCodeSent(email: string, waitMinutes?: number): void {
+  useCodeSent.setState({ email, waitMinutes });
   void bestEffort(writeJson(KEY, { email, sentAt: Date.now() }));
 }
 

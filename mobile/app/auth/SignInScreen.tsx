@@ -1,4 +1,5 @@
-import type { ReactElement } from "react";
+import { revokeSignedOut } from "@field/sync";
+import { useEffect, type ReactElement } from "react";
 import { Trans, useTranslation } from "react-i18next";
 import { CodeStep } from "@/components/auth/CodeStep";
 import { DemoAccounts } from "@/components/auth/DemoAccounts";
@@ -8,12 +9,16 @@ import { LanguageToggle } from "@/components/settings/LanguageToggle";
 import { Card, IconTile, Notice, Screen, Span, Text } from "@/components/ui";
 import type { SignOutReason } from "@/contexts/services";
 import { useCodeSent } from "@/stores/codeSent";
+import { onConnectionChange } from "@/utils/connection";
+import { ports } from "@/utils/ports";
 import { addressIsFixed } from "@/utils/serverAddress";
 import { startSession } from "../launch";
 
 export function SignInScreen({ reason }: { reason: SignOutReason }): ReactElement {
   const { t } = useTranslation();
   const codeSentTo = useCodeSent(({ email }) => email);
+  // After a sign-out with no signal, no engine is left to end that session on the server.
+  useEffect(() => onConnectionChange(({ online }) => online && void revokeSignedOut(ports)), []);
   return (
     <Screen title={t("auth.title")} headerRight={<LanguageToggle />}>
       <Text>

@@ -1,6 +1,6 @@
 import { openEngine } from "@field/sync";
 import AsyncStorage from "@react-native-async-storage/async-storage";
-import { act, screen } from "@testing-library/react-native";
+import { act, screen, waitFor } from "@testing-library/react-native";
 import { getItemAsync } from "expo-secure-store";
 import { forgetTokens, readProfile } from "@/stores/cachedSession";
 import { signOut } from "@/stores/session";
@@ -108,9 +108,48 @@ test("a disabled user is signed out at the next sync, and told", async () => {
   await openApp(tutor, "Settings");
   await server.admin.call("PATCH", `/admin/users/${tutor.id}`, { status: "disabled" });
   await tap("Sync now");
-  expect(await screen.findByText(/^You have been signed out/)).toBeOnTheScreen();
+  expect(await screen.findByText(/^Your account has been disabled/)).toBeOnTheScreen();
   expect(screen.queryByText("Everything is up to date")).toBeNull();
   expect(await getItemAsync("tokens")).toBeNull();
+  await restartApp();
+  expect(await screen.findByText(/^Your account has been disabled/)).toBeOnTheScreen();
+});
+
+test("a sixth code in an hour is refused with the wait, and an earlier one still signs in", async () => {
+  const email = "often@example.org";
+  await server.admin.call("POST", "/admin/users", { email, name: "Often Asked", role: "tutor" });
+  for (let asked = 0; asked < 5; asked += 1) await server.request("POST", "/auth/code", { body: { email } });
+  await openApp();
+  await askForCode(email);
+  expect(await screen.findByText(/Use the newest, or ask for another in \d+ minutes/)).toBeOnTheScreen();
+  await enter(await server.codeFor(email));
+  await home();
+});
+
+test("too many wrong codes are told how long to wait", async () => {
+  const { user } = await server.admin.invite("tutor");
+  await openApp();
+  await askForCode(user.email);
+  const wrong = (await server.codeFor(user.email)) === "000000" ? "111111" : "000000";
+  const guess = () => server.request("POST", "/auth/verify", { body: { email: user.email, code: wrong } });
+  for (let round = 0; round < 3; round += 1) {
+    for (let tries = 0; tries < 5; tries += 1) await guess();
+    await server.request("POST", "/auth/code", { body: { email: user.email } });
+  }
+  await enter(wrong);
+  expect(await screen.findByText(/^Too many wrong codes. Try again in 24 hours/)).toBeOnTheScreen();
+});
+
+test("a sign-out with no signal ends the session on the server at the next reconnect", async () => {
+  await openApp(await server.admin.invite("tutor"));
+  const { token } = JSON.parse(await getItemAsync("tokens"));
+  const pull = async () => (await server.request("GET", "/sync/pull", { token })).status;
+  await setOnline(false);
+  await act(() => signOut());
+  await screen.findByLabelText("Email");
+  expect(await pull()).toBe(200);
+  await setOnline(true);
+  await waitFor(async () => expect(await pull()).toBe(401));
 });
 
 test("an app killed while signing out starts signed out, with the store wiped", async () => {

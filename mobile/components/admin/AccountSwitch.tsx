@@ -1,25 +1,23 @@
-import type { StaffMember, StaffSync, UserChange } from "@field/core";
+import type { StaffMember, StaffSync } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { Sheet } from "@/components/modals/Sheet";
-import { LastSynced } from "@/components/sync/LastSynced";
 import { Button, Text } from "@/components/ui";
+import { HandoverSheet } from "./HandoverSheet";
 import { useAdminCall } from "./useAdminCall";
 
-/** Disables an account, after showing when its phone last synced, or enables it again. */
+/** Disables an account, after showing what that leaves behind, or enables it again. */
 export function AccountSwitch({ user }: { user: StaffMember }): ReactElement {
   const { t } = useTranslation();
   const adminCall = useAdminCall();
   const [asking, setAsking] = useState(false);
   const { id, name } = user;
-  const path = `/admin/users/${id}`;
 
   function enable(): Promise<void> {
     return adminCall(
-      async (api) => {
+      async ({ api, admin }) => {
         // Someone who never used the app goes back to invited, and is not counted as an active tutor.
         const hasSynced = (await api.get<StaffSync[]>("/sync/staff")).some(({ userId }) => userId === id);
-        await api.patch(path, { status: hasSynced ? "active" : "invited" } satisfies UserChange);
+        await admin.changeUser(id, { status: hasSynced ? "active" : "invited" });
       },
       t("admin.users.enabled", { name }),
     );
@@ -27,10 +25,9 @@ export function AccountSwitch({ user }: { user: StaffMember }): ReactElement {
 
   const close = (): void => setAsking(false);
   const disable = (): Promise<void> =>
-    adminCall(
-      (api) => api.patch(path, { status: "disabled" } satisfies UserChange),
-      t("admin.users.disabled"),
-    ).then(close);
+    adminCall(({ admin }) => admin.changeUser(id, { status: "disabled" }), t("admin.users.disabled")).then(
+      close,
+    );
 
   return (
     <>
@@ -44,15 +41,17 @@ export function AccountSwitch({ user }: { user: StaffMember }): ReactElement {
           onPress={() => setAsking(true)}
         />
       )}
-      <Sheet
-        visible={asking}
-        title={t("admin.users.disableTitle")}
-        onClose={close}
-        footer={<Button variant="danger" label={t("admin.users.disableNow")} onPress={disable} />}
-      >
-        <LastSynced user={user} />
-        <Text tone="muted">{t("admin.users.disableMessage")}</Text>
-      </Sheet>
+      {asking && (
+        <HandoverSheet
+          title={t("admin.users.disableTitle")}
+          user={user}
+          after={{ ...user, status: "disabled" }}
+          onClose={close}
+          footer={<Button variant="danger" label={t("admin.users.disableNow")} onPress={disable} />}
+        >
+          <Text tone="muted">{t("admin.users.disableMessage")}</Text>
+        </HandoverSheet>
+      )}
     </>
   );
 }

@@ -68,10 +68,7 @@ export function DeletionCard({ request }: { request: DeletionRequest }): ReactEl
       destructive: action === "approve",
     });
     if (!sure) return;
-    await adminCall(
-      (api) => api.post(`/admin/deletion-requests/${id}/${action}`),
-      t(`admin.deletions.${action}.done`),
-    );
+    await adminCall(({ admin }) => admin.decide(id, action), t(`admin.deletions.${action}.done`));
   }
 
   return (

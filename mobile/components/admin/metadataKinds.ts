@@ -1,6 +1,8 @@
 // Each kind of metadata is declared here once. One list and one form are drawn from these declarations.
 import {
   compareText,
+  distinctLabels,
+  foldName,
   PROGRAM_CODES,
   sortedByName,
   SUBJECTS,
@@ -11,6 +13,7 @@ import {
 import type { ParseKeys } from "i18next";
 import type { IconName, Option } from "@/components/ui";
 import type { Metadata, MetadataTable } from "@/queries/metadata";
+import type { Question } from "@/stores/confirm";
 
 export type { Metadata as Wording, MetadataTable };
 export type MetadataRow = Rows[MetadataTable];
@@ -30,23 +33,31 @@ export interface Kind<Table extends MetadataTable> {
   fields: MetadataField<keyof Draft<Table> & string>[];
   title(row: Rows[Table], metadata: Metadata): string;
   details(row: Rows[Table], metadata: Metadata): (string | null | undefined)[];
+  /** What to ask before saving `row`, when one of `fields` was touched. Undefined when there is nothing to ask. */
+  caution?: {
+    fields: (keyof Draft<Table> & string)[];
+    ask(row: Draft<Table>, others: Rows[Table][], metadata: Metadata): Question | undefined;
+  };
   /** Left out, rows go by title. */
   compare?(a: Rows[Table], b: Rows[Table]): number;
 }
 
 export const isArchived = (row: MetadataRow): boolean => ("active" in row ? !row.active : row.archived);
 
-export function withArchived<Row extends MetadataRow>(row: Row, archived: boolean): Row {
-  return "active" in row ? { ...row, active: !archived } : { ...row, archived };
-}
+export const archivedFields = (
+  row: MetadataRow,
+  archived: boolean,
+): { active: boolean } | { archived: boolean } => ("active" in row ? { active: !archived } : { archived });
 
-/** Schools or centers by name. Many share a name, so each says its district. */
-export function placeChoices(places: Rows["schools" | "centers"][]): Choice[] {
-  const choices = places.map(({ id, name, district, archived }) => ({
-    value: id,
-    label: `${name}, ${district}`,
-    archived,
-  }));
+type SchoolOrCenter = Rows["schools" | "centers"];
+
+/** Many share a name, so each says its district, and namesakes in one district whatever else tells them apart. */
+export function placeChoices(places: SchoolOrCenter[]): Choice[] {
+  const labels = distinctLabels(places, (place) => [
+    `${place.name}, ${place.district}`,
+    ...("udiseCode" in place ? [place.state, place.udiseCode] : []),
+  ]);
+  const choices = places.map(({ id, archived }) => ({ value: id, label: labels.get(id) ?? "", archived }));
   return sortedByName(choices, ({ label }) => label);
 }
 
@@ -73,6 +84,45 @@ const inBothLanguages = <Stem extends "name" | "label">(
 const NAME = { name: "name", label: "common.name", input: "text" } as const;
 const DISTRICT = { name: "district", label: "admin.fields.district", input: "text" } as const;
 
+function askAboutNamesake(
+  place: Draft<"schools" | "centers">,
+  others: SchoolOrCenter[],
+  { t }: Metadata,
+): Question | undefined {
+  const namesakes = others.filter(({ name }) => foldName(name) === foldName(place.name));
+  const nearest =
+    namesakes.find(({ district }) => foldName(district) === foldName(place.district)) ?? namesakes[0];
+  return (
+    nearest && {
+      title: t("admin.metadata.namesakeTitle"),
+      message: t(nearest.archived ? "admin.metadata.archivedNamesake" : "admin.metadata.namesake", {
+        name: nearest.name,
+        district: nearest.district,
+      }),
+      confirmLabel: t("admin.metadata.saveAnyway"),
+    }
+  );
+}
+
+/** The server makes room for the level. */
+function askAboutTakenOrder(
+  level: Draft<"levels">,
+  others: Rows["levels"][],
+  { t, format }: Metadata,
+): Question | undefined {
+  const taken = others.find(
+    ({ programId, subject, order }) =>
+      programId === level.programId && subject === level.subject && order === level.order,
+  );
+  return (
+    taken && {
+      title: t("admin.metadata.orderTakenTitle", { order: taken.order }),
+      message: t("admin.metadata.orderTaken", { name: format.label(taken) }),
+      confirmLabel: t("admin.metadata.moveUp"),
+    }
+  );
+}
+
 const KINDS: { [Table in MetadataTable]: Kind<Table> } = {
   schools: {
     icon: "school",
@@ -84,6 +134,7 @@ const KINDS: { [Table in MetadataTable]: Kind<Table> } = {
     ],
     title: (school) => school.name,
     details: (school) => [school.district, school.state, school.udiseCode],
+    caution: { fields: ["name", "district"], ask: askAboutNamesake },
   },
   centers: {
     icon: "business",
@@ -103,6 +154,7 @@ const KINDS: { [Table in MetadataTable]: Kind<Table> } = {
       center.district,
       rows.schools.find(({ id }) => id === center.schoolId)?.name,
     ],
+    caution: { fields: ["name", "district"], ask: askAboutNamesake },
   },
   programs: {
     icon: "library",
@@ -138,6 +190,7 @@ const KINDS: { [Table in MetadataTable]: Kind<Table> } = {
       t(`common.subjects.${subject}`),
       t("admin.metadata.order", { order }),
     ],
+    caution: { fields: ["order"], ask: askAboutTakenOrder },
     compare: (a, b) => compareText(a.subject, b.subject) || a.order - b.order,
   },
   activities: {

@@ -1,14 +1,15 @@
 import { fields } from "@field/core";
-import { requestCode, verifyCode, type Session } from "@field/sync";
+import { verifyCode, type Session } from "@field/sync";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { toast } from "@/stores/toast";
 import { Button, Field, Input, Text } from "@/components/ui";
 import { AppError } from "@/locales/errors";
-import { forgetCodeSent, noteCodeSent } from "@/stores/codeSent";
+import { forgetCodeSent, useCodeSent } from "@/stores/codeSent";
 import { useServer } from "@/stores/server";
 import { ports } from "@/utils/ports";
 import { checkedAddress } from "@/utils/serverAddress";
+import { sendCode } from "./sendCode";
 import { useAttempt } from "./useAttempt";
 
 interface Props {
@@ -19,25 +20,29 @@ interface Props {
 export function CodeStep({ email, onSignedIn }: Props): ReactElement {
   const { t } = useTranslation();
   const { address } = useServer();
+  const { waitMinutes } = useCodeSent();
   const [typed, setTyped] = useState("");
   const { run, busy, error } = useAttempt();
   const verify = (): void =>
     run(async () => {
       const code = fields.digits.parse(typed);
-      // A slip of the thumb should not spend one of the five tries.
+      // A slip of the thumb should not spend one of the tries.
       if (!/^\d{6}$/.test(code)) throw new AppError("code_length");
       await onSignedIn(await verifyCode(ports.http, checkedAddress(address), email, code));
     });
   const resend = (): void =>
     run(async () => {
-      await requestCode(ports.http, checkedAddress(address), email);
-      noteCodeSent(email);
+      if (!(await sendCode(address, email))) return;
       setTyped("");
       toast(t("auth.resent"));
     });
   return (
     <>
-      <Text>{t("auth.codeSent", { email })}</Text>
+      <Text>
+        {waitMinutes === undefined
+          ? t("auth.codeSent", { email })
+          : t("auth.codeAlreadySent", { email, wait: t("auth.minutes", { count: waitMinutes }) })}
+      </Text>
       <Field label={t("auth.code")} error={error}>
         <Input
           aria-label={t("auth.code")}

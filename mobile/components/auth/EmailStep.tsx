@@ -1,13 +1,10 @@
 import { asReason, fields } from "@field/core";
-import { requestCode } from "@field/sync";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Field, Input } from "@/components/ui";
 import { AppError } from "@/locales/errors";
-import { noteCodeSent } from "@/stores/codeSent";
 import { useServer } from "@/stores/server";
-import { ports } from "@/utils/ports";
-import { checkedAddress } from "@/utils/serverAddress";
+import { sendCode } from "./sendCode";
 import { useAttempt } from "./useAttempt";
 
 export function EmailStep(): ReactElement {
@@ -19,8 +16,7 @@ export function EmailStep(): ReactElement {
     run(async () => {
       const email = fields.email.safeParse(typed);
       if (!email.success) throw new AppError(asReason(email.error.issues[0]?.message));
-      await requestCode(ports.http, checkedAddress(address), email.data);
-      noteCodeSent(email.data);
+      await sendCode(address, email.data);
     });
   return (
     <>

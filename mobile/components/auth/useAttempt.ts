@@ -1,5 +1,8 @@
+import { MINUTE_MS } from "@field/core";
+import { RequestError } from "@field/sync";
 import { useRef, useState } from "react";
 import { errorText } from "@/locales/errors";
+import { i18n } from "@/locales/i18n";
 
 interface Attempt {
   /** Runs one step at a time, whether a button or the keyboard started it. */
@@ -7,6 +10,18 @@ interface Attempt {
   busy: boolean;
   /** Why the last step failed, in words. */
   error: string | undefined;
+}
+
+/** Someone who is turned away is told for how long. */
+function failureText(failure: unknown): string {
+  if (!(failure instanceof RequestError && failure.failure === "busy" && failure.retryAfterMs > 0))
+    return errorText(failure);
+  const minutes = Math.ceil(failure.retryAfterMs / MINUTE_MS);
+  const wait =
+    minutes < 60
+      ? i18n.t("auth.minutes", { count: minutes })
+      : i18n.t("auth.hours", { count: Math.ceil(minutes / 60) });
+  return i18n.t(failure.code === "too_many_tries" ? "auth.tooManyWrongCodes" : "auth.tooManyTries", { wait });
 }
 
 export function useAttempt(): Attempt {
@@ -23,5 +38,5 @@ export function useAttempt(): Attempt {
       )
       .finally(() => (running.current = false));
   }
-  return { run, busy: state.busy, error: state.failure ? errorText(state.failure) : undefined };
+  return { run, busy: state.busy, error: state.failure ? failureText(state.failure) : undefined };
 }

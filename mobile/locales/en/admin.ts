@@ -38,6 +38,14 @@ export const admin = {
     archiveConfirm: "Archive it",
     archiveTitle: "Archive {{name}}?",
     archiveMessage: "Staff can no longer choose it. It stays in reports, and you can restore it at any time.",
+    namesakeTitle: "This name is already in use",
+    namesake: "{{name}}, {{district}} is already listed. Save only if this is a different place.",
+    archivedNamesake: "{{name}}, {{district}} is archived. If this is the same place, restore that one.",
+    saveAnyway: "Save anyway",
+    orderTakenTitle: "Order {{order}} is taken",
+    orderTaken:
+      "{{name}} and the levels straight after it move up by one at the next sync. Each child keeps their level.",
+    moveUp: "Move them up",
     isArchived: "Archived: staff cannot choose it, and it stays in reports.",
   },
   users: {
@@ -46,7 +54,8 @@ export const admin = {
     search: "Name, email or role",
     needsConnection: "Changes to users need a connection.",
     email: "Email",
-    emailHint: "Tell them to sign in with this address. They get a code by email each time.",
+    emailHint: "They sign in with this address. You can correct it until they first do.",
+    phoneHint: "Coordinators and head office can call them from the app.",
     role: "Role",
     roleHints: {
       tutor: "Registers, assesses and marks students at their schools and in their own batches.",
@@ -66,6 +75,9 @@ export const admin = {
     sendInvitation: "Invite",
     invited: "{{name}} can now sign in",
     changed: "User updated",
+    moveTitle: "Change this user's access?",
+    moveNow: "Change now",
+    handover: "{{name}} will no longer have these. Ask a coordinator to assign someone else.",
     disable: "Disable user",
     disableNow: "Disable now",
     disableTitle: "Disable this user?",
@@ -99,9 +111,9 @@ export const admin = {
     },
     consequences: {
       student:
-        "The name, guardian, date of birth, photo and assessment notes are erased from the server, and from each phone at its next sync. Attendance and totals stay. This cannot be undone.",
+        "The name, guardian, phone number, date of birth, photo and notes are erased from the server, and from each phone at its next sync. Attendance and totals stay. This cannot be undone.",
       account:
-        "The account is disabled, and its name and email are erased. The attendance they marked stays. This cannot be undone.",
+        "The account is disabled, and its name, email and phone number are erased. The attendance they marked stays. This cannot be undone.",
       rejected: "The request is closed and nothing is deleted. Staff can file a new one.",
     },
   },

@@ -1,5 +1,5 @@
-import { declarationOf, TABLES } from "@field/core";
-import type { Write } from "@field/sync";
+import { declarationOf, TABLES, type Draft } from "@field/core";
+import type { Edit, Write } from "@field/sync";
 import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
@@ -10,11 +10,12 @@ import {
   isArchived,
   kindOf,
   offered,
-  withArchived,
+  archivedFields,
   type MetadataRow,
 } from "@/components/admin/metadataKinds";
 import { confirm } from "@/stores/confirm";
 import { Button, FormScreen, Notice, useZodForm, WithRecord } from "@/components/ui";
+import { touchedFields } from "@/components/ui/form/useZodForm";
 import { useMetadata, type Metadata, type MetadataTable } from "@/queries/metadata";
 import { useSave } from "@/queries/save";
 
@@ -58,26 +59,30 @@ function MetadataForm(props: {
   const kind = kindOf(table);
   const saved: FieldValues | undefined = row;
   const schema: z.ZodType<FieldValues, FieldValues> = TABLES[table].schema;
-  const form = useZodForm(schema, saved ?? blankOf(table, metadata));
+  const form = useZodForm(schema, saved ?? blankOf(table, metadata), { editing: Boolean(row) });
+  const edit = (fields: FieldValues): Promise<unknown> =>
+    save([{ table, edit: { id: row?.id, ...fields } } as Edit]);
 
-  const { isDirty } = form.formState;
-
-  async function store(values: FieldValues): Promise<void> {
-    // Only the fields on the form: the row may have been archived since it opened.
-    const typed = Object.fromEntries(kind.fields.map(({ name }) => [name, values[name]]));
-    await save([{ table, row: { ...row, ...typed } } as Write]);
+  async function store(values: FieldValues, touched: FieldValues): Promise<boolean> {
+    const others = metadata.rows[table].filter(({ id }) => id !== row?.id);
+    const question =
+      kind.caution?.fields.some((name) => name in touched) &&
+      kind.caution.ask(values as Draft<MetadataTable>, others, metadata);
+    if (question && !(await confirm(question))) return false;
+    await (row ? edit(touched) : save([{ table, row: values } as Write]));
     navigation.goBack();
+    return true;
   }
 
-  async function setArchived(held: MetadataRow, archived: boolean): Promise<void> {
+  async function setArchived(stored: MetadataRow, archived: boolean): Promise<void> {
     const question = {
-      title: t("admin.metadata.archiveTitle", { name: kind.title(held, metadata) }),
+      title: t("admin.metadata.archiveTitle", { name: kind.title(stored, metadata) }),
       message: t("admin.metadata.archiveMessage"),
       confirmLabel: t("admin.metadata.archiveConfirm"),
     };
     if (archived && !(await confirm(question))) return;
-    await save([{ table, row: withArchived(held, archived) } as Write]);
-    if (!isDirty) navigation.goBack();
+    await edit(archivedFields(stored, archived));
+    if (touchedFields(form.loaded, form.getValues()).length === 0) navigation.goBack();
   }
 
   return (

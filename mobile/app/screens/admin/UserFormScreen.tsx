@@ -1,48 +1,33 @@
-import {
-  fields,
-  invitationSchema,
-  isHeadOffice,
-  ROLES,
-  scopedIds,
-  type Invitation,
-  type Role,
-  type StaffMember,
-  type UserChange,
-} from "@field/core";
+import { isHeadOffice, ROLES, type StaffMember } from "@field/core";
 import { RequestError } from "@field/sync";
-import type { ReactElement } from "react";
+import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { z } from "zod";
 import { useNav, type ScreenProps } from "@/app/navigation/params";
 import { AccountSwitch } from "@/components/admin/AccountSwitch";
+import { HandoverSheet } from "@/components/admin/HandoverSheet";
 import { NeedsConnection } from "@/components/admin/NeedsConnection";
 import { ScopePicker } from "@/components/admin/ScopePicker";
-import { LastSynced } from "@/components/sync/LastSynced";
-import { ChoiceField, FormScreen, Notice, TextField, useZodForm, WithRecord } from "@/components/ui";
-import { useUser } from "@/contexts/services";
 import { useAdminCall } from "@/components/admin/useAdminCall";
+import {
+  afterLosingAccess,
+  changeOf,
+  scopesOf,
+  scopeTablesOf,
+  userFormSchema,
+  valuesOf,
+  type UserValues,
+} from "@/components/admin/userValues";
+import { Button, ChoiceField, FormScreen, Notice, TextField, useZodForm, WithRecord } from "@/components/ui";
+import { PhoneField } from "@/components/ui/form/fields";
+import { useEngine, useUser } from "@/contexts/services";
 import { useTable } from "@/queries/rows";
 
-const schema = invitationSchema
-  .omit({ scopes: true })
-  .extend({ schools: z.array(fields.id), centers: z.array(fields.id) });
-type Values = z.output<typeof schema>;
-
-/** Head office reads everything, and a volunteer works only in groups. */
-function kindsOfPlace(role: Role): ("schools" | "centers")[] {
-  if (isHeadOffice(role)) return [];
-  return role === "volunteer" ? ["schools"] : ["schools", "centers"];
-}
-
-function scopesOf(values: Pick<Values, "role" | "schools" | "centers">): Invitation["scopes"] {
-  return kindsOfPlace(values.role).flatMap((kind) =>
-    values[kind].map((id) => ({
-      schoolId: kind === "schools" ? id : null,
-      centerId: kind === "centers" ? id : null,
-    })),
-  );
-}
+const BLANK = { name: "", email: "", phone: null, role: "tutor", schools: [], centers: [] } satisfies Omit<
+  UserValues,
+  "id"
+>;
+const EMAIL_REFUSALS = ["email_taken", "email_fixed"];
 
 export function UserFormScreen({ route }: ScreenProps<"AdminUserForm">): ReactElement {
   const { t } = useTranslation();
@@ -59,53 +44,48 @@ function UserForm({ user }: { user: StaffMember | undefined }): ReactElement {
   const { t } = useTranslation();
   const navigation = useNav();
   const me = useUser();
+  const engine = useEngine();
   const adminCall = useAdminCall();
-  const held = {
-    schools: user ? scopedIds(user, "schoolId") : [],
-    centers: user ? scopedIds(user, "centerId") : [],
-  };
-  const form = useZodForm(schema, {
-    name: user?.name ?? "",
-    email: user?.email ?? "",
-    role: user?.role ?? "tutor",
-    ...held,
+  const [handover, setHandover] = useState<{ after: StaffMember; answer: (sure: boolean) => void }>();
+  // The id is among the values, so an invitation whose reply was lost is repeated under it, even after a kill.
+  const form = useZodForm(userFormSchema, user ? valuesOf(user) : { ...BLANK, id: engine.newId() }, {
+    editing: Boolean(user),
   });
-  const {
+  const { control } = form;
+  const [email, role, schools, centers] = useWatch({
     control,
-    formState: { dirtyFields },
-  } = form;
-  const [role, schools, centers] = useWatch({ control, name: ["role", "schools", "centers"] });
-  const chosen = { schools, centers };
-  const kept = new Set([...schools, ...centers]);
-  const losesAccess =
-    user && (role !== user.role || [...held.schools, ...held.centers].some((id) => !kept.has(id)));
+    name: ["email", "role", "schools", "centers"],
+  });
+  const chosen = { role, schools, centers };
 
-  async function invite(values: Values): Promise<boolean> {
-    const invitation: Invitation = { email: values.email, name: values.name, role, scopes: scopesOf(values) };
-    try {
-      await adminCall(
-        (api) => api.post("/admin/users", invitation),
-        t("admin.users.invited", { name: values.name }),
-      );
-    } catch (error) {
-      if (!(error instanceof RequestError && error.code === "email_taken")) throw error;
-      form.setError("email", { message: error.code }, { shouldFocus: true });
-      return false;
-    }
+  async function invite(values: UserValues): Promise<boolean> {
+    const { schools: _schools, centers: _centers, ...person } = values;
+    await adminCall(
+      ({ admin }) => admin.invite({ ...person, scopes: scopesOf(values) }),
+      t("admin.users.invited", { name: person.name }),
+    );
     navigation.goBack();
     return true;
   }
 
-  async function change(id: string, values: Values): Promise<void> {
-    // Only what was edited, so that another admin's change to the rest stands.
-    const edits: UserChange = {
-      ...(dirtyFields.name && { name: values.name }),
-      ...(dirtyFields.role && { role }),
-      ...((dirtyFields.role || dirtyFields.schools || dirtyFields.centers) && { scopes: scopesOf(values) }),
-    };
-    await adminCall((api) => api.patch(`/admin/users/${id}`, edits), t("admin.users.changed"));
-    if (id === me.id && role !== "admin") navigation.popToTop();
+  async function edit(edited: StaffMember, touched: Partial<UserValues>): Promise<boolean> {
+    const change = changeOf(edited, touched);
+    const after = afterLosingAccess(edited, change);
+    if (after) {
+      const sure = await new Promise<boolean>((answer) => setHandover({ after, answer }));
+      setHandover(undefined);
+      if (!sure) return false;
+    }
+    await adminCall(({ admin }) => admin.changeUser(edited.id, change), t("admin.users.changed"));
+    if (edited.id === me.id && role !== "admin") navigation.popToTop();
     else navigation.goBack();
+    return true;
+  }
+
+  function showEmailRefusal(error: unknown): false {
+    if (!(error instanceof RequestError && error.code && EMAIL_REFUSALS.includes(error.code))) throw error;
+    form.setError("email", { message: error.code }, { shouldFocus: true });
+    return false;
   }
 
   return (
@@ -114,15 +94,15 @@ function UserForm({ user }: { user: StaffMember | undefined }): ReactElement {
       title={t(user ? "admin.users.edit" : "admin.users.invite")}
       subtitle={user?.email}
       saveLabel={user ? undefined : t("admin.users.sendInvitation")}
-      onSave={(values) => (user ? change(user.id, values) : invite(values))}
-      footer={losesAccess && <LastSynced user={user} />}
+      onSave={(values, touched) => (user ? edit(user, touched) : invite(values)).catch(showEmailRefusal)}
     >
       <NeedsConnection message={t("admin.users.needsConnection")} />
       {user?.status === "disabled" && (
         <Notice tone="watch" icon="lock-closed" message={t("admin.users.isDisabled")} />
       )}
       <TextField control={control} name="name" label={t("common.name")} autoCapitalize="words" />
-      {!user && (
+      {/* A correction stays in view if they sign in meanwhile, so that it can be taken back. */}
+      {(!user || user.status === "invited" || email !== user.email) && (
         <TextField
           control={control}
           name="email"
@@ -133,6 +113,12 @@ function UserForm({ user }: { user: StaffMember | undefined }): ReactElement {
           autoCorrect={false}
         />
       )}
+      <PhoneField
+        control={control}
+        name="phone"
+        label={t("common.phone")}
+        hint={t("admin.users.phoneHint")}
+      />
       <ChoiceField
         control={control}
         name="role"
@@ -140,18 +126,27 @@ function UserForm({ user }: { user: StaffMember | undefined }): ReactElement {
         hint={t(`admin.users.roleHints.${role}`)}
         options={ROLES.map((value) => ({ value, label: t(`common.roles.${value}`) }))}
       />
-      {kindsOfPlace(role).map((kind) => (
+      {scopeTablesOf(role).map((table) => (
         <ScopePicker
-          key={kind}
-          table={kind}
-          ids={chosen[kind]}
-          onChange={(ids) => form.setValue(kind, ids, { shouldDirty: true })}
+          key={table}
+          table={table}
+          ids={chosen[table]}
+          onChange={(ids) => form.setValue(table, ids)}
         />
       ))}
-      {!isHeadOffice(role) && scopesOf({ role, ...chosen }).length === 0 && (
+      {!isHeadOffice(role) && scopesOf(chosen).length === 0 && (
         <Notice message={t("admin.users.noScopeHelp")} />
       )}
       {user && <AccountSwitch user={user} />}
+      {user && handover && (
+        <HandoverSheet
+          title={t("admin.users.moveTitle")}
+          user={user}
+          after={handover.after}
+          onClose={() => handover.answer(false)}
+          footer={<Button label={t("admin.users.moveNow")} onPress={() => handover.answer(true)} />}
+        />
+      )}
     </FormScreen>
   );
 }

@@ -18,9 +18,12 @@ test("a school and its center are made offline, and reach the server", async () 
   expect(await screen.findAllByText("This is required.")).toHaveLength(2);
   await type("District", "Sitapur");
   await type("State", "Uttar Pradesh");
-  await type("UDISE code (optional)", "०९२४");
+  await type("UDISE code (optional)", "abc");
   await tap("Save");
-  await screen.findByText("Sitapur · Uttar Pradesh · 0924");
+  await screen.findByText("A UDISE code has 11 digits.");
+  await type("UDISE code (optional)", "०९२४0100101");
+  await tap("Save");
+  await screen.findByText("Sitapur · Uttar Pradesh · 09240100101");
 
   await goTo("AdminMetadataForm", { table: "centers" });
   await type("Name", "Rampur hub");
@@ -30,7 +33,7 @@ test("a school and its center are made offline, and reach the server", async () 
   await waitFor(() => expect(engine().status.pending).toBe(2));
 
   await setOnline(true);
-  await onServer("schools", { name: "GPS Rampur", udiseCode: "0924", archived: false });
+  await onServer("schools", { name: "GPS Rampur", udiseCode: "09240100101", archived: false });
   await onServer("centers", { name: "Rampur hub", schoolId: server.admin.rows("schools")[0].id });
 });
 
@@ -109,6 +112,49 @@ test("a program is added, and archiving switches it off", async () => {
   await tap("Archive");
   await tap("Archive it");
   await onServer("programs", { name_en: "Healthcare", active: false });
+});
+
+test("a second school of one name is questioned, and then told apart in a picker", async () => {
+  const fields = { district: "Gonda", state: "UP" };
+  await server.admin.save("schools", { name: "GPS Itiyathok", ...fields, udiseCode: "09530000001" });
+  await openApp(server.admin, "AdminMetadataForm", { table: "schools" });
+  await type("Name", "gps itiyathok");
+  await type("District", "Gonda");
+  await type("State", "UP");
+  await type("UDISE code (optional)", "09530000002");
+  await tap("Save");
+  await screen.findByText(/^GPS Itiyathok, Gonda is already listed/);
+  await tap("Save anyway");
+  await onServer("schools", { udiseCode: "09530000002" });
+  await goTo("AdminMetadataForm", { table: "centers" });
+  await tap(/^Held at a school/);
+  await screen.findByRole("radio", { name: "GPS Itiyathok, Gonda · 09530000001" });
+  await screen.findByRole("radio", { name: "gps itiyathok, Gonda · 09530000002" });
+});
+
+test("a level added at a taken order says that later ones move up, and they do", async () => {
+  await openApp(server.admin, "AdminMetadataForm", { table: "levels" });
+  await choose("Subject", "Numeracy");
+  await type("Order", "4");
+  await type("Name in English", "Addition");
+  await tap("Save");
+  await screen.findByText(/^Subtraction and the levels straight after it move up/);
+  await tap("Move them up");
+  await onServer("levels", { label_en: "Addition", order: 4 });
+  await onServer("levels", { label_en: "Division", order: 6 });
+});
+
+test("an edit keeps what another admin changed while the form was open", async () => {
+  const school = await server.admin.save("schools", {
+    name: "GPS Tambaur",
+    district: "Sitapur",
+    state: "UP",
+  });
+  await openApp(server.admin, "AdminMetadataForm", { table: "schools", id: school.id });
+  await type("State", "Uttar Pradesh");
+  await server.admin.save("schools", { ...school, district: "Hardoi", updatedAt: undefined });
+  await tap("Save");
+  await onServer("schools", { id: school.id, district: "Hardoi", state: "Uttar Pradesh" });
 });
 
 test("among 500 schools, a picker finds one however its name is spelt", async () => {
