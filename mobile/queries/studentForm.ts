@@ -4,6 +4,7 @@ import {
   type Batch,
   type Cohort,
   type Draft,
+  type Program,
   type Reach,
   type School,
   type Student,
@@ -18,6 +19,7 @@ export interface StudentFormRows {
   batch: Batch | null;
   schools: School[];
   cohorts: Cohort[];
+  programs: Program[];
   defaults: Partial<Draft<"students">>;
 }
 
@@ -37,7 +39,8 @@ export function useStudentFormRows(
       const cohorts = (await source.read("cohorts")).filter(
         ({ id, archived }) => !archived || id === student?.cohortId,
       );
-      const rows = { student, batch, schools, cohorts: sortedByName(cohorts, ({ name }) => name) };
+      const programs = await source.read("programs");
+      const rows = { student, batch, schools, programs, cohorts: sortedByName(cohorts, ({ name }) => name) };
       if (student) return { ...rows, defaults: { ...student, dob: student.dob ?? undefined } };
 
       const [center] = await source.read("centers", { id: batch?.centerId ?? [] });

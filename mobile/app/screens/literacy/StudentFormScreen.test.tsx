@@ -3,7 +3,6 @@ import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
 import { navigationRef } from "@/app/navigation/params";
 import { signOut } from "@/stores/session";
 import {
-  choose,
   createDistrict,
   engine,
   goTo,
@@ -178,17 +177,20 @@ test("a duplicate in another spelling is warned of offline, and can still be sav
 
 test("registering from a batch enrols in the same save, at any school and from the day given", async () => {
   const batch = await district.addBatch();
-  const school = await server.admin.save("schools", {
-    name: "Inter College",
-    district: "Hardoi",
-    state: "UP",
-  });
+  // With nine or more, the picker has a search box.
+  const names = ["Inter College", ...[..."ABCDEFGH"].map((letter) => `School ${letter}`)];
+  const [school] = await server.admin.saveAll(
+    "schools",
+    names.map((name) => ({ name, district: "Hardoi", state: "UP" })),
+  );
   await openApp(district.tutor, "Enrol", { batchId: batch.id });
   await setOnline(false);
   await pickDate("Enrolled on", district.day(-5));
   await tap("Register a new student");
   await fill();
-  await choose("School", "Inter College");
+  await tap(/^School:/);
+  await type("Search", "Inter");
+  await tap("Inter College", "radio");
   await tap("Save");
   await tap("Skip");
   expect(engine().pendingActions()).toMatchObject([

@@ -1,8 +1,8 @@
-import { ageFault, GENDERS, studentSchema, type Day } from "@field/core";
+import { ageFault, GENDERS, studentSchema, type Cohort, type Day } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useNav, type ScreenProps } from "@/app/navigation/params";
-import { namedOption, schoolOptions } from "@/components/literacy/Filters";
+import { schoolOptions } from "@/components/literacy/Filters";
 import { PhotoField, type PhotoChoice } from "@/components/literacy/PhotoField";
 import { useSaveStudent } from "@/components/literacy/useSaveStudent";
 import {
@@ -15,10 +15,12 @@ import {
   TextField,
   useZodForm,
   WithRecord,
+  type Option,
 } from "@/components/ui";
 import { PhoneField } from "@/components/ui/form/fields";
 import { useDraft } from "@/components/ui/form/useDraft";
 import { useEngine } from "@/contexts/services";
+import { inOneLine, useFormat } from "@/locales/format";
 import { useToday } from "@/queries/clock";
 import { useReach } from "@/queries/reach";
 import { useStudentFormRows, type StudentFormRows } from "@/queries/studentForm";
@@ -46,8 +48,9 @@ function StudentForm({
   rows: StudentFormRows;
   enrolledOn?: Day;
 }): ReactElement {
-  const { student, batch, schools, cohorts } = rows;
+  const { student, batch, schools, cohorts, programs } = rows;
   const { t } = useTranslation();
+  const format = useFormat();
   const navigation = useNav();
   const engine = useEngine();
   const today = useToday();
@@ -58,6 +61,10 @@ function StudentForm({
   const dob = studentSchema.shape.dob.refine((day) => !ageFault(day, today), "age_range");
   const form = useZodForm(studentSchema.extend({ dob }), rows.defaults, { editing: student !== null });
   const { control } = form;
+  function cohortOption({ id: value, name, programId }: Cohort): Option<string> {
+    const program = programs.find((row) => row.id === programId);
+    return { value, label: inOneLine([name, program && format.label(program)]) };
+  }
 
   return (
     <FormScreen
@@ -106,7 +113,7 @@ function StudentForm({
           name="cohortId"
           label={t("literacy.student.cohort")}
           noneLabel={t("common.none")}
-          options={cohorts.map(namedOption)}
+          options={cohorts.map(cohortOption)}
         />
       )}
       <TextField

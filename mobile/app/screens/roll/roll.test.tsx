@@ -4,6 +4,7 @@ import {
   createRunningBatch,
   engine,
   goTo,
+  link,
   openApp,
   pickDate,
   restartApp,
@@ -13,6 +14,7 @@ import {
   tap,
   type,
 } from "@/test/app";
+import { clear, down } from "../../../../sync/test/link";
 
 const toggle = async (name, status) =>
   within(await screen.findByLabelText(name)).getByRole("radio", { name: status });
@@ -220,6 +222,25 @@ test("Home counts a partial roll, and has nothing to mark at an archived center 
   await admin.edit("schools", school, { archived: true });
   await syncNow();
   await waitFor(() => expect(screen.queryByText("Attendance to mark")).toBeNull());
+});
+
+test("today's roll can be marked while the first download is unfinished", async () => {
+  const { tutor, coordinator, batch, day } = await createRunningBatch(server.admin, 2);
+  const logs = Array.from({ length: 400 }, () => ({
+    batchId: batch.id,
+    date: day(-1),
+    minutes: 30,
+    notes: "x".repeat(1000),
+  }));
+  await coordinator.saveAll("sessionLogs", logs);
+  link.interference = (call, deliver) => (call.query.has("page") ? down : clear)(call, deliver);
+  await openApp(tutor);
+  await tap(/Digital basics/);
+  await tap("All present");
+  await saveRoll();
+  expect(engine().status.downloaded).toBe(false);
+  await syncNow();
+  expect(await coordinator.synced("attendance")).toHaveLength(2);
 });
 
 test("a second tap takes a mark back, and the roll says who marked it", async () => {

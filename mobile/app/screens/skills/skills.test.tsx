@@ -180,15 +180,16 @@ test("a dropped student is offered a return, which keeps the break unless the dr
   const students = await addStudents(2);
   await enrol(batch, students, { completion: "dropped", endedOn: day(-20) });
   await openApp(tutor, "Enrol", { batchId: batch.id });
-  await tap(/Child 1.*bring them back/);
+  await tap(/Child 1/);
   await tap("Came back", "radio");
   await pickDate("Came back on", day(-21));
   await tap("Save");
   await screen.findByText(/must be in order/);
   await pickDate("Came back on", day(-2));
   await tap("Save");
+  await screen.findByText("Saved on this phone");
 
-  await tap(/Child 2.*bring them back/);
+  await tap(/Child 2/);
   await tap("In progress", "radio");
   await tap("Save");
   await screen.findByText("Say whether they came back or were dropped by mistake.");
