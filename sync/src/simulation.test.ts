@@ -13,7 +13,7 @@ beforeAll(async () => {
 });
 afterAll(() => organisation.server.close());
 
-test.for(seeds)("seed %i keeps the five promises", async (seed, { onTestFailed }) => {
+test.for(seeds)("seed %i keeps the promises", async (seed, { onTestFailed }) => {
   const simulation = new Simulation(organisation, seed, counts);
   onTestFailed(() => console.error([`Seed ${seed}:`, ...simulation.history].join("\n")));
   await simulation.run();
@@ -22,5 +22,6 @@ test.for(seeds)("seed %i keeps the five promises", async (seed, { onTestFailed }
 test.runIf(seeds.length >= 12)("the seeds met every kind of trouble", () => {
   if (process.env.SEEDS) console.log(counts);
   const kinds = ["ok", "conflict", "forbidden", "killed", "full", "lostReply", "page", "removal", "deletion"];
-  expect(Object.keys(counts)).toEqual(expect.arrayContaining([...kinds, "compared with fresh"]));
+  const rarer = ["delete", "merge", "restore", "whole restore", "compared with fresh"];
+  expect(Object.keys(counts)).toEqual(expect.arrayContaining([...kinds, ...rarer]));
 });

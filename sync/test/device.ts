@@ -26,10 +26,12 @@ export function sqliteFiles(folder?: string) {
       files.set(name, db);
       // What a killed app left uncommitted is lost.
       if (db.inTransaction) db.exec("ROLLBACK");
+      const statements = new Map<string, Database.Statement>();
+      const prepared = (sql: string) => statements.get(sql) ?? statements.set(sql, db.prepare(sql)).get(sql);
       return {
         execAsync: async (sql) => db.exec(sql),
-        runAsync: async (sql, params) => db.prepare(sql).run(params),
-        getAllAsync: async (sql, params) => db.prepare(sql).all(params) as never[],
+        runAsync: async (sql, params) => prepared(sql).run(params),
+        getAllAsync: async (sql, params) => prepared(sql).all(params) as never[],
         closeAsync: async () => undefined,
       };
     },

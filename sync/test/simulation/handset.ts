@@ -1,16 +1,16 @@
 // One phone in the simulation: what is done on it, what goes wrong with it, and what is checked after each.
 import { DAY_MS, dayAt, mayWrite } from "@field/core";
 import { InvalidChange, StorageError } from "@field/sync";
+import { deepEqual, equal, ok } from "node:assert/strict";
 import { expect } from "vitest";
 import { findUser } from "../../../server/src/access/viewer";
-import { changeUser } from "../../../server/src/admin/users";
 import { startSession } from "../../../server/src/auth/sessions";
 import { users } from "../../../server/src/db/schema";
 import { IST } from "../../../server/test/district";
 import { eq } from "drizzle-orm";
 import { jpegOf, Phone, shownBy } from "../phone";
-import { decidedIn, nameOf } from "./model";
 import { tagOf } from "./organisation";
+import { decidedIn, keysIn, nameOf, parentsOf, type Change } from "./server-model";
 import type { Simulation } from "./simulation";
 import { chooseWork } from "./work";
 
@@ -24,6 +24,7 @@ export class Handset {
   private faulted = false;
   private faultedSinceStart = false;
   private signedInAt = 0;
+  private restoresBeforeSignIn = 0;
 
   constructor(
     private readonly simulation: Simulation,
@@ -42,10 +43,11 @@ export class Handset {
     const { simulation, phone } = this;
     const { context } = simulation.organisation.server;
     const user = await findUser(context.db, eq(users.id, userId));
-    if (user.status === "disabled") await changeUser(context, userId, { status: "active" });
+    if (user.status === "disabled") await simulation.admin.letBackIn(userId);
     simulation.tick();
     phone.session = { ...(await startSession(context, user)), serverUrl: "https://field.example.org" };
     this.signedInAt = context.now();
+    this.restoresBeforeSignIn = simulation.restores;
     await this.restart();
   }
 
@@ -58,10 +60,12 @@ export class Handset {
 
   async switchUser() {
     const { engine, disk } = this.phone;
+    this.simulation.model.sentWorkWiped(this.phone);
     await this.risking(() => engine.signOut().catch(() => expect(this.faulted).toBe(true)));
     for (const [name, db] of disk.files) {
       if (this.faulted || !name.startsWith(engine.user.id)) continue;
-      expect(db.prepare("SELECT * FROM students").all(), "sign-out wipes the store").toEqual([]);
+      const left = db.prepare("SELECT key FROM students UNION ALL SELECT id FROM sent WHERE NOT due").all();
+      deepEqual(left, [], "sign-out wipes the store and the sent work");
     }
     await this.signIn(this.simulation.dice.pick(this.userIds));
   }
@@ -75,6 +79,19 @@ export class Handset {
     await this.signIn(this.userIds[0]);
   }
 
+  /** Makes the store one that an app left which knew neither follow-ups nor breaks, and opens it with this one. */
+  async upgrade() {
+    const { disk, session } = this.phone;
+    const [, db] = [...disk.files].find(([name]) => name.startsWith(session.user.id));
+    if (db.inTransaction) return;
+    db.exec(`DROP TABLE followUps;
+      UPDATE enrolments SET json = json_remove(json, '$.breaks');
+      UPDATE notes SET value = '"older"' WHERE name = 'signature'`);
+    await this.restart();
+    for (const [name, row] of Object.entries(await shownBy(this.phone.engine)))
+      if (name.startsWith("enrolments/")) ok(row.breaks, "new fields have their defaults at once");
+  }
+
   async work() {
     const { phone } = this;
     const { dice, organisation, model } = this.simulation;
@@ -86,45 +103,38 @@ export class Handset {
     const action = await this.saving(() => phone.engine.save(work.changes));
     if (!action) return;
 
-    const wanted = new Map<string, any>(
-      work.changes.map((change) => [nameOf(change.table, change.row ?? change.remove), change]),
+    const queued = new Map<string, any>(
+      action === "nothing" ? [] : action.changes.map(({ table, row }) => [nameOf(table, row), row]),
     );
-    const queued =
-      action === "nothing"
-        ? []
-        : action.changes.map(({ table, row }) => {
-            const name = nameOf(table, row);
-            const { row: typed, remove } = wanted.get(name);
-            wanted.delete(name);
-            expect(row.updatedAt > (before[name]?.updatedAt ?? ""), "an edit beats what it saw").toBe(true);
-            return {
-              table,
-              row: { ...row, ...(typed && decidedIn(table, typed)) },
-              deletes: Boolean(remove),
-            };
-          });
-    for (const [name, { table, row }] of wanted) {
-      expect(before[name] && decidedIn(table, before[name]), `${name} was not queued`).toEqual(
-        decidedIn(table, row),
-      );
-    }
-    if (action !== "nothing") model.saved(phone, action.id, queued);
+    const meant = work.changes.flatMap((change) => meaningOf(change, before, queued));
+    deepEqual(
+      [...queued.keys()],
+      meant.map(({ table, keys }) => nameOf(table, keys)),
+      "queued as it was meant",
+    );
+    for (const [name, { updatedAt }] of queued)
+      ok(updatedAt > (before[name]?.updatedAt ?? ""), "an edit beats what it saw");
+    if (action !== "nothing") model.saved(phone, action.id, meant);
   }
 
   async takePhoto() {
     const { engine } = this.phone;
     const { dice, model } = this.simulation;
+    if (!mayWrite(engine.user.role, "attendance")) return;
     const student = dice.pick((await engine.read("students")).sort((a, b) => a.id.localeCompare(b.id)));
     if (!student) return;
     if (dice.chance(0.4) || !mayWrite(engine.user.role, "students")) {
       return void (await engine.readPhoto(student).catch(() => null));
     }
-    const text = `${tagOf(student.id)} ${dice.uuid()}`;
-    const action = await this.saving(() => engine.savePhoto(student.id, jpegOf(text)));
-    expect(action).not.toBe("nothing");
+    const text = dice.chance(0.2) ? null : `${tagOf(student.id)} ${dice.uuid()}`;
+    const action = await this.saving(() =>
+      text ? engine.savePhoto(student.id, jpegOf(text)) : engine.removePhoto(student.id),
+    );
+    ok(action !== "nothing");
+    const keys = keysIn({ studentId: student.id });
     if (action)
       model.saved(this.phone, action.id, [
-        { table: "photos", row: { studentId: student.id, text }, deletes: false },
+        { table: "photos", keys, kind: "new", values: { savedAt: action.savedAt }, text },
       ]);
   }
 
@@ -136,24 +146,36 @@ export class Handset {
     await this.risking(() => engine.sync());
     this.syncing = false;
     if (await this.signInIfSignedOut()) return;
-    if (engine !== phone.engine || engine.status.phase !== "idle" || this.pulledAtStep !== simulation.step)
-      return;
+    if (engine !== phone.engine || engine.status.phase !== "idle") return;
+    const shown = await shownBy(engine);
+    simulation.model.expectToldOfReplacedMarks(phone, shown, simulation.backend.now());
+    if (this.pulledAtStep !== simulation.step) return;
 
-    expect(Math.abs(engine.now() - simulation.backend.now()), "the clock is corrected").toBeLessThan(600_000);
-    const [shown, fresh] = [await shownBy(engine), await simulation.withWholePages(() => phone.fresh())];
-    for (const change of phone.pending as any[]) {
-      for (const rows of [shown, fresh]) if (change.row) delete rows[nameOf(change.table, change.row)];
-    }
-    expect(shown, "same as fresh").toEqual(fresh);
+    ok(Math.abs(engine.now() - simulation.backend.now()) < 600_000, "the clock is corrected");
+    const fresh = await simulation.freshFor(phone);
+    deepEqual(...withoutPending(phone.pending, shown, fresh), "same as fresh");
     simulation.count("compared with fresh");
+  }
+
+  /** On a calm link. The first try may only find that the session has ended. */
+  async syncToTheEnd() {
+    let engine;
+    while (engine !== this.phone.engine) {
+      engine = this.phone.engine;
+      await this.sync();
+    }
+    equal(engine.status.failure, null);
   }
 
   async signInIfSignedOut() {
     const { phone, simulation } = this;
-    if (phone.eventsNamed("signedOut").length === 0) return false;
+    const [ending] = phone.eventsNamed("signedOut");
+    if (!ending) return false;
     const userId = phone.session.user.id;
     const lapsed = simulation.backend.now() - this.signedInAt > 90 * DAY_MS;
-    expect(lapsed || simulation.everDisabled.has(userId), "signed out only for a reason").toBe(true);
+    const restored = simulation.restores > this.restoresBeforeSignIn;
+    ok(lapsed || restored || simulation.everDisabled.has(userId), "signed out only for a reason");
+    if (ending.reason === "disabled") simulation.model.sentWorkWiped(phone);
     await this.signIn(userId);
     return true;
   }
@@ -167,14 +189,15 @@ export class Handset {
   async expectSettled() {
     const { engine } = this.phone;
     expect(engine.status).toMatchObject({ phase: "idle", pending: 0 });
+    if (!mayWrite(engine.user.role, "attendance")) return;
     for (const student of await engine.read("students")) {
-      const text = student.status === "deleted" ? undefined : this.simulation.model.photos.get(student.id);
-      expect(await engine.readPhoto(student)).toEqual(text ? jpegOf(text) : null);
+      const text = student.status !== "deleted" && this.simulation.model.server.photos.get(student.id)?.text;
+      deepEqual(await engine.readPhoto(student), text ? jpegOf(text) : null, "the latest photo stands");
     }
   }
 
-  expectNoTraceOf(studentIds: Set<string>) {
-    const found = [...studentIds].map(tagOf).filter((tag) => this.phone.holds(tag));
+  expectNoTraceOf(studentIds: string[]) {
+    const found = studentIds.map(tagOf).filter((tag) => this.phone.holds(tag));
     expect(found, `deleted students on ${this.name}`).toEqual([]);
   }
 
@@ -189,7 +212,7 @@ export class Handset {
     await this.risking(() => save().catch((thrown) => (error = thrown)));
     if (error && !(error instanceof InvalidChange || error instanceof StorageError)) throw error;
     const action = this.phone.engine.pendingActions().find(({ id }) => !known.has(id));
-    if (error) expect(action, "a failed save leaves nothing behind").toBeUndefined();
+    if (error) equal(action, undefined, "a failed save leaves nothing behind");
     return action ?? (error ? null : "nothing");
   }
 
@@ -215,4 +238,50 @@ export class Handset {
     if (engine === phone.engine) phone.beforeWrite = outer;
     if (this.killed) await this.restart();
   }
+}
+
+/** What the person meant, judged by what they were shown. Nothing, if the row was already so. */
+function meaningOf(
+  { table, row, edit, remove }: any,
+  shown: Record<string, any>,
+  queued: Map<string, any>,
+): Change[] {
+  const keys = keysIn(row ?? edit ?? remove);
+  const seen = shown[nameOf(table, keys)];
+  if (remove) return [{ table, keys: keysIn(seen), kind: "remove", values: {}, seenBy: seen.markedBy }];
+  const typed = decidedIn(table, row ?? edit);
+  if (!seen)
+    return [
+      {
+        table,
+        keys,
+        kind: "new",
+        values: { ...decidedIn(table, queued.get(nameOf(table, keys)) ?? {}), ...typed },
+      },
+    ];
+  const differing = Object.entries(typed).filter(
+    ([field, value]) => JSON.stringify(value) !== JSON.stringify(seen[field]),
+  );
+  if (table === "enrolments" && row) return [];
+  if (differing.length === 0 && !edit?.leftAt) return [];
+  const values = table === "enrolments" ? typed : Object.fromEntries(differing);
+  return [{ table, keys: keysIn(seen), kind: edit ? "edit" : "new", values }];
+}
+
+/** Both sets of rows, less what pending changes hide or alter. A pending edit alters only its own fields. */
+function withoutPending(pending: any[], ...sets: Record<string, any>[]) {
+  const copies = sets.map((rows) => structuredClone(rows));
+  for (const { table, row, op, changed } of pending) {
+    if (!row) continue;
+    const name = nameOf(table, row);
+    const isEdit = op === "update" && changed && copies.every((rows) => rows[name]);
+    for (const rows of copies) {
+      if (isEdit) for (const field of [...changed, "updatedAt"]) delete rows[name][field];
+      else delete rows[name];
+      if (op !== "delete") continue;
+      for (const [other, child] of Object.entries(rows))
+        if (parentsOf(other.split("/")[0], child).includes(name)) delete rows[other];
+    }
+  }
+  return copies as [object, object];
 }

@@ -53,6 +53,9 @@ export async function createOrganisation() {
     });
   }
 
+  // One with no marks, which can be removed.
+  await district.enrol(await district.addBatch({ id: uuid(), endDate: day(400) }), students.slice(4));
+
   const restore = await backUp(server.db);
   const limits = { ...LIMITS };
   return {

@@ -6,23 +6,30 @@ import { tagOf, type Organisation } from "./organisation";
 
 const WEIGHTS = {
   roll: 8,
+  unmark: 3,
   log: 2,
+  followUp: 2,
+  takeBack: 2,
   register: 2,
   editStudent: 4,
   assess: 2,
+  editAssessment: 1,
   enrol: 3,
   complete: 2,
   unenrol: 3,
   moveGroup: 4,
-  assignBatch: 1,
+  assignBatch: 2,
   assignGroup: 1,
-  newBatch: 1,
+  editBatch: 2,
+  newBatch: 2,
+  removeBatch: 2,
   requestDeletion: 2,
 };
 
 export async function chooseWork(engine: SyncEngine, dice: Dice, organisation: Organisation) {
   const { district, schools, staff } = organisation;
   const { role } = engine.user;
+  if (!mayWrite(role, "attendance")) return null;
   const today = engine.today();
   const all = async (table, filter?): Promise<any[]> =>
     (await engine.read(table, filter)).sort((a, b) => keyOf(table, a).localeCompare(keyOf(table, b)));
@@ -33,10 +40,12 @@ export async function chooseWork(engine: SyncEngine, dice: Dice, organisation: O
   const write = (table, row) => (row && mayWrite(role, table) ? [{ table, row }] : []);
   const enrol = (studentId, batch) =>
     write("enrolments", batch && { batchId: batch.id, studentId, completion: "enrolled" });
-  const edit = async (table, changes) => {
-    const row = await one(table);
-    return write(table, row && { ...row, ...changes });
+  /** As a form does: only some of the fields are touched. */
+  const edit = (table, row, fields) => {
+    const touched = Object.fromEntries(dice.some(Object.entries(fields)));
+    return row && mayWrite(role, table) ? [{ table, edit: { id: row.id, ...touched } }] : [];
   };
+  const remove = (table, row) => (row && mayWrite(role, table) ? [{ table, remove: row }] : []);
 
   const tasks: Record<keyof typeof WEIGHTS, () => Promise<any[]>> = {
     async roll() {
@@ -55,9 +64,31 @@ export async function chooseWork(engine: SyncEngine, dice: Dice, organisation: O
         }),
       );
     },
+    async unmark() {
+      const mark = await one("attendance");
+      if (!mark) return [];
+      const roll = (await all("attendance", { date: mark.date })).filter(
+        ({ batchId, groupId }) => batchId === mark.batchId && groupId === mark.groupId,
+      );
+      return dice.some(roll).flatMap((marked) => remove("attendance", marked));
+    },
+    async followUp() {
+      const outcome = dice.pick(["called", "visited", "not_reached"]);
+      if (dice.chance(0.3)) return edit("followUps", await one("followUps"), { outcome });
+      const { batchId, studentId } = (await one("enrolments")) ?? {};
+      return write(
+        "followUps",
+        batchId && { id: dice.uuid(), batchId, studentId, date: today, outcome, note: tagOf(studentId) },
+      );
+    },
+    async takeBack() {
+      const table = dice.pick(["sessionLogs", "assessments", "followUps"]);
+      return remove(table, await one(table));
+    },
     async log() {
       const minutes = 1 + dice.below(240);
-      if (dice.chance(0.4)) return edit("sessionLogs", { minutes });
+      if (dice.chance(0.4))
+        return edit("sessionLogs", await one("sessionLogs"), { minutes, notes: `Page ${dice.below(99)}` });
       const member = await belonging();
       return write("sessionLogs", member && { id: dice.uuid(), ...placeOf(member), date: today, minutes });
     },
@@ -68,10 +99,16 @@ export async function chooseWork(engine: SyncEngine, dice: Dice, organisation: O
       return [...write("students", district.studentFields(fields)), ...enrolment];
     },
     editStudent: async () =>
-      write(
-        "students",
-        student && { ...student, grade: 1 + dice.below(12), schoolId: dice.pick(schools).id },
-      ),
+      edit("students", student, {
+        grade: 1 + dice.below(12),
+        gender: dice.pick(["f", "m", "other"]),
+        schoolId: dice.pick(schools).id,
+      }),
+    editAssessment: async () =>
+      edit("assessments", await one("assessments"), {
+        score: dice.below(101),
+        type: dice.pick(["baseline", "level"]),
+      }),
     assess: async () =>
       write(
         "assessments",
@@ -87,25 +124,47 @@ export async function chooseWork(engine: SyncEngine, dice: Dice, organisation: O
         },
       ),
     enrol: async () => (student ? enrol(student.id, await one("batches")) : []),
-    complete: () =>
-      edit("enrolments", { completion: dice.pick(["in_progress", "completed", "dropped"]), endedOn: null }),
-    async unenrol() {
-      const remove = await one("enrolments");
-      return remove && mayWrite(role, "enrolments") ? [{ table: "enrolments", remove }] : [];
+    async complete() {
+      const enrolment = await one("enrolments");
+      if (!enrolment || !mayWrite(role, "enrolments")) return [];
+      const { batchId, studentId } = enrolment;
+      const completion = dice.pick(["in_progress", "completed", "dropped"]);
+      return [
+        {
+          table: "enrolments",
+          edit: { batchId, studentId, completion, endedOn: completion === "in_progress" ? null : today },
+        },
+      ];
     },
+    unenrol: async () => remove("enrolments", await one("enrolments")),
     async moveGroup() {
       const group = await one("groups");
       if (!student || !group) return [];
       const active = (await all("groupMembers", { studentId: student.id })).filter(({ leftAt }) => !leftAt);
       const joined = { id: dice.uuid(), groupId: group.id, studentId: student.id, joinedAt: today };
       return [
-        ...dice.some(active).flatMap((member) => write("groupMembers", { ...member, leftAt: today })),
+        ...dice.some(active).flatMap((member) => edit("groupMembers", member, { leftAt: today })),
         ...write("groupMembers", dice.chance(0.7) && joined),
       ];
     },
-    assignBatch: () => edit("batches", { tutorIds: dice.some([staff.tutor.id, staff.teacher.id]) }),
-    assignGroup: () => edit("groups", { volunteerIds: dice.some([staff.volunteer.id]) }),
-    newBatch: () => edit("batches", { id: dice.uuid() }),
+    assignBatch: async () =>
+      edit("batches", await one("batches"), { tutorIds: dice.some([staff.tutor.id, staff.teacher.id]) }),
+    editBatch: async () =>
+      edit("batches", await one("batches"), {
+        weekdays: [1 + dice.below(7)],
+        centerId: dice.pick(district.centers).id,
+      }),
+    assignGroup: async () =>
+      edit("groups", await one("groups"), {
+        volunteerIds: dice.some([staff.volunteer.id]),
+        name: `Group ${dice.below(99)}`,
+      }),
+    async newBatch() {
+      const [like, id] = [await one("batches"), dice.uuid()];
+      const batch = write("batches", like && { ...like, id });
+      return batch.length > 0 && student ? [...batch, ...enrol(student.id, { id })] : batch;
+    },
+    removeBatch: async () => remove("batches", await one("batches")),
     requestDeletion: async () =>
       write(
         "deletionRequests",
