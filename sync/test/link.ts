@@ -30,6 +30,8 @@ export const only =
   (call, deliver) =>
     call.path.endsWith(path) ? interference(call, deliver) : deliver();
 
+const bytesOf = (body: unknown) => (Buffer.isBuffer(body) ? body : Buffer.from(JSON.stringify(body)));
+
 export function linkTo(backend: Pick<Backend, "request">) {
   const link = { interference: clear, calls: [] as Call[], client: create({ adapter }) };
 
@@ -47,14 +49,15 @@ export function linkTo(backend: Pick<Backend, "request">) {
     link.calls.push(call);
     const deliver = () => backend.request(call.method, url.pathname + url.search, call);
     const { status, headers = {}, body } = await link.interference(call, deliver);
-    const asBytes = config.responseType === "arraybuffer" && !Buffer.isBuffer(body);
+    const asBytes = config.responseType === "arraybuffer";
+    const asText = config.responseType === "text" && typeof body === "object";
     const empty = status === 204 || status === 304;
     return {
       status,
       statusText: "",
       headers,
       config,
-      data: empty ? "" : asBytes ? Buffer.from(JSON.stringify(body)) : body,
+      data: empty ? "" : asBytes ? bytesOf(body) : asText ? String(bytesOf(body)) : body,
     };
   }
   return link;
