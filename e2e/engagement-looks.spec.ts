@@ -3,7 +3,7 @@
 import { LIMITS } from "@field/core";
 import { createRequire } from "node:module";
 import { createDistrict, expect, test } from "./harness";
-import { part } from "./harness/engagement";
+import { choosePeriod, part } from "./harness/engagement";
 import { layoutFaults } from "./harness/layout";
 
 const HEIGHTS = { 320: 640, 360: 740, 1280: 800 };
@@ -41,11 +41,16 @@ async function createCenters(admin, count) {
   await coordinator.edit("skillClasses", district.skillClass, { title });
   await admin.call("PATCH", `/admin/users/${district.tutor.id}`, {
     name: person("Venkatanarasimha राजूवारी "),
+    phone: "0000000001",
   });
   const students = await coordinator.saveAll(
     "students",
     ["Lakshminarayanan Subramaniam ", "श्रीलक्ष्मी चतुर्वेदी ", "Mohammedabdulrahman"].map((name) =>
-      district.studentFields({ name: person(name), guardianName: person("Kamaleshwari देवी ") }),
+      district.studentFields({
+        name: person(name),
+        guardianName: person("Kamaleshwari देवी "),
+        guardianPhone: "0000000002",
+      }),
     ),
   );
   const batch = await addBatch({ startDate: day(-90) });
@@ -61,6 +66,14 @@ async function createCenters(admin, count) {
     })),
   );
   await coordinator.saveAll("attendance", marks);
+  const note = fill("The family is at the brick kiln until होली. ", 200);
+  await coordinator.save("followUps", {
+    batchId: batch.id,
+    studentId: students[0].id,
+    date: day(),
+    outcome: "not_reached",
+    note,
+  });
   const ended = await addBatch({ startDate: day(-200), endDate: day(-100) });
   for (const [at, completion] of ["completed", "dropped", "in_progress"].entries())
     await enrol(ended, [students[at]], { completion, enrolledOn: day(-200) });
@@ -71,7 +84,7 @@ async function createCenters(admin, count) {
 
 /** Makes the counts as wide as a national program's. */
 function inflateCounts(page) {
-  const COUNT = /^(present|absent|excused|enrolled|girls|completed|dropped)$/;
+  const COUNT = /^(present|absent|excused|enrolled|girls|completed|dropped|slipping)$/;
   const inflate = (key, value) => (COUNT.test(key) && typeof value === "number" ? value * 11_111 : value);
   return page.route(/\/engagement\?/, async (route) => {
     const reply = await route.fetch();
@@ -87,7 +100,7 @@ async function open(phone, { language, width, themes }, count) {
   await phone.openSettings();
   await phone.tap(language === "hi" ? "हिन्दी" : "English", "radio");
   await phone.home();
-  await phone.tap(new RegExp(`^${WORDS[language].title}`));
+  await phone.tap(new RegExp(`^${WORDS[language].title}$`));
   return async (screen) => {
     await expect(page.locator('[aria-busy="true"]:visible')).toHaveCount(0);
     for (const height of [UNROLLED, HEIGHTS[width]]) {
@@ -112,7 +125,7 @@ async function checkFilters(phone, words, check) {
   await phone.tap(new RegExp(`^${words.filter.class}:`));
   await check("filter");
   await close(phone);
-  await phone.tap(words.period.custom, "radio");
+  await choosePeriod(phone, words.period.custom);
   await check("dates");
   await close(phone);
 }
@@ -124,10 +137,10 @@ async function checkProgram(phone, words, check) {
   await check("program-trend");
   await phone.tap(words.trend.hide);
   for (const [sheet, button] of [
-    ["missing", /up to date.*Last updated|सेंटर का डेटा पूरा/],
+    ["missing", /^\d+( of |\/)\d+ (up to date|का डेटा पूरा)/],
     ["share", words.share.title],
     ["method", words.method.title],
-    ["calls", words.calls.more],
+    ["calls", /^\d+ (more|और)$/],
   ]) {
     if (sheet === "calls" && !(await phone.control(button).isVisible())) continue;
     await phone.tap(button);
@@ -136,9 +149,27 @@ async function checkProgram(phone, words, check) {
   }
 }
 
+async function checkSlipping(phone, words, check) {
+  await phone.tap(/^[\d,]+ (students? slipping|स्टूडेंट लगातार)/);
+  await expect(part(phone, "follow-up")).toBeVisible();
+  await check("slipping");
+  for (const [sheet, label] of [
+    ["follow-up", words.followUp.addFor],
+    ["follow-up-edit", words.followUp.editFor],
+  ]) {
+    const button = new RegExp(`^${label.split("{{")[0]}`);
+    // Head office only reads follow-ups.
+    if (!(await phone.control(button).isVisible())) continue;
+    await phone.tap(button);
+    await check(sheet);
+    await close(phone);
+  }
+  await back(phone);
+}
+
 async function checkCenter(phone, words, check) {
   await phone.page.getByRole("searchbox").fill("A1");
-  await part(phone, "center-card", "A1").click();
+  await part(phone, /^center-(card|row)$/, "A1").click();
   await expect(part(phone, "batch-card").first()).toBeVisible();
   await check("center");
   await phone.tap(words.center.trends, "radio");
@@ -159,7 +190,7 @@ async function checkNarrowed(phone, words, check) {
     await phone.tap(new RegExp(`^${words.filter.class}:`));
     await phone.tap(name, "radio");
   };
-  await phone.tap(words.period.last_30_days, "radio");
+  await choosePeriod(phone, words.period.last_30_days);
   await chooseClass(/^Advanced/);
   await expect(part(phone, "engagement-summary")).toBeVisible();
   await phone.goOffline();
@@ -167,7 +198,7 @@ async function checkNarrowed(phone, words, check) {
   await check("narrowed-offline");
   await phone.goOnline();
   await chooseClass(words.filter.allClasses);
-  await phone.tap(words.period.all_time, "radio");
+  await choosePeriod(phone, words.period.all_time);
 }
 
 for (const count of [0, 1, 500]) {
@@ -184,6 +215,7 @@ for (const count of [0, 1, 500]) {
         await check("program");
       } else {
         await checkProgram(phone, words, check);
+        await checkSlipping(phone, words, check);
         await checkCenter(phone, words, check);
         await checkNarrowed(phone, words, check);
       }

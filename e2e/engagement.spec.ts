@@ -1,21 +1,25 @@
 import { CENTER_NAMES, EXPECTED, writeWorkedExample } from "../server/test/worked-example";
 import { createDistrict, createRunningBatch, expect, test } from "./harness";
-import { chooseDates, findCenter, openEngagement, part, shareCsv } from "./harness/engagement";
+import { chooseDates, choosePeriod, findCenter, openEngagement, part, shareCsv } from "./harness/engagement";
 
 const percent = (value) => (value === null ? "—" : `${value}%`);
-const ring = (within, value) =>
-  within.getByRole("img", {
-    name: `Average attendance: ${value === null ? "no figure" : `${value}%`}`,
-    exact: true,
-  });
+const picture = (within, name, text) => within.getByRole("img", { name: `${name}: ${text}`, exact: true });
+const spoken = (value) => (value === null ? "no figure" : `${value}%`);
+const ring = (within, value) => picture(within, "Average attendance", spoken(value));
+
+async function expectFigures(within, [enrolled, attendance, completion]) {
+  await expect(picture(within, "Enrolled", enrolled)).toBeVisible();
+  await expect(ring(within, attendance)).toBeVisible();
+  await expect(picture(within, "Completion", spoken(completion))).toBeVisible();
+}
 
 test("Completion %", async ({ phone, server }) => {
   const { coordinator, enrolments } = await createRunningBatch(server.admin, 4);
   for (const [at, completion] of ["completed", "completed", "dropped"].entries())
     await coordinator.edit("enrolments", enrolments[at], { completion });
   await openEngagement(phone, coordinator);
-  await expect(part(phone, "engagement-summary")).toContainText("66.7%Completion2 of 3");
-  await expect(part(phone, "center-card")).toContainText("66.7% completion");
+  await expect(part(phone, "engagement-summary")).toContainText("66.7%CompletionAll batches still running");
+  await expectFigures(part(phone, "center-card"), [4, null, 66.7]);
 });
 
 test("the worked example reads the same on each screen and in the CSV", async ({ phone, server }) => {
@@ -33,35 +37,28 @@ test("the worked example reads the same on each screen and in the CSV", async ({
 
     const cells = (figures) => figures.map((value) => `${value ?? "—"}`);
     const read = (row) => [row.Enrolled, row["Attendance %"], row["Completion %"]];
-    const { rows } = await shareCsv(phone, "By center");
+    const { rows } = await shareCsv(phone, "CSV by center");
     expect(Object.fromEntries(rows.map((row) => [row.Center, read(row)]))).toEqual(
       Object.fromEntries(
         Object.entries({ ...centers, Total: program }).map(([name, figures]) => [name, cells(figures)]),
       ),
     );
-    const batchRows = (await shareCsv(phone, "By batch")).rows;
+    const batchRows = (await shareCsv(phone, "CSV by batch")).rows;
     const total = batchRows.pop();
     expect(read(total)).toEqual(cells(program));
     for (const column of ["Enrolled", "Present", "Absent", "Completed"])
       expect(batchRows.reduce((sum, row) => sum + Number(row[column]), 0)).toBe(Number(total[column]));
 
-    for (const [name, [enrolled, attendance, completion]] of Object.entries(centers)) {
+    for (const [name, figures] of Object.entries<any>(centers)) {
       const card = await findCenter(phone, name);
-      await expect(card).toContainText(`${enrolled} enrolled${percent(completion)} completion`);
-      await expect(ring(card, attendance)).toBeVisible();
+      await expectFigures(card, figures);
       await card.click();
-      const expectWorking = async () => {
-        const working = part(phone, "engagement-working");
-        await expect(ring(working, attendance)).toBeVisible();
-        await expect(working).toContainText(`Enrolled${enrolled}`);
-        await expect(working).toContainText(`Completion${percent(completion)}`);
-      };
-      await expectWorking();
+      await expectFigures(part(phone, "engagement-details"), figures);
       // Sitapur has one batch, so the batch's figures are the center's.
       if (name === "Sitapur") {
         await part(phone, "batch-card").click();
         await expect(phone.text("Lowest attendance first")).toBeVisible();
-        await expectWorking();
+        await expectFigures(part(phone, "engagement-details"), figures);
         await phone.tap("Back");
       }
       await phone.tap("Back");
@@ -69,10 +66,12 @@ test("the worked example reads the same on each screen and in the CSV", async ({
     await phone.tap("Clear");
   }
 
-  await phone.tap("All time", "radio");
+  await choosePeriod(phone, "All time");
   await expect(await findCenter(phone, "Bahraich")).toContainText("Archived");
   await (await findCenter(phone, "Rampur")).click();
-  await expect(part(phone, "engagement-working")).toContainText("8 present of 15; 2 excused not counted");
+  await expect(part(phone, "engagement-details")).toContainText(
+    "Present 8 of 15 times2 excused, not counted",
+  );
 });
 
 test("500 centers are a virtualised list, whose batches load on demand", async ({ phone, page, server }) => {
@@ -85,7 +84,7 @@ test("500 centers are a virtualised list, whose batches load on demand", async (
     await district.addStudents(2),
   );
   await openEngagement(phone, await server.admin.invite("director"));
-  await expect(phone.text("499 of 500 centers up to date")).toBeVisible();
+  await expect(phone.text("0 of 1 up to date")).toBeVisible();
   await phone.tap("Name", "radio");
   await page.mouse.move(180, 500);
   await expect(async () => {
@@ -95,9 +94,9 @@ test("500 centers are a virtualised list, whose batches load on demand", async (
   expect(await page.getByTestId("center-card").count()).toBeLessThan(40);
 
   await part(phone, "center-card", "Center 500").click();
-  await expect(part(phone, "batch-card")).toContainText("2 enrolled");
+  await expectFigures(part(phone, "batch-card"), [2, null, 0]);
   await phone.tap("Back");
-  expect((await shareCsv(phone, "By batch")).rows).toMatchObject([
+  expect((await shareCsv(phone, "CSV by batch")).rows).toMatchObject([
     { Center: "Center 500", Enrolled: "2" },
     { Center: "Total" },
   ]);
@@ -111,7 +110,7 @@ test("a failed refresh keeps the figures, an unchanged one is a 304, and the per
   const { coordinator, students, markOf } = await createRunningBatch(server.admin, 2);
   await coordinator.save("attendance", markOf(students[0]));
   await openEngagement(phone, coordinator);
-  await phone.tap("Last 30 days", "radio");
+  await choosePeriod(phone, "Last 30 days");
   const summary = part(phone, "engagement-summary");
   await expect(phone.text(/^\d+ \w+.* – .* · Your centers only/)).toBeVisible();
   await expect(ring(summary, 100)).toBeVisible();
@@ -125,11 +124,9 @@ test("a failed refresh keeps the figures, an unchanged one is a 304, and the per
     route.fulfill({ status: 500, json: { error: "server_error" } }),
   );
   await page.reload();
-  await phone.tap(/^Engagement/);
-  await expect(phone.control("Last 30 days", "radio")).toBeChecked();
-  await expect(
-    phone.text(/^Could not refresh\. These figures were last updated (just now|\d minutes? ago)/),
-  ).toBeVisible();
+  await phone.tap("Engagement");
+  await expect(phone.control("Period: Last 30 days")).toBeVisible();
+  await expect(phone.text(/^Could not refresh/)).toBeVisible();
   await expect(ring(summary, 100)).toBeVisible();
 
   await page.unroute(/\/engagement\?/);

@@ -4,12 +4,12 @@ import { readFileSync } from "node:fs";
 import type { Phone } from "./phone";
 
 /** A part of the screen on top, by its test id, and narrowed by its words. */
-export const part = (phone: Phone, testId: string, hasText?: string | RegExp) =>
+export const part = (phone: Phone, testId: string | RegExp, hasText?: string | RegExp) =>
   phone.page.getByTestId(testId).filter({ visible: true, hasText });
 
 export async function openEngagement(phone: Phone, who) {
   await phone.signIn(who);
-  await phone.tap(/^(Engagement|भागीदारी)/);
+  await phone.tap(/^(Engagement|भागीदारी)$/);
   await expect(phone.control(/^(Refresh|अपडेट करें)$/)).toBeEnabled();
 }
 
@@ -19,8 +19,13 @@ export async function findCenter(phone: Phone, name: string) {
   return part(phone, "center-card", name);
 }
 
+export async function choosePeriod(phone: Phone, period: string) {
+  await phone.tap(/^(Period|अवधि):/);
+  await phone.tap(period, "radio");
+}
+
 export async function chooseDates(phone: Phone, { from, to }) {
-  await phone.tap("Custom", "radio");
+  await choosePeriod(phone, "Custom");
   await phone.field("From").fill(from);
   await phone.field("To").fill(to);
   await phone.tap("Show these dates");
@@ -31,7 +36,10 @@ export async function downloadCsv(phone: Phone, button: string) {
   const download = phone.page.waitForEvent("download");
   await phone.tap(button);
   const text = readFileSync(await (await download).path(), "utf8");
-  return { text, rows: Papa.parse<Record<string, string>>(text, { header: true }).data };
+  return {
+    text,
+    rows: Papa.parse<Record<string, string>>(text, { header: true, skipEmptyLines: true }).data,
+  };
 }
 
 export async function shareCsv(phone: Phone, button: string) {

@@ -59,3 +59,22 @@ export function layoutFaults(): string[] {
   }
   return [...faults];
 }
+
+/** Runs in the page. The words and numbers that show without scrolling. */
+export function wordsInView(): string[] {
+  const words = [];
+  const texts = document.createTreeWalker(document.body, NodeFilter.SHOW_TEXT);
+  for (let text = texts.nextNode(); text; text = texts.nextNode()) {
+    if (!text.parentElement.checkVisibility({ opacityProperty: true, visibilityProperty: true })) continue;
+    for (const word of text.textContent.matchAll(/\S*[\p{L}\p{N}]\S*/gu)) {
+      const range = new Range();
+      range.setStart(text, word.index);
+      range.setEnd(text, word.index + word[0].length);
+      const { left, top, width, height } = range.getBoundingClientRect();
+      // Nothing is hit outside the window, and something else where a scroller hides the word.
+      const hit = document.elementFromPoint(left + width / 2, top + height / 2);
+      if (hit?.contains(text)) words.push(word[0]);
+    }
+  }
+  return words;
+}

@@ -1,9 +1,9 @@
-import { rangeOfPeriod, type CenterEngagement, type Day, type DayRange } from "@field/core";
+import { rangeOfPeriod, type CenterEngagement, type Day, type DayRange, type Instant } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Notice, Text } from "@/components/ui";
 import { useSyncStatus } from "@/contexts/services";
-import { useToday } from "@/queries/clock";
+import { useToday, useWhen } from "@/queries/clock";
 import type { Engagement } from "@/queries/engagement";
 import { useEngagementFilter } from "@/stores/engagementFilter";
 import { useWords } from "./words";
@@ -59,5 +59,16 @@ export function SettlingNotice(props: {
         </Text>
       ))}
     </Notice>
+  );
+}
+
+export function LastUpdated({ at }: { at: Instant | undefined }): ReactElement | null {
+  const { t } = useTranslation();
+  const when = useWhen();
+  if (!at) return null;
+  return (
+    <Text variant="caption" tone="muted" className="text-center">
+      {t("common.lastUpdated", { when: when.ago(at) })}
+    </Text>
   );
 }

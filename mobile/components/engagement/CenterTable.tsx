@@ -22,13 +22,13 @@ const COLUMNS: Record<CenterSort, string> = {
   name: "flex-1",
   attention: "flex-1",
   enrolled: "w-[76px] items-end",
-  attendance: "w-[100px] items-end",
-  change: "w-[116px] items-end",
-  completion: "w-[100px] items-end",
+  attendance: "w-[96px] items-end",
+  change: "w-[124px] items-end",
+  completion: "w-[96px] items-end",
   finished: "w-[92px] items-end",
-  slipping: "w-[80px] items-end",
+  slipping: "w-[76px] items-end",
 };
-/** Narrower windows leave out the two columns that only explain their neighbours. */
+/** Narrower windows put the status under the name, and leave out the two columns that explain their neighbours. */
 const ALL_COLUMNS_FROM = 1200;
 const ROW = { minHeight: 44 };
 const STAY_PUT = { disabled: true };
@@ -65,25 +65,34 @@ export function CenterTable({ districts, isAllTime, inCallList, order, onOrder }
         {value}
       </Text>
     );
+    const status = center && <StatusDot {...centerStatus(t, center, inCallList.includes(center))} />;
+    const tone = center ? toneOfSummary(center) : "ink";
     const cells: Record<CenterSort, ReactNode> = {
-      name: text(name, center ? "ink" : "accent", true),
-      attention: center && <StatusDot {...centerStatus(t, center, inCallList.includes(center))} />,
+      name: (
+        <View className="py-1 pr-2">
+          {text(name, center ? "ink" : "accent", true)}
+          {!hasRoom && status}
+        </View>
+      ),
+      attention: status,
       enrolled: text(format.count(figures.enrolled)),
       attendance: text(
         format.percent(figures.avgAttendancePct),
-        center ? toneOfSummary(center) : "ink",
+        tone === "low" || tone === "watch" ? tone : "ink",
         true,
       ),
-      change: <Change counts={figures} isAllTime={isAllTime} className="justify-end" />,
+      change: <Change inColumn counts={figures} isAllTime={isAllTime} />,
       completion: text(format.percent(figures.completionPct)),
       finished: text(format.percent(completionPct(figures.finished))),
       slipping: text(format.count(figures.slipping), figures.slipping > 0 ? "ink" : "muted"),
     };
-    return columns.map((column) => (
-      <View key={column} className={COLUMNS[column]}>
-        {cells[column]}
-      </View>
-    ));
+    return columns
+      .filter((column) => hasRoom || column !== "attention")
+      .map((column) => (
+        <View key={column} className={COLUMNS[column]}>
+          {cells[column]}
+        </View>
+      ));
   }
 
   function renderRow(row: DistrictEngagement | CenterEngagement): ReactElement {

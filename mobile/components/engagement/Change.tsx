@@ -11,6 +11,8 @@ interface Props {
   /** For all time, the later side is not the figure in the ring, so it is given too. */
   isAllTime: boolean;
   large?: boolean;
+  /** Lines up with the rows above and below. */
+  inColumn?: boolean;
   className?: string;
 }
 
@@ -18,7 +20,7 @@ export const hasChangeToShow = ({ counts, isAllTime }: Props): boolean =>
   (isAllTime ? attendancePct(counts.latest) : changeInPoints(counts)) !== null;
 
 /** Attendance against the period before: "62.8% ▼ 15.1". */
-export function Change({ counts, isAllTime, large, className = "" }: Props): ReactElement {
+export function Change({ counts, isAllTime, large, inColumn, className = "" }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const words = useWords();
@@ -28,7 +30,7 @@ export function Change({ counts, isAllTime, large, className = "" }: Props): Rea
   return (
     <View className={`flex-row flex-wrap items-center gap-x-1.5 ${className}`}>
       {isAllTime && (
-        <Text variant={variant} weight="bold">
+        <Text variant={variant} weight={inColumn ? "normal" : "bold"}>
           {format.percent(attendancePct(counts.latest))}
         </Text>
       )}
@@ -37,11 +39,11 @@ export function Change({ counts, isAllTime, large, className = "" }: Props): Rea
           accessible
           role="img"
           aria-label={t(`engagement.change.${direction}`, { points: words.points(change) })}
-          className="flex-row items-center"
+          className={`flex-row items-center ${inColumn ? "min-w-11 justify-end" : ""}`}
         >
           <Icon name={`caret-${direction}`} size={large ? 18 : 14} tone={tone} />
-          <Text variant={variant} tone={tone} weight="bold">
-            {Math.abs(change)}
+          <Text variant={variant} tone={tone} weight={inColumn ? "normal" : "bold"}>
+            {Math.abs(change).toFixed(1)}
           </Text>
         </View>
       ) : (

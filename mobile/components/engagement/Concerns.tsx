@@ -34,14 +34,16 @@ export function Concerns({
             {group.concerns.map(({ flag, text }) => (
               <View key={text} className="flex-row gap-2">
                 <Icon name={FLAG_LOOKS[flag].icon} tone={FLAG_LOOKS[flag].tone} size={20} />
-                <Text variant="label" tone={FLAG_LOOKS[flag].tone} weight="semibold" className="flex-1">
+                <Text variant="label" tone={FLAG_LOOKS[flag].tone} className="flex-1">
                   {text}
                 </Text>
               </View>
             ))}
             {group.contacts.map(({ userId, name, phone }) => (
               <View key={userId} className="flex-row items-center gap-3 pl-7">
-                <Text className="flex-1">{name}</Text>
+                <Text weight="semibold" className="flex-1">
+                  {name}
+                </Text>
                 <CallButton name={name} phone={phone} />
               </View>
             ))}

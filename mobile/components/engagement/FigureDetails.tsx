@@ -21,7 +21,7 @@ export function FigureDetails({
   const before = attendancePct(summary.previous);
   return (
     <Card compact testID="engagement-details" className="gap-3">
-      <ThreeFigures summary={summary} range={range} asOf={asOf} />
+      <ThreeFigures detailed summary={summary} range={range} asOf={asOf} />
       <Counts
         text={words.presence({ ...summary, excused: 0 })}
         note={inOneLine([

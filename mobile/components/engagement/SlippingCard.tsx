@@ -28,18 +28,21 @@ export function SlippingCard({ student, subline, onFollowUp }: Props): ReactElem
   const mayRecord = mayWrite(user.role, "followUps");
   return (
     <Card compact testID="slipping-card" className="gap-3">
-      <Touch onPress={() => openStudent(batchId, studentId)}>
-        <Text variant="heading" weight="bold">
-          {name}
-        </Text>
-        <Text variant="label" tone="accent">
-          {subline}
-        </Text>
-        <AbsenceLines
-          run={student}
-          guardianName={inOneLine([guardianName, !guardianPhone && t("engagement.slipping.noNumber")])}
-        />
-      </Touch>
+      <View className="flex-row items-center gap-2">
+        <Touch onPress={() => openStudent(batchId, studentId)} className="flex-1">
+          <Text variant="heading" weight="bold">
+            {name}
+          </Text>
+          <Text variant="label" tone="accent">
+            {subline}
+          </Text>
+          <AbsenceLines
+            run={student}
+            guardianName={inOneLine([guardianName, !guardianPhone && t("engagement.slipping.noNumber")])}
+          />
+        </Touch>
+        {!mayRecord && <CallButton name={guardianName} phone={guardianPhone} />}
+      </View>
       {followUp && (
         <LatestFollowUp
           followUp={followUp}
@@ -51,7 +54,7 @@ export function SlippingCard({ student, subline, onFollowUp }: Props): ReactElem
           }
         />
       )}
-      {(Boolean(guardianPhone) || mayRecord) && (
+      {mayRecord && (
         <View className="flex-row flex-wrap gap-2">
           <CallButton labelled name={guardianName} phone={guardianPhone} className="grow" />
           {!guardianPhone && (
@@ -62,15 +65,14 @@ export function SlippingCard({ student, subline, onFollowUp }: Props): ReactElem
               className="grow"
             />
           )}
-          {mayRecord && (
-            <Button
-              variant="secondary"
-              label={t("engagement.followUp.add")}
-              spokenLabel={t("engagement.followUp.addFor", { name })}
-              onPress={() => onFollowUp()}
-              className="grow"
-            />
-          )}
+
+          <Button
+            variant="secondary"
+            label={t("engagement.followUp.add")}
+            spokenLabel={t("engagement.followUp.addFor", { name })}
+            onPress={() => onFollowUp()}
+            className="grow"
+          />
         </View>
       )}
     </Card>

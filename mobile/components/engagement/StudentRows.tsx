@@ -1,5 +1,5 @@
 // Students' attendance in one batch or group.
-import type { AbsenceRun, Student, StudentAttendance } from "@field/core";
+import { needsItsCounts, type AbsenceRun, type Student, type StudentAttendance } from "@field/core";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
@@ -21,7 +21,7 @@ export function StudentAttendanceRow(props: {
       standalone
       testID="student-row"
       title={format.studentName(line.student)}
-      detail={words.presence(line)}
+      detail={words.presence(needsItsCounts(line) ? line : { ...line, excused: 0 })}
       onPress={line.student.status === "deleted" ? undefined : onPress}
       right={
         <Text variant="heading" weight="bold" tone={toneOfAttendance(line.attendancePct)}>

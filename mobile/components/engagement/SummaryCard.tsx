@@ -76,7 +76,7 @@ export function Totals({ total, ...period }: CountedPeriod & { total: Engagement
           )}
         </View>
       </View>
-      <View className="flex-row gap-4">
+      <View className="flex-row flex-wrap justify-between gap-x-3">
         <Stat value={format.count(total.enrolled)} label={t("engagement.figures.enrolled")} />
         <Stat
           value={format.percent(total.completionPct)}
@@ -88,11 +88,9 @@ export function Totals({ total, ...period }: CountedPeriod & { total: Engagement
   );
 }
 
-/** The first stands under the ring, and the one with a note under the words beside it. */
 function Stat({ value, label, note }: { value: string; label: string; note?: string }): ReactElement {
-  const underRing = useIsNarrow() ? "min-w-[90px] items-center" : "min-w-[125px] items-center";
   return (
-    <View accessible className={note === undefined ? underRing : "flex-1"}>
+    <View accessible className="max-w-full">
       <View className="flex-row flex-wrap items-baseline gap-x-1.5">
         <Text variant="heading" weight="bold">
           {value}

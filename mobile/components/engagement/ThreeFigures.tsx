@@ -17,18 +17,23 @@ export const isPast = ({ range, asOf }: CountedPeriod): boolean => range !== nul
 /** Enrolled, attendance and completion, as equals and always in this order. */
 export function ThreeFigures({
   summary,
+  detailed = false,
   ...period
-}: CountedPeriod & { summary: EngagementSummary }): ReactElement {
+}: CountedPeriod & { summary: EngagementSummary; detailed?: boolean }): ReactElement {
   const { t } = useTranslation();
   const words = useWords();
   const change = { counts: summary, isAllTime: !period.range };
-  // One batch is finished or it is not, and its card says which.
-  const meaning = "batchId" in summary ? "" : words.finished(summary, isPast(period));
+  const isOpenBatch = "endDate" in summary && summary.enrolled > summary.finished.enrolled;
+  // One batch is finished or it is not.
+  const meaning =
+    "endDate" in summary
+      ? isOpenBatch && t("engagement.finished.notYet")
+      : words.finished(summary, isPast(period));
   return (
     <View className="-mx-2 flex-row">
       <Figure
         label={t("engagement.figures.enrolled")}
-        note={summary.enrolled > 0 && words.girls(summary)}
+        note={detailed && summary.enrolled > 0 && words.girls(summary)}
         picture={<CountDisc count={summary.enrolled} label={t("engagement.enrolled")} />}
       />
       <Figure
@@ -61,13 +66,13 @@ function Figure(props: {
   children?: ReactNode;
 }): ReactElement {
   return (
-    <View className="flex-1 items-center px-0.5">
+    <View className="flex-1 items-center">
       {props.picture}
       <Text aria-hidden variant="label" weight="semibold" className="max-w-full pt-1.5 text-center">
         {props.label}
       </Text>
       {props.note ? (
-        <Text variant="caption" tone="muted" className="max-w-full text-center">
+        <Text variant="caption" tone="muted" className="-mx-1 self-stretch text-center">
           {props.note}
         </Text>
       ) : null}

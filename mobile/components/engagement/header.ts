@@ -7,7 +7,7 @@ import { useWhen } from "@/queries/clock";
 import type { Engagement } from "@/queries/engagement";
 import { useWords } from "./words";
 
-/** Says what the figures cover and how old they are, and refreshes them. `within` is the district or center. */
+/** Says what the figures cover, and refreshes them. `within` is the district or center; without one, their age fits too. */
 export function useFiguresHeader(
   { choice: { range }, updatedAt, refetch, isFetching }: Engagement<unknown>,
   within?: string,
@@ -20,7 +20,7 @@ export function useFiguresHeader(
   // Even inside a center, a tutor's figures are of their own batches.
   const isPartial = role === "tutor" || (within === undefined && !isHeadOffice(role));
   const covers = inOneLine([within, range && format.range(range), isPartial && words.reach(role)]);
-  const age = updatedAt && t("common.lastUpdated", { when: when.ago(updatedAt) });
+  const age = within === undefined && updatedAt && t("common.lastUpdated", { when: when.ago(updatedAt) });
   return {
     subtitle: [covers, age].filter(Boolean).join("\n"),
     action: { icon: "refresh", label: t("common.refresh"), onPress: refetch, busy: isFetching },

@@ -17,7 +17,7 @@ function statusOf(
   const flag = flags[0] ?? (unmarked.length > 0 ? "not_marked" : waiting.length > 0 && "not_synced");
   if (flag) return { label: t(`engagement.flags.${flag}`), tone: flags[0] ? FLAG_LOOKS[flag].tone : "muted" };
   return running > 0
-    ? { label: t("engagement.states.upToDate"), tone: "good" }
+    ? { label: t("engagement.states.upToDate"), tone: "accent" }
     : { label: idle, tone: "muted" };
 }
 

@@ -51,10 +51,11 @@ const unbroken = (text: string): string => text.replace(/ /g, "\u00a0");
 
 export const toneOfAttendance = (pct: number | null): Tone => (pct === null ? "muted" : attendanceBand(pct));
 
-/** What needs a call is never green, and is as red as its worst flag. */
-export function toneOfSummary({ avgAttendancePct, flags: [worst] }: EngagementSummary): Tone {
+/** What needs a call is never green: red when attendance is the cause, and grey when nobody can vouch for it. */
+export function toneOfSummary({ avgAttendancePct, flags }: EngagementSummary): Tone {
   const tone = toneOfAttendance(avgAttendancePct);
-  return worst && tone !== "low" && tone !== "muted" ? FLAG_LOOKS[worst].tone : tone;
+  if (flags.includes("low_attendance") || flags.includes("falling")) return "low";
+  return tone === "good" && flags.length > 0 ? "muted" : tone;
 }
 
 export interface Words {

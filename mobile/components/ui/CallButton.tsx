@@ -21,7 +21,7 @@ export function CallButton({ name, phone, labelled, className }: Props): ReactEl
     <Button
       icon="call"
       iconOnly={!labelled}
-      variant={labelled ? "primary" : "tinted"}
+      variant="tinted"
       label={t("engagement.call.short")}
       spokenLabel={t("engagement.call.name", { name })}
       onPress={() => Linking.openURL(`tel:+91${phone}`)}

@@ -7,7 +7,7 @@ import { useFormat } from "@/locales/format";
 const SIZES = {
   large: { size: 125, width: 13, fontSize: 24 },
   medium: { size: 90, width: 10, fontSize: 17 },
-  card: { size: 76, width: 8, fontSize: 16 },
+  card: { size: 76, width: 8, fontSize: 15 },
   small: { size: 64, width: 7, fontSize: 13 },
 };
 
@@ -41,7 +41,7 @@ export function Ring({ percent, label, tone = "accent", size: sizeName = "medium
         rounded
         rotation="-90deg"
         // The arc lies under the track, and its edge would show through an empty ring.
-        color={percent === null ? colors.raised : colors[tone]}
+        color={percent ? colors[tone === "muted" ? "outline" : tone] : colors.raised}
         backgroundColor={colors.raised}
       />
       <View className="absolute inset-0 items-center justify-center">
@@ -68,7 +68,7 @@ export function CountDisc({ count, label }: { count: number; label: string }): R
     >
       <NativeText
         maxFontSizeMultiplier={1.15}
-        style={{ color: colors.ink, fontSize: count < 10_000 ? 22 : fontSize, fontWeight: "700" }}
+        style={{ color: colors.ink, fontSize: count < 10_000 ? 20 : fontSize, fontWeight: "700" }}
       >
         {text}
       </NativeText>

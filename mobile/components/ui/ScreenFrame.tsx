@@ -124,15 +124,15 @@ function Pinned({ children }: { children: ReactNode }): ReactElement {
   );
 }
 
-/** Over two lines of the largest text. */
-const TALLEST_TITLE = 96;
+/** Over one line of the largest text, and under two of the smallest. */
+const TALLEST_TITLE = 56;
 
-/** A name that turns out to need more than two lines is set smaller. */
+/** A name that turns out not to fit on one line is set smaller. */
 function Title({ text, pushed }: { text: string; pushed: boolean }): ReactElement {
   const [isLong, setIsLong] = useState(false);
   return (
     <Text
-      variant={!pushed ? "title" : isLong ? "body" : "name"}
+      variant={!pushed ? "title" : isLong ? "heading" : "name"}
       weight={pushed ? "bold" : undefined}
       role="heading"
       maxFontSizeMultiplier={1.3}

@@ -31,6 +31,7 @@ export const engagement = {
   finished: {
     figure: "{{percent}} in finished batches",
     running: "All batches still running",
+    notYet: "Not finished",
     noneThen: "No batch finished then",
   },
   details: {

@@ -33,6 +33,7 @@ export const engagement: typeof english = {
   finished: {
     figure: "खत्म बैचों में {{percent}}",
     running: "सभी बैच चल रहे हैं",
+    notYet: "बैच खत्म नहीं हुआ",
     noneThen: "तब कोई बैच खत्म नहीं हुआ",
   },
   details: {

@@ -2,7 +2,7 @@ import { hasEnded, HELD_DAYS, mayWrite, studentsOfBatch } from "@field/core";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/params";
-import { Caveats, LastLoadedPeriod } from "@/components/engagement/Caveats";
+import { Caveats, LastLoadedPeriod, LastUpdated } from "@/components/engagement/Caveats";
 import { Concerns } from "@/components/engagement/Concerns";
 import { DayStrip } from "@/components/engagement/DayStrip";
 import { FigureDetails } from "@/components/engagement/FigureDetails";
@@ -66,6 +66,7 @@ export function BatchScreen({ route, navigation }: ScreenProps<"EngagementBatch"
             <>
               <Concerns summary={batch} centerId={centerId} />
               <FigureDetails summary={batch} range={range} asOf={center.asOf} />
+              <LastUpdated at={query.updatedAt} />
               {!center.archived && (
                 <SlippingStudents lines={lines} onOpen={({ id }) => openStudent(batchId, id)} />
               )}

@@ -3,7 +3,7 @@ import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import type { ScreenProps } from "@/app/navigation/params";
 import { BatchCard } from "@/components/engagement/Cards";
-import { Caveats, LastLoadedPeriod } from "@/components/engagement/Caveats";
+import { Caveats, LastLoadedPeriod, LastUpdated } from "@/components/engagement/Caveats";
 import { Concerns } from "@/components/engagement/Concerns";
 import { FigureDetails } from "@/components/engagement/FigureDetails";
 import { Filters } from "@/components/engagement/Filters";
@@ -68,6 +68,7 @@ export function CenterScreen({ route }: ScreenProps<"EngagementCenter">): ReactE
             <>
               <Concerns summary={center} centerId={centerId} />
               <FigureDetails summary={center} range={choice.range} asOf={center.asOf} />
+              <LastUpdated at={query.updatedAt} />
               {center.slipping > 0 && (
                 <SlippingLink count={center.slipping} centerId={centerId} classId={choice.skillClass?.id} />
               )}

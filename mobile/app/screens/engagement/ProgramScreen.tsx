@@ -82,7 +82,7 @@ export function ProgramScreen(): ReactElement {
     );
     return (
       <ScreenFrame wide {...header} toolbar={toolbar}>
-        <View className="flex-1 flex-row pr-5">
+        <View className="flex-1 flex-row pr-5 pt-2">
           <View className="w-[360px]">
             <ScrollView>
               <View className="gap-3 px-5 pb-6">{summary}</View>
