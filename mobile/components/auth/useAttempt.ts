@@ -1,4 +1,3 @@
-import { MINUTE_MS } from "@field/core";
 import { RequestError } from "@field/sync";
 import { useRef, useState } from "react";
 import { errorText } from "@/locales/errors";
@@ -16,7 +15,9 @@ interface Attempt {
 function failureText(failure: unknown): string {
   if (!(failure instanceof RequestError && failure.failure === "busy" && failure.retryAfterMs > 0))
     return errorText(failure);
-  const minutes = Math.ceil(failure.retryAfterMs / MINUTE_MS);
+  // The engine caps `retryAfterMs` at an hour, and wrong codes can cost a day.
+  const seconds = Number(failure.reply?.retryAfterSeconds ?? failure.retryAfterMs / 1000);
+  const minutes = Math.ceil(seconds / 60);
   const wait =
     minutes < 60
       ? i18n.t("auth.minutes", { count: minutes })

@@ -152,7 +152,7 @@ test("an edit keeps what another admin changed while the form was open", async (
   });
   await openApp(server.admin, "AdminMetadataForm", { table: "schools", id: school.id });
   await type("State", "Uttar Pradesh");
-  await server.admin.save("schools", { ...school, district: "Hardoi", updatedAt: undefined });
+  await server.admin.save("schools", { id: school.id, district: "Hardoi" });
   await tap("Save");
   await onServer("schools", { id: school.id, district: "Hardoi", state: "Uttar Pradesh" });
 });

@@ -90,18 +90,17 @@ test("an edit keeps what another admin changed while the form was open", async (
     district: "Sitapur",
     state: "UP",
   });
-  await server.admin.call("PATCH", `/admin/users/${id}`, {
-    name: "Renamed",
-    scopes: [{ schoolId: school.id }],
-  });
+  const theirs = { name: "Renamed", status: "disabled" };
+  await server.admin.call("PATCH", `/admin/users/${id}`, { ...theirs, scopes: [{ schoolId: school.id }] });
   await syncNow();
+  await screen.findByText("Disabled: they cannot sign in.");
   await tap("Save");
   await screen.findByText("User updated");
-  const { name, scopes } = await userOnServer(user.email);
-  expect([name, ...scopes.map((scope) => scope.schoolId ?? scope.centerId).sort()]).toEqual([
-    "Renamed",
-    ...[school.id, district.centers[1].id].sort(),
-  ]);
+  const saved = await userOnServer(user.email);
+  expect(saved).toMatchObject(theirs);
+  expect(saved.scopes.map((scope) => scope.schoolId ?? scope.centerId).sort()).toEqual(
+    [school.id, district.centers[1].id].sort(),
+  );
 });
 
 test("disabling someone first lists their groups", async () => {

@@ -1,1 +1,0 @@
-export { useSyncBadge } from "@/contexts/syncBadge";
