@@ -233,7 +233,7 @@ test("assessing, regrouping, the group's report and merging hold in Hindi at 320
   const { addStudents, addGroup, addToGroup, coordinator, level, day } = await createDistrict(server.admin);
   const names = ["आरती देवी", "Aarti Devi", "मोहम्मद अब्दुल रहमान अंसारी सिद्दीक़ी", "Venkatalakshminarasimha Rao"];
   const children = await addStudents(names);
-  await coordinator.save("students", { ...children[0], guardianPhone: "0000012345", updatedAt: undefined });
+  await coordinator.edit("students", children[0], { guardianPhone: "0000012345" });
   const sums = (order) => ({ subject: "numeracy", levelId: level(order, "numeracy").id });
   const group = await addGroup({ name: "सूरज", ...sums(2) });
   await addGroup({ name: "चाँद", ...sums(3), tutorId: null });
@@ -290,7 +290,7 @@ test("assessing, regrouping, the group's report and merging hold in Hindi at 320
   await page.getByRole("dialog").getByRole("button").first().click();
 
   await open(/सूरज/);
-  await phone.tap(/^आरती देवी/);
+  await phone.tap(/^आरती देवी.*ID/);
   await look("student", phone.text("0000012345"));
   await phone.tap("दूसरे रिकॉर्ड से मिलाएँ");
   await look("merge-search", phone.control(/^Aarti Devi/));

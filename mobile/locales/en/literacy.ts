@@ -65,7 +65,7 @@ export const literacy = {
     find: "Find the other record",
     findHelp: "{{name}}, ID {{id}}, is the one that stays.",
     kept: "This record stays",
-    erased: "This one is erased",
+    erased: "This record is erased",
     change: "Change",
     outcome:
       "The record that stays gets the attendance, assessments, groups and batches of both. Where they clash, the later attendance and group count. The other record's name, guardian, phone, date of birth and photo are erased.",

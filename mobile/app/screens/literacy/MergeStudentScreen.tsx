@@ -55,8 +55,6 @@ function MergeSteps({ kept }: { kept: StudentRecord }): ReactElement {
       {otherId ? (
         <>
           <Notice tone="watch" message={t("literacy.merge.outcome")} />
-          <SectionTitle title={t("literacy.merge.kept")} />
-          <StudentProfile {...kept} />
           <SectionTitle
             title={t("literacy.merge.erased")}
             right={
@@ -64,6 +62,8 @@ function MergeSteps({ kept }: { kept: StudentRecord }): ReactElement {
             }
           />
           <OtherProfile studentId={otherId} />
+          <SectionTitle title={t("literacy.merge.kept")} />
+          <StudentProfile {...kept} />
         </>
       ) : (
         <>
