@@ -67,6 +67,25 @@ test.each(Object.keys(ENDINGS))(
   },
 );
 
+test("a registration's photo follows it through a handover, and no other photo does", async () => {
+  const place = await createRunningBatch(server.admin, 1);
+  const own = await place.tutor.save("students", place.studentFields());
+  await place.enrol(place.batch, [own]);
+  const updatedAt = tick();
+  tick();
+  await ENDINGS["a handover"](place);
+  const put = async ({ id }) =>
+    (
+      await place.tutor.request(
+        "PUT",
+        `/students/${id}/photo?updatedAt=${updatedAt}`,
+        Buffer.from([0xff, 0xd8, 0xff]),
+        { "content-type": "image/jpeg" },
+      )
+    ).status;
+  expect([await put(own), await put(own), await put(place.students[0])]).toEqual([200, 200, 403]);
+});
+
 test("a coordinator's mark for a day after she left is refused", async () => {
   const { admin, coordinator, students, markOf, day } = await createRunningBatch(server.admin, 1);
   const marks = [0, 1].map((offset) =>

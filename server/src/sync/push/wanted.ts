@@ -16,6 +16,11 @@ export function* studentLookups(set: WorkingSet, studentId: string): Iterable<Lo
   for (const { batchId } of set.of("enrolments", studentId)) yield ["batches", "id", batchId];
 }
 
+export function* lapseLookups(set: WorkingSet, userId: string): Iterable<Lookup> {
+  for (const { id } of [{ id: userId }, ...set.all("groups"), ...set.all("batches")])
+    yield ["lapses", "id", id];
+}
+
 /** Whether a mark's student is known to exist from its roll alone. Most pushes then need only one statement. */
 export function isOnRoll(set: WorkingSet, row: KeyFields): boolean {
   const enrolment = set.get("enrolments", keyOf("enrolments", row));
@@ -81,6 +86,6 @@ export function wantedBy(set: WorkingSet, actors: Actors, requests: Request[]): 
       )
     )
       return;
-    for (const { id } of [user, ...set.all("groups"), ...set.all("batches")]) yield ["lapses", "id", id];
+    yield* lapseLookups(set, user.id);
   };
 }

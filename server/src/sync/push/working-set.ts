@@ -16,7 +16,7 @@ interface Bookkeeping {
 
 /** Rows as push handles them, with what only the server knows. */
 export type Stored = { [Table in TableName]: Rows[Table] & Bookkeeping } & {
-  students: { creatorLeft: boolean };
+  students: { creatorLeft: boolean; photoAt?: Instant | null };
   attendance: { id: string };
 };
 
