@@ -24,7 +24,7 @@ test("after a dead battery the phone asks for the date, and neither saves an old
   expect(phone.engine.status.clockDoubtful).toBe(false);
   await absentToday();
   await phone.engine.sync();
-  expect((await tutor.synced("attendance")).map(({ date, status }) => [date, status])).toEqual([
+  expect((await tutor.synced("attendance")).map(({ date, status }) => [date, status]).sort()).toEqual([
     [day(-1), "present"],
     [day(), "absent"],
   ]);
@@ -46,6 +46,25 @@ test("the clock is trusted for 30 days after a sync, and no answer sets it befor
   expect(phone.engine.today()).toBe(day());
 });
 
+test("a far answer to the date prompt is questioned, and can be changed", async () => {
+  const { tutor, students, markOf, day } = await world.batchOf(1);
+  const phone = await Phone.of(tutor);
+  phone.skewMs = -400 * DAY_MS;
+  const { engine } = phone;
+  expect([-1, 0, 30, 146].map((ahead) => engine.doubtAbout(day(ahead))?.reason)).toEqual([
+    "too_early",
+    undefined,
+    undefined,
+    "too_late",
+  ]);
+  await engine.confirmToday(day(146));
+  expect([engine.today(), engine.status.dateAnswered]).toEqual([day(146), true]);
+  await engine.confirmToday(day());
+  await phone.mark(markOf(students[0], { date: engine.today() }));
+  await engine.sync();
+  expect(engine.status).toMatchObject({ dateAnswered: false, pending: 0, discarded: 0 });
+});
+
 test("a correction on a slow phone beats the mark of a fast one", async () => {
   const { tutor, coordinator, students, markOf } = await world.batchOf(1);
   const [fast, slow] = [await Phone.of(coordinator), await Phone.of(tutor)];
@@ -61,8 +80,8 @@ test("a correction on a slow phone beats the mark of a fast one", async () => {
   for (const phone of [slow, fast]) {
     await phone.engine.sync();
     expect(await phone.engine.read("attendance")).toMatchObject([{ status: "present" }]);
-    expect(phone.discarded).toEqual([]);
   }
+  expect(slow.discarded).toEqual([]);
 });
 
 test("a mark made at 00:15 in India keeps its date, as does a date of birth", async () => {

@@ -108,7 +108,8 @@ class Engine implements SyncEngine {
       this.download = null;
       this.publishStatus();
       void revokeSignedOut(this.ports);
-      await uploadPhotos(local, connection, progress);
+      const { elsewhere } = await uploadPhotos(local, connection, progress);
+      if (elsewhere) await pullAll(local, connection, progress);
       if (!allAnswered) throw new RequestError("garbled");
     } finally {
       this.download = null;

@@ -83,7 +83,8 @@ test("when Android deletes AsyncStorage, the store's copy is queued again, and t
     "excused",
     "present",
   ]);
-  expect(phone.engine.status).toMatchObject({ pending: 0, discarded: 0 });
+  expect(phone.engine.status.pending).toBe(0);
+  expect(phone.discarded).toMatchObject([{ replacedBy: { status: "excused" } }]);
 });
 
 test("a change that lost to a newer one is listed for 30 days", async () => {

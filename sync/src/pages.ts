@@ -1,4 +1,4 @@
-import { unpackMarks, type PullReply } from "@field/core";
+import { unpackPage, type PullReply } from "@field/core";
 import type { Connection } from "./connection";
 import { RequestError } from "./errors";
 import { isObject, TRANSFER_TIMEOUT_MS } from "./http";
@@ -10,14 +10,14 @@ export async function fetchPage(
   path: string,
   query: QueryParams,
 ): Promise<PullReply> {
-  const { marks, ...page } = await connection.fetch<PullReply>({
+  const { columns, ...page } = await connection.fetch<PullReply>({
     method: "GET",
     path,
-    params: { ...query, compact: true, packed: true },
+    params: { ...query, compact: true, columns: true },
     timeoutMs: TRANSFER_TIMEOUT_MS,
   });
   const { changes, removed, user, cursor, serverTime } = page;
   const isPage = [changes, removed, user].every(isObject) && Date.parse(cursor) && Date.parse(serverTime);
   if (!isPage) throw new RequestError("garbled");
-  return marks ? { ...page, changes: { ...changes, attendance: unpackMarks(marks) } } : page;
+  return columns ? { ...page, changes: unpackPage(columns) } : page;
 }

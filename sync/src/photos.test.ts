@@ -76,10 +76,39 @@ test("a photo whose bytes are gone, or which the server refuses, is listed", asy
     reason: "too_long",
   });
 });
+
+test("an older photo that arrives after a newer one is listed, and the newer stays", async () => {
+  const { tutor, coordinator, students } = await world.batchOf(1);
+  const [early, late] = [await Phone.of(tutor), await Phone.of(coordinator)];
+  await early.engine.savePhoto(students[0].id, jpegOf("older"));
+  await world.pass(60_000);
+  await late.engine.savePhoto(students[0].id, jpegOf("newer"));
+  await late.engine.sync();
+  await early.engine.sync();
+  expect(early.discarded).toMatchObject([{ table: "photos", cause: "conflict" }]);
+  expect(await early.engine.readPhoto((await early.engine.read("students"))[0])).toEqual(jpegOf("newer"));
+});
+
+test("a photo is removed offline, and then from every phone", async () => {
+  const { tutor, coordinator, students } = await world.batchOf(1);
+  const phone = await Phone.of(tutor);
+  await phone.engine.savePhoto(students[0].id, jpegOf("portrait"));
+  await phone.engine.sync();
+  await phone.engine.removePhoto(students[0].id);
+  expect(await phone.engine.readPhoto((await phone.engine.read("students"))[0])).toBeNull();
+  await phone.engine.sync();
+  expect(await coordinator.synced("students")).toMatchObject([{ photoPath: null }]);
+  await phone.expectSameAsFresh();
+});
+
 test("the phone keeps the 200 photos that it got last", async () => {
   const { tutor, students } = await world.batchOf(201);
   const phone = await Phone.of(tutor);
   for (const { id } of students) await phone.engine.savePhoto(id, jpegOf(`portrait of ${id}`));
+  await phone.engine.sync();
+  // Those that it took are also sent work, until the second sync after 14 days.
+  await world.pass(15 * DAY_MS);
+  await phone.engine.sync();
   await phone.engine.sync();
   const kept = students.map(({ id }) => phone.holds(`portrait of ${id}`));
   expect(kept).toEqual([false, ...Array(200).fill(true)]);

@@ -1,5 +1,5 @@
 // Photos queue in the Outbox like any change, but go up one by one, after the pull, so that none holds back a mark.
-import { LIMITS, mayWrite, toInstant, type HistoryMark, type Instant, type Student } from "@field/core";
+import { LIMITS, mayWrite, toInstant, type PhotoReply, type Student } from "@field/core";
 import type { Connection } from "./connection";
 import { InvalidChange, isRefusal, RequestError, StorageError } from "./errors";
 import { TRANSFER_TIMEOUT_MS } from "./http";
@@ -9,14 +9,6 @@ import { isAfterRestore } from "./restore";
 import type { DiscardCause } from "./types";
 
 const FINAL_STATUSES = [400, 403, 404, 413, 415];
-
-interface PhotoReply {
-  photoPath: string | null;
-  /** The server has a later photo, or a later removal. */
-  lost?: true;
-  updatedAt?: Instant;
-  history?: HistoryMark;
-}
 
 const itemsOf = (local: Local, studentId: string): PhotoItem[] =>
   local.outbox.photoItems.filter(({ payload }) => payload.studentId === studentId);
@@ -68,11 +60,13 @@ export async function readPhoto(
   return local.erased.has(id) ? null : jpeg;
 }
 
+/** `elsewhere`: one was for a record that is gone, and may have landed on the one that it was merged into. */
 export async function uploadPhotos(
   local: Local,
   connection: Connection,
   onProgress: () => void,
-): Promise<void> {
+): Promise<{ elsewhere: boolean }> {
+  let elsewhere = false;
   let failure: RequestError | undefined;
   // Those that failed most go last, so that one that always times out cannot starve the rest.
   const waiting = [...local.outbox.photoItems].sort((a, b) => a.attempts - b.attempts);
@@ -82,6 +76,8 @@ export async function uploadPhotos(
     const items = itemsOf(local, studentId);
     try {
       await upload(local, connection, items);
+      const students = await local.inTurn(() => local.store.read("students", { id: studentId }));
+      elsewhere ||= students.length === 0;
       onProgress();
     } catch (error) {
       if (!(error instanceof RequestError)) throw error;
@@ -91,6 +87,7 @@ export async function uploadPhotos(
     }
   }
   if (failure) throw failure;
+  return { elsewhere };
 }
 
 /** Sends only the latest of one student's photos, which settles the earlier ones too. */
@@ -109,7 +106,11 @@ async function upload(local: Local, connection: Connection, items: PhotoItem[]):
     reply = await connection.fetch({
       ...(jpeg ? { method: "PUT", file: { type: "image/jpeg", bytes: jpeg } } : { method: "DELETE" }),
       path: `/students/${studentId}/photo`,
-      params: { updatedAt: latest.savedAt, history: local.store.notes.history },
+      params: {
+        updatedAt: latest.savedAt,
+        history: local.store.notes.history,
+        afterRestore: isAfterRestore(local) || undefined,
+      },
       timeoutMs: 2 * TRANSFER_TIMEOUT_MS,
     });
   } catch (error) {

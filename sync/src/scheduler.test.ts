@@ -100,3 +100,30 @@ test("a request that hangs times out, and meanwhile the phone reads and saves", 
   expect(phone.engine.status).toMatchObject({ phase: "idle", pending: 0 });
   expect(await tutor.synced("attendance")).toHaveLength(2);
 });
+
+test.for([429, 503])(
+  "a %i with Retry-After is left alone for that long, unless the user asks",
+  async (status) => {
+    const { tutor, students, markOf } = await world.batchOf(2);
+    const phone = await Phone.of(tutor);
+    phone.link.interference = async () => {
+      // A save's timer fires while the request is still in flight.
+      await phone.mark(markOf(students[0]));
+      phone.timers.advance(1000);
+      return { status, headers: { "retry-after": "90" }, body: { error: "busy" } };
+    };
+    await phone.engine.sync();
+    expect(phone.engine.status.nextRetryAt).toBe(toInstant(phone.engine.now() + 90_000));
+    await phone.mark(markOf(students[1]));
+    phone.engine.setOnline(false);
+    phone.engine.setOnline(true);
+    await phone.wait(89_999);
+    expect(phone.link.calls).toHaveLength(1);
+    await phone.wait(1);
+    expect(phone.link.calls).toHaveLength(2);
+
+    phone.link.interference = clear;
+    await phone.engine.sync();
+    expect(phone.engine.status).toMatchObject({ phase: "idle", pending: 0 });
+  },
+);

@@ -1,10 +1,11 @@
 // One seed: five phones work, sync and fail at random, and other things happen while their requests are in flight.
-import { DAY_MS } from "@field/core";
+import { DAY_MS, dayAt } from "@field/core";
 import { eq } from "drizzle-orm";
 import { deepEqual } from "node:assert/strict";
 import { users } from "../../../server/src/db/schema";
 import { beginHistory } from "../../../server/src/sync/history";
 import type { Backend } from "../../../server/test/client";
+import { IST } from "../../../server/test/district";
 import { backUp } from "../backup";
 import { diceOf, type Dice } from "../dice";
 import type { Call } from "../link";
@@ -179,7 +180,7 @@ export class Simulation {
 
   async freshFor(phone: Phone) {
     const { organisation } = this;
-    const moment = `${phone.session.user.id} ${this.step} ${this.writes}`;
+    const moment = `${phone.session.user.id} ${this.step} ${this.writes} ${dayAt(this.backend.now(), IST)}`;
     organisation.setLimits();
     if (!this.fresh.has(moment)) this.fresh.set(moment, await phone.fresh());
     organisation.setLimits(this.calm ? {} : this.limits);
@@ -219,9 +220,13 @@ export class Simulation {
       if (round > 12) throw new Error("Some work never left the Outbox");
       const before = left;
       left = await this.syncEveryone();
-      if (left >= before) organisation.clock.time += 15 * DAY_MS;
+      if (left < before) continue;
+      this.log("15 days pass");
+      organisation.clock.time += 15 * DAY_MS;
     }
+    // An erasure that was made again last has yet to reach those who share a phone.
     if (this.restores > 0) await this.admin.sync();
+    if (this.restores > 0 && model.everErased.size > 0) await this.syncEveryone();
     const erased = [...model.server.erased].flatMap((id) => model.recordsOf(id));
     for (const handset of this.handsets) {
       await handset.syncToTheEnd();
