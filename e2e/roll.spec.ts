@@ -97,7 +97,7 @@ test("a double tap saves a roll and a session log once, and minutes may be in De
   await phone.home();
   await expect(phone.badge).toContainText("4 pending");
 
-  const pushed = phone.page.waitForRequest("**/sync/push");
+  const pushed = phone.page.waitForRequest(/\/sync\/push/);
   await phone.goOnline();
   expect((await pushed).postDataJSON().items).toHaveLength(4);
   await expect(phone.badge).toContainText("0 pending");

@@ -11,6 +11,8 @@ export interface Enrolled {
   student: Student;
 }
 
+const isDeleted = ({ status }: Student): number => Number(status === "deleted");
+
 /** By name, with deleted students last: their enrolments still count. */
 export function useEnrolled(batchId: string): RowsQuery<Enrolled[]> {
   return useRows(
@@ -19,12 +21,12 @@ export function useEnrolled(batchId: string): RowsQuery<Enrolled[]> {
       const rows = await source.read("enrolments", { batchId });
       const enrolments = new Map(rows.map((row) => [row.studentId, row]));
       const students = await source.read("students", { id: [...enrolments.keys()] });
-      return sortedByName(students, ({ name, status }) => `${status === "deleted" ? 1 : 0} ${name}`).flatMap(
-        (student) => {
+      return sortedByName(students, ({ name }) => name)
+        .sort((a, b) => isDeleted(a) - isDeleted(b))
+        .flatMap((student) => {
           const enrolment = enrolments.get(student.id);
           return enrolment ? [{ enrolment, student }] : [];
-        },
-      );
+        });
     },
     { slice: { batchId, tables: ["students", "enrolments"] } },
   );

@@ -3,6 +3,7 @@ import type { RowSource } from "@field/sync";
 import type { GroupOrBatch } from "@/app/navigation/params";
 import { useFormat, type Format } from "@/locales/format";
 import { readBatchNames } from "./batchNames";
+import { readGroupNames } from "./groupNames";
 import { useRows, type RowsQuery } from "./rows";
 
 /** A group or batch, as staff name it. */
@@ -26,11 +27,17 @@ const siteOf = (site?: { name: string; archived: boolean }): Pick<NamedPlace, "s
   siteArchived: site?.archived ?? false,
 });
 
-export async function nameGroups(source: RowSource, groups: Group[]): Promise<NamedPlace[]> {
+export async function nameGroups(source: RowSource, format: Format, groups: Group[]): Promise<NamedPlace[]> {
   const schools = byId(await source.read("schools", { id: groups.map(({ schoolId }) => schoolId) }));
+  const names = new Map<string, string>();
+  // A school at a time, since the school's name stands beside the group's anyway.
+  for (const schoolId of schools.keys()) {
+    const active = (await source.read("groups", { schoolId })).filter(({ archived }) => !archived);
+    for (const [id, name] of await readGroupNames(source, format, active)) names.set(id, name);
+  }
   return groups.map((group) => ({
     place: { groupId: group.id },
-    name: group.name,
+    name: names.get(group.id) ?? group.name,
     ...siteOf(schools.get(group.schoolId)),
     batch: null,
     staffIds: staffOfGroup(group),
@@ -59,7 +66,7 @@ export function usePlace({ groupId, batchId }: GroupOrBatch): RowsQuery<NamedPla
   const format = useFormat();
   return useRows(["place", groupId ?? batchId, format.language], async (source) => {
     const [named] = groupId
-      ? await nameGroups(source, await source.read("groups", { id: groupId }))
+      ? await nameGroups(source, format, await source.read("groups", { id: groupId }))
       : await nameBatches(source, format, await source.read("batches", { id: batchId }));
     return named ?? null;
   });

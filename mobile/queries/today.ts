@@ -15,6 +15,12 @@ import { useFormat } from "@/locales/format";
 import { byId, nameBatches, nameGroups, type NamedBatch, type NamedPlace } from "./places";
 import { useRows, useTable, type RowsQuery } from "./rows";
 
+const bySiteThenName = <Named extends NamedPlace>(places: Named[]): Named[] =>
+  sortedByName(
+    sortedByName(places, ({ name }) => name),
+    ({ site }) => site,
+  );
+
 type DueRoll = NamedPlace & { studentIds: string[] };
 
 /** The groups, and the batches with class on `day`, that have anyone to mark: the user's own first. */
@@ -26,7 +32,10 @@ function useDueRolls(day: Day): RowsQuery<DueRoll[]> {
     async (source) => {
       const groups = (await source.read("groups")).filter(({ archived }) => !archived);
       const batches = (await source.read("batches")).filter((batch) => isClassDay(batch, day));
-      const places = [...(await nameBatches(source, format, batches)), ...(await nameGroups(source, groups))];
+      const places = [
+        ...(await nameBatches(source, format, batches)),
+        ...(await nameGroups(source, format, groups)),
+      ];
       const rows = new Map(
         places.map(({ place }) => [
           placeIdOf(place),
@@ -44,10 +53,8 @@ function useDueRolls(day: Day): RowsQuery<DueRoll[]> {
         const studentIds = ofPlace ? [...expectedOn(day, ofPlace, (id) => inactive.get(id)?.status)] : [];
         return studentIds.length > 0 && !named.siteArchived ? [{ ...named, studentIds }] : [];
       });
-      return sortedByName(
-        due,
-        ({ staffIds, site, name }) => `${staffIds.includes(userId) ? 0 : 1} ${site} ${name}`,
-      );
+      const isOthers = ({ staffIds }: DueRoll): number => Number(!staffIds.includes(userId));
+      return bySiteThenName(due).sort((a, b) => isOthers(a) - isOthers(b));
     },
     { keepPrevious: true },
   );
@@ -87,7 +94,7 @@ export function useBatchesToClose(day: Day): RowsQuery<(NamedBatch & { open: num
       format,
       ended.filter(({ id }) => open.has(id)),
     );
-    return sortedByName(named, ({ site, name }) => `${site} ${name}`)
+    return bySiteThenName(named)
       .filter(({ siteArchived }) => !siteArchived)
       .map((entry) => ({ ...entry, open: open.get(entry.batch.id) ?? 0 }));
   });

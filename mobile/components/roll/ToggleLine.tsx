@@ -39,7 +39,7 @@ export function ToggleLine<Value extends string>(props: Props<Value>): ReactElem
     hasNamesake && inOneLine([student.guardianName, t("skills.batch.id", { id: shortId(student.id) })]);
   const caption = inOneLine([telling, detail]);
   const current = options.find((option) => option.value === value);
-  const size = below ? "flex-1" : options.length > 2 ? "w-[60px]" : "w-[80px]";
+  const size = below ? "flex-1" : options.length > 2 ? "w-[60px]" : "w-[88px]";
   return (
     <View className={`min-h-14 gap-1 rounded-xl bg-card p-1 ${below ? "" : "flex-row items-center"}`}>
       <View className={`py-0.5 pl-2 ${below ? "" : "flex-1"}`}>

@@ -11,14 +11,14 @@ import {
   DateField,
   FormScreen,
   NumberField,
+  PhoneField,
   SelectField,
   TextField,
+  useDraft,
   useZodForm,
   WithRecord,
   type Option,
 } from "@/components/ui";
-import { PhoneField } from "@/components/ui/form/fields";
-import { useDraft } from "@/components/ui/form/useDraft";
 import { useEngine } from "@/contexts/services";
 import { inOneLine, useFormat } from "@/locales/format";
 import { useToday } from "@/queries/clock";

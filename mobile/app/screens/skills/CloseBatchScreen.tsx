@@ -3,8 +3,16 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { useNav, type ScreenProps } from "@/app/navigation/params";
 import { ToggleLine } from "@/components/roll/ToggleLine";
-import { Button, EmptyState, ListScreen, Notice, Text, useLeaveGuard, WithRecord } from "@/components/ui";
-import { useDraft } from "@/components/ui/form/useDraft";
+import {
+  Button,
+  EmptyState,
+  ListScreen,
+  Notice,
+  Text,
+  useDraft,
+  useLeaveGuard,
+  WithRecord,
+} from "@/components/ui";
 import { useFormat } from "@/locales/format";
 import { useBatch, useBatchMarks, useEnrolled, type Enrolled } from "@/queries/batch";
 import type { NamedBatch } from "@/queries/places";

@@ -12,10 +12,10 @@ import {
   LoadingState,
   Row,
   SearchBox,
+  useDraft,
   useLeaveGuard,
   WithRecord,
 } from "@/components/ui";
-import { useDraft } from "@/components/ui/form/useDraft";
 import { useBatch } from "@/queries/batch";
 import { useCenterSearch } from "@/queries/centerSearch";
 import { useToday } from "@/queries/clock";

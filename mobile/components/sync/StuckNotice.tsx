@@ -1,1 +1,0 @@
-export { SyncNotices as StuckNotice } from "./SyncNotices";
