@@ -78,7 +78,7 @@ test("Deletion request", async ({ server, phone, newPhone }) => {
     await refreshed;
     for (const count of ["Schools: 1", "Cohorts: 0", "Students: 2", "Active tutors: 2"])
       await expect(office.control(count, "group")).toBeVisible();
-    await expect(office.text("1 present of 1")).toBeVisible();
+    await expect(office.text("Present 1 of 1 times")).toBeVisible();
     await expect(office.text("1 student moved up a level")).toBeVisible();
   }
   await office.signIn(server.admin);

@@ -15,7 +15,6 @@ import {
 } from "node:fs";
 import { availableParallelism } from "node:os";
 import { join } from "node:path";
-import { addServiceWorker, precompress } from "./offline.js";
 import { expo, readJson, ROOT } from "./run.js";
 
 const NOT_INPUT = /^(\..*|node_modules|android|ios|dist|test|.*\.test\.tsx?)$/;
@@ -61,6 +60,8 @@ const PARTS = {
         expo(["export", "--platform", "web", "--output-dir", join(ROOT, draft), ...EVERY_CORE], {
           stdio: "pipe",
         });
+        // Workbox is slow to load, and most starts build nothing.
+        const { addServiceWorker, precompress } = await import("./offline.js");
         await addServiceWorker(draft);
         precompress(draft);
       }),

@@ -1,4 +1,4 @@
-import { ApiError, InvalidChange, StorageError } from "@field/sync";
+import { RequestError, InvalidChange, StorageError } from "@field/sync";
 import { act, renderHook } from "@testing-library/react-native";
 import { en } from "./en";
 import { errorText, reasonText } from "./errors";
@@ -59,8 +59,8 @@ test("dates, figures and labels follow the language, and a label falls back to E
 });
 
 test("an error is worded by its most exact known cause", () => {
-  expect(errorText(new ApiError("refused", 404, { error: "not_invited" }))).toBe(en.errors.not_invited);
-  expect(errorText(new ApiError("server", 500, { error: "constructor" }))).toBe(en.errors.server);
+  expect(errorText(new RequestError("refused", 404, { error: "not_invited" }))).toBe(en.errors.not_invited);
+  expect(errorText(new RequestError("server", 500, { error: "constructor" }))).toBe(en.errors.server);
   expect(errorText(new InvalidChange("students", "age_range"))).toBe(en.errors.age_range);
   expect(errorText(new StorageError(null))).toBe(en.errors.storage);
   expect(errorText(new TypeError("undefined is not a function"))).toBe(en.errors.unexpected);

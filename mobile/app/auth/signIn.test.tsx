@@ -21,6 +21,8 @@ import { ports } from "@/utils/ports";
 import { answering, clear, down } from "../../../sync/test/link";
 
 const inDevanagari = (digits) => digits.replace(/\d/g, (digit) => "०१२३४५६७८९"[digit]);
+/** React Native hands on Android's exception as the request's text. */
+const untrusted = () => Promise.reject({ config: {}, request: { responseText: "Chain validation failed" } });
 const home = () => screen.findByRole("heading", { name: "Home" });
 
 async function askForCode(email) {
@@ -62,6 +64,7 @@ test.each([
   ["too many tries", "asha@example.org", answering(429, { error: "too_many_requests" }), /^Too many tries/],
   ["mail down", "asha@example.org", answering(503, { error: "mail_unavailable" }), /could not be emailed/],
   ["a Wi-Fi portal", "asha@example.org", answering(200, "<html>"), /did not come from the app's server/],
+  ["a wrong clock", "asha@example.org", untrusted, /Check this phone's date and time/],
   ["offline", "asha@example.org", down, "No connection to the server."],
 ])("%s is said beside the field, which keeps its text", async (_name, email, interference, message) => {
   await openApp();
