@@ -92,7 +92,7 @@ test("A director prints the funder's report on A4 in both languages, for 12 cent
   expect(hindi.fonts).toContain("Devanagari");
 
   await multiplyCenters(phone.page, 25);
-  await phone.tap("Last 30 days", "radio");
+  await phone.choose("Period", "Last 30 days");
   await expect(phone.text(/^300 centers/)).toBeVisible();
   await phone.tap("English", "radio");
   const long = await print(phone, "Make the PDF", "funder-300");

@@ -72,7 +72,7 @@ test("LibreOffice opens every kind of CSV with Hindi intact, and runs no formula
   await phone.home();
   await phone.tab("Literacy");
   await phone.tap("Import or export");
-  await download("exported-students", /^Export/);
+  await download("exported-students", "Export all children");
   const [chooser] = await Promise.all([phone.page.waitForEvent("filechooser"), phone.tap("Choose a file")]);
   const sheet = `Name,Gender,Date of birth,Grade,Guardian\n"${FORMULA}",F,never,4,"${HINDI}"\n`;
   await chooser.setFiles({ name: "list.csv", mimeType: "text/csv", buffer: Buffer.from(sheet) });

@@ -1,5 +1,5 @@
 import { DAY_MS } from "@field/core";
-import { fireEvent, screen, waitFor } from "@testing-library/react-native";
+import { fireEvent, screen, waitFor, within } from "@testing-library/react-native";
 import { formatIn } from "@/locales/format";
 import { cachedFiles } from "@/test/cacheFolder";
 import {
@@ -116,8 +116,8 @@ test("a short period is drawn by day, and children are counted in whole numbers"
   await openApp(district.coordinator, "Dashboard");
   const chart = await screen.findByLabelText(/^Students who moved up, by week/);
   fireEvent(chart, "layout", { nativeEvent: { layout: { width: 280 } } });
-  await screen.findByText("3");
-  expect(screen.queryByText(/^\d\.0$/)).toBeNull();
+  const axis = await within(chart).findAllByText(/\d/);
+  expect(axis.map(({ children }) => children.join("")).sort()).toEqual(["0", "1", "2", "3", "4"]);
 
   await tap("Custom", "radio");
   await pickDate("From", district.day(-6));

@@ -2,6 +2,7 @@ import { screen, waitFor } from "@testing-library/react-native";
 import { printToFileAsync } from "expo-print";
 import { shareAsync } from "expo-sharing";
 import {
+  choose,
   createDistrict,
   engine,
   goTo,
@@ -76,7 +77,7 @@ test("the funder's page counts a child once, keeps names as text and names no pe
 
 test("it follows the period, is made in the other language, and works offline from saved figures", async () => {
   await openApp(district.coordinator, "FunderReport");
-  await tap("Last 30 days", "radio");
+  await choose("Period", "Last 30 days");
   await screen.findByText("1 center · 1 district");
   await setOnline(false);
   await restartApp();
@@ -85,7 +86,7 @@ test("it follows the period, is made in the other language, and works offline fr
   const { text } = await shared("Make the PDF");
   expect(rowsOf(text).at(-1)).toBe("कुल 3 2 1 3 66.7% 0.0% —");
   expect(text).toContain("आँकड़े रोज़ बदलते हैं");
-  await tap("Last week", "radio");
+  await choose("Period", "Last week");
   await screen.findByText("Not loaded on this phone");
   expect(screen.queryByText("Make the PDF")).toBeNull();
 });
