@@ -88,7 +88,7 @@ test("A director prints the funder's report on A4 in both languages, for 12 cent
   await phone.tap("हिन्दी", "radio");
   const hindi = await print(phone, "Make the PDF", "funder-hi");
   expect(hindi.pages).toBeLessThanOrEqual(2);
-  expect(hindi.text).toContain("कुल");
+  expect(hindi.text).toContain("बच्चों ने हिस्सा लिया");
   expect(hindi.fonts).toContain("Devanagari");
 
   await multiplyCenters(phone.page, 25);

@@ -55,7 +55,7 @@ test("LibreOffice opens every kind of CSV with Hindi intact, and runs no formula
   await phone.tap(/^Engagement/);
   for (const by of ["center", "batch"]) {
     await phone.tap("Share report");
-    await download(`by-${by}`, `By ${by}`);
+    await download(`by-${by}`, `CSV by ${by}`);
   }
 
   await phone.home();

@@ -10,7 +10,7 @@ import type { QueryParams, SliceRequest } from "@field/sync";
 import { useMemo } from "react";
 import { useEngine } from "@/contexts/services";
 import { useFormat } from "@/locales/format";
-import { shareTextFile } from "@/utils/shareFile";
+import { shareFile } from "@/utils/shareFile";
 import { useProgramEngagement } from "./engagement";
 import { useServerFigures } from "./figures";
 import { useRows, type RowsQuery } from "./rows";
@@ -49,7 +49,7 @@ export function useShareServerCsv(): (fileName: string, path: string, params: Qu
   const { language } = useFormat();
   return async (fileName, path, params) => {
     const csv = await engine.api.getText(path, { ...params, language });
-    await shareTextFile(fileName, BYTE_ORDER_MARK + csv, "text/csv");
+    await shareFile(fileName, BYTE_ORDER_MARK + csv, "text/csv");
   };
 }
 

@@ -3,7 +3,7 @@ import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Card, Icon, Text } from "@/components/ui";
-import { useFormat } from "@/locales/format";
+import { inOneLine, useFormat } from "@/locales/format";
 import type { Metadata } from "@/queries/metadata";
 
 const TILES = [
@@ -53,7 +53,7 @@ export function CohortNames({
     if (names.length === 0) return [];
     return (
       <Text key={program.id} variant="caption" tone="muted">
-        {t("dashboard.cohortsOf", { program: format.label(program), names: names.join(", ") })}
+        {t("dashboard.cohortsOf", { program: format.label(program), names: inOneLine(names) })}
       </Text>
     );
   });

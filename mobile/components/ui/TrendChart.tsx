@@ -112,9 +112,9 @@ export function TrendChart({ label, points, second, unit = "percent", height = 1
           />
         )}
       </View>
-      <View aria-hidden className="flex-row justify-between" style={{ marginLeft: AXIS_WIDTH }}>
+      <View aria-hidden className="flex-row justify-between gap-2" style={{ marginLeft: AXIS_WIDTH }}>
         {ticks.map((tick, index) => (
-          <Text key={index} variant="caption" tone="muted">
+          <Text key={index} variant="caption" tone="muted" className="shrink">
             {tick.label}
           </Text>
         ))}

@@ -3,7 +3,6 @@ import {
   countMarks,
   isWithin,
   mondayOf,
-  shortId,
   startOfStep,
   stepsOf,
   studentsWhoWent,
@@ -276,7 +275,7 @@ describe("two districts", () => {
       String(await staff.get("/dashboards/levels", query))
         .trim()
         .split("\r\n");
-    const school = `Sitapur,GPS Khairabad,,${shortId(south.school.id)}`;
+    const school = `Sitapur,GPS Khairabad,,${south.school.id}`;
     expect(await lines(south.coordinator)).toEqual([
       "District,School,UDISE code,School ID,Subject,Order,Level,Children at baseline,Children now,Assessed from,Assessed to",
       `${school},Literacy,1,Beginner,1,0,,`,

@@ -1,4 +1,4 @@
-import { compareText, csvFile, shortId, sortedByName, type Language } from "@field/core";
+import { compareText, csvFile, sortedByName, type Language } from "@field/core";
 import type { Context } from "../context";
 import { readTogether } from "../db/json";
 import { rowsWhere } from "../db/synced";
@@ -34,7 +34,7 @@ export function levelsCsv(
               school.district,
               school.name,
               school.udiseCode,
-              shortId(school.id),
+              school.id,
               words[level.subject],
               level.order,
               label,

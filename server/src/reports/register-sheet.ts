@@ -3,7 +3,6 @@ import {
   countMarks,
   csvFile,
   MARK_STATUSES,
-  shortId,
   sortedByName,
   type CsvRow,
   type Day,
@@ -42,7 +41,8 @@ export function registerSheet(
       const counts = count(statuses);
       return [
         student.status === "deleted" ? words.deletedStudent : student.name,
-        shortId(student.id),
+        // Whole, since a spreadsheet takes a short ID such as 12345e67 for a number.
+        student.id,
         ...statuses.map((status) => status && LETTERS[status]),
         ...MARK_STATUSES.map((status) => counts[status]),
         attendancePct(counts) ?? "—",

@@ -1,4 +1,4 @@
-import { daysOf, MOST_REGISTER_DAYS, shortId } from "@field/core";
+import { daysOf, MOST_REGISTER_DAYS } from "@field/core";
 import fc from "fast-check";
 import { randomUUID } from "node:crypto";
 import Papa from "papaparse";
@@ -58,7 +58,7 @@ describe("one district", () => {
   });
 
   test("a batch's register is children by days, with totals", async () => {
-    const [asha, bablu, chand] = students.map(({ id }) => shortId(id));
+    const [asha, bablu, chand] = students.map(({ id }) => id);
     const where = ["Digital basics · Morning", "Rampur"];
     expect(await readRegister(district.tutor, { batchId: batch.id, ...range })).toEqual([
       ["Name", "ID", ...daysOf(range), "Present", "Absent", "Excused", "Attendance %", "Batch", "Center"],

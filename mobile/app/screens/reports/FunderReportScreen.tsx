@@ -3,7 +3,6 @@ import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Caveats, SettlingNotice } from "@/components/engagement/Caveats";
 import { Filters } from "@/components/engagement/Filters";
-import { useWords } from "@/components/engagement/words";
 import { funderPage } from "@/components/reports/funderPage";
 import { FunderPreview } from "@/components/reports/FunderPreview";
 import { funderTotals } from "@/components/reports/funderTotals";
@@ -15,9 +14,9 @@ import { printPage } from "@/utils/printPage";
 
 export function FunderReportScreen(): ReactElement {
   const { t } = useTranslation();
-  const words = useWords();
+  const format = useFormat();
   const { role } = useUser();
-  const [language, setLanguage] = useState<Language>(useFormat().language);
+  const [language, setLanguage] = useState<Language>(format.language);
   const query = useFunderFigures();
   const { data, choice } = query;
   const { range, program, skillClass } = choice;
@@ -31,7 +30,7 @@ export function FunderReportScreen(): ReactElement {
   return (
     <Screen
       title={t("reports.funder.title")}
-      subtitle={words.period(range)}
+      subtitle={range && format.range(range)}
       toolbar={<Filters choice={choice} />}
       onRefresh={query.refetch}
       footer={

@@ -122,5 +122,5 @@ test("the register warns of names, shows old logs, and holds this phone's unsent
   await setOnline(true);
   const { name, text } = await shared("Share the register (CSV)");
   expect(name).toBe(`register-${day(-1)}-to-${day()}.csv`);
-  expect(text).toMatch(/^\ufeffName,ID,.*\r\nAsha Verma,\w{8},P,E,1,0,1,100,/);
+  expect(text).toMatch(/^\ufeffName,ID,.*\r\nAsha Verma,[\w-]+,P,E,1,0,1,100,/);
 });
