@@ -5,7 +5,7 @@ import { Button, Notice } from "@/components/ui";
 import { Checkbox } from "@/components/ui/Checkbox";
 import { useFormat } from "@/locales/format";
 import type { ImportChoices, ImportSend } from "@/queries/imports";
-import { shareTextFile } from "@/utils/shareFile";
+import { shareFile } from "@/utils/shareFile";
 import { ColumnsCard } from "./ColumnsCard";
 import { refusedFile } from "./words";
 
@@ -54,7 +54,7 @@ export function ImportSummary({ sent, reply, onChoose }: Props): ReactElement {
           <Button
             icon="download-outline"
             label={t("imports.getRefused", { count: refused, rows: format.count(refused) })}
-            onPress={() => shareTextFile("refused-rows.csv", refusedFile(reply, format), "text/csv")}
+            onPress={() => shareFile("refused-rows.csv", refusedFile(reply, format), "text/csv")}
           />
         </Notice>
       )}

@@ -2,10 +2,10 @@ import { IMPORT_LIMITS } from "@field/core";
 import { act, screen, waitFor } from "@testing-library/react-native";
 import { i18n } from "@/locales/i18n";
 import { choose, chooseDocument, createDistrict, link, openApp, server, setOnline, tap } from "@/test/app";
-import { shareTextFile } from "@/utils/shareFile";
+import { shareFile } from "@/utils/shareFile";
 import { only } from "../../../../sync/test/link";
 
-jest.mock("@/utils/shareFile", () => ({ shareTextFile: jest.fn() }));
+jest.mock("@/utils/shareFile", () => ({ shareFile: jest.fn() }));
 
 async function openWith(...rows) {
   const district = await createDistrict(server.admin);
@@ -69,7 +69,7 @@ test("the refused rows come back in Hindi, as a file that the import reads", asy
   await act(() => i18n.changeLanguage("hi"));
   await tap("फ़ाइल चुनें");
   await tap("गलती वाली लाइन की फ़ाइल लें");
-  const text = jest.mocked(shareTextFile).mock.lastCall[1];
+  const text = jest.mocked(shareFile).mock.lastCall[1];
   expect(text).toContain(`कक्षा: ${i18n.t("errors.grade_range")}`);
   chooseDocument("fixed.csv", text.replace(",14,", ",4,"));
   await tap("दूसरी फ़ाइल चुनें");
@@ -86,7 +86,7 @@ test("an export is shared with the mark that Excel needs for Hindi", async () =>
   });
   await tap("Export GPS Khairabad");
   await waitFor(() =>
-    expect(shareTextFile).toHaveBeenLastCalledWith(
+    expect(shareFile).toHaveBeenLastCalledWith(
       expect.stringMatching(/^students-/),
       expect.stringMatching(/^\ufeffID,Name,.*\r\n.*,सीमा,/),
       "text/csv",
