@@ -35,8 +35,11 @@ export async function takeAnswers(
 }
 
 /** Sent again with the time that it had, an item wins and loses as it did. */
-const withStamp = (item: RowItem, { updatedAt }: PushResult): RowItem =>
-  updatedAt ? { ...item, payload: { ...item.payload, updatedAt } } : item;
+function withStamp(item: RowItem, { updatedAt = item.payload.updatedAt, row }: PushResult): RowItem {
+  // Enrolling again changed nothing, and must not come to outdate the status that it found.
+  const found = item.table === "enrolments" && item.op === "insert" && row && row.updatedAt < updatedAt;
+  return { ...item, payload: { ...item.payload, updatedAt: found ? row.updatedAt : updatedAt } };
+}
 
 function storeEditOf(item: RowItem, { result, row, gone }: PushResult): RowEdit | null {
   if (row) return { table: item.table, row: item.table === "attendance" ? withoutId(row as Mark) : row };
@@ -62,6 +65,10 @@ function refusalOf(
   if (result === "forbidden") return { ...item, cause: reason, field: field ?? null };
   // What is sent again and loses was overtaken after it was stored, which is ordinary work.
   if (result === "ok" || item.resent) return null;
-  if (item.table === "attendance") return replacedMark(item, row as Mark | undefined);
+  if (item.table === "attendance") {
+    // `row` is as it stands now, and may have come to agree since.
+    const [own, stored] = [item.payload as Mark, row as Mark | undefined];
+    return item.op !== "delete" && stored?.status === own.status ? null : replacedMark(item, stored);
+  }
   return { ...item, cause: "conflict", field: null, lost };
 }

@@ -96,7 +96,7 @@ export class Handset {
     const { phone } = this;
     const { dice, organisation, model } = this.simulation;
     if (phone.engine.status.clockDoubtful) await this.confirmToday();
-    const work = await chooseWork(phone.engine, dice, organisation);
+    const work = await chooseWork(phone.engine, dice, organisation, this.simulation.isSteady);
     if (!work) return;
     this.simulation.log(`${this.name}: ${work.task}`);
     const before = await shownBy(phone.engine);

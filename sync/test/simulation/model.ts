@@ -126,16 +126,21 @@ export class Model {
         `${name} changes only what was touched`,
       );
 
-      const { result, reason, retry } = results[index];
+      const { result, reason, retry, row } = results[index];
+      const agrees =
+        result === "conflict" && table === "attendance" && row?.status === (save.values.status ?? null);
+      if (agrees) save.mustTell = false;
       if (save.receipt) {
         equal(result, save.receipt, "once: a repeat has the same result");
         continue;
       }
       const time = Math.min(Date.parse(payload.updatedAt), now);
-      if (save.left && save.owed)
+      const enrols = table === "enrolments" && save.kind === "new";
+      if (save.left && save.owed && !enrols)
         equal(time, save.storedAs, `${name} is sent again with the time that it had`);
       save.itemId = id;
       this.answered(save, retry ? undefined : result, reason ?? result, now);
+      if (agrees) save.mustTell = false;
       if (result === "forbidden") continue;
       const expected = this.server.apply({ ...save, values }, { ...sender, time });
       if (table !== "groupMembers" || !changed) equal(result, expected, `last write wins on ${name}`);

@@ -83,7 +83,7 @@ export class Simulation {
   private readonly limits;
   private readonly weights: typeof EVENTS;
   private readonly behindPortal = new Set<Handset>();
-  private readonly isSteady: boolean;
+  readonly isSteady: boolean;
   private restoreBackup: () => Promise<void>;
   /** What a first download gave each user, while nothing has been written since. */
   private readonly fresh = new Map<string, object>();

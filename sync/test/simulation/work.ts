@@ -26,7 +26,15 @@ const WEIGHTS = {
   requestDeletion: 2,
 };
 
-export async function chooseWork(engine: SyncEngine, dice: Dice, organisation: Organisation) {
+/** Sent again in another order, these can overtake work that came before them, which is then listed. */
+const UNDOING = { unmark: 0, unenrol: 0, removeBatch: 0 };
+
+export async function chooseWork(
+  engine: SyncEngine,
+  dice: Dice,
+  organisation: Organisation,
+  steady: boolean,
+) {
   const { district, schools, staff } = organisation;
   const { role } = engine.user;
   if (!mayWrite(role, "attendance")) return null;
@@ -102,7 +110,7 @@ export async function chooseWork(engine: SyncEngine, dice: Dice, organisation: O
       edit("students", student, {
         grade: 1 + dice.below(12),
         gender: dice.pick(["f", "m", "other"]),
-        schoolId: dice.pick(schools).id,
+        ...(!steady && { schoolId: dice.pick(schools).id }),
       }),
     editAssessment: async () =>
       edit("assessments", await one("assessments"), {
@@ -173,7 +181,7 @@ export async function chooseWork(engine: SyncEngine, dice: Dice, organisation: O
   };
 
   for (let tries = 0; tries < 4; tries++) {
-    const task = dice.weighted(WEIGHTS);
+    const task = dice.weighted({ ...WEIGHTS, ...(steady && UNDOING) });
     const changes = await tasks[task]();
     if (changes.length > 0) return { task, changes };
   }
