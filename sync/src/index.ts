@@ -4,6 +4,3 @@ export { openEngine } from "./engine";
 export { InvalidChange, RequestError, StorageError, type Failure } from "./errors";
 export { revokeSignedOut } from "./revocations";
 export { requestCode, verifyCode } from "./sign-in";
-
-export { RequestError as ApiError } from "./errors";
-export type { ListedChange as Said, RowChange as Change } from "./types";

@@ -39,7 +39,7 @@ export async function pullAll(
     if (whole) return local.inTurn(() => tidyUp(local, lastSyncAt ? Date.parse(lastSyncAt) : 0));
     const tables = tablesIn(reply.changes);
     for (const table of tables) rows += reply.changes[table]?.length ?? 0;
-    onProgress({ rows, table: tables.at(-1) ?? "attendance" });
+    onProgress({ rows, table: tables.at(-1) ?? "attendance", todayReady: reply.todayReady ?? false });
   }
 }
 

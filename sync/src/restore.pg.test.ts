@@ -133,6 +133,7 @@ test("last night's backup loses none of the day's work, whatever order the phone
     }
     expect(await state(), order.join()).toEqual(evening);
     for (const name of order) {
+      await phones[name].engine.sync();
       expect(phones[name].engine.status, name).toMatchObject({ phase: "idle", pending: 0 });
       await phones[name].expectSameAsFresh();
     }

@@ -81,8 +81,8 @@ export interface SyncStatus {
   lastSyncAt: Instant | null;
   /** Whether the first download has finished. Until then an empty table proves nothing. */
   downloaded: boolean;
-  /** Set during a download of several pages; tables arrive in `TABLE_NAMES` order. */
-  download: { rows: number; table: TableName } | null;
+  /** Set during a download of several pages. A first download starts with what today's rolls need. */
+  download: { rows: number; table: TableName; todayReady: boolean } | null;
   /** Records with anything unsent: a registration with its photo is 1. */
   pending: number;
   /** Those that Engagement would count: batch marks and enrolments. */
