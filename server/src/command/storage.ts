@@ -1,7 +1,7 @@
 import { existsSync } from "node:fs";
 import { join } from "node:path";
 import { openEmbedded, openPostgres, type Database } from "../db/database";
-import type { Limits } from "../db/postgres";
+import type { PostgresLimits } from "../db/postgres";
 import type { Storage } from "./settings";
 
 /** A folder with this file in it is the demo's, and no other folder is. */
@@ -19,7 +19,7 @@ export function blaming(setting: string): (error: Error) => never {
 export async function openStorage(
   { databaseUrl, dataDir }: Storage,
   migrations: string,
-  limits?: Limits,
+  limits?: PostgresLimits,
 ): Promise<Database> {
   if (databaseUrl) return openPostgres(databaseUrl, migrations, limits).catch(blaming("DATABASE_URL"));
   if (existsSync(join(dataDir, DEMO_MARKER)))

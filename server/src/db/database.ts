@@ -3,7 +3,7 @@ import { mkdir } from "node:fs/promises";
 import { join } from "node:path";
 import { startEmbedded } from "./embedded";
 import { lockFolder } from "./folder-lock";
-import { connectPostgres, migratePostgres, SERVER_LIMITS, type Limits } from "./postgres";
+import { connectPostgres, migratePostgres, SERVER_LIMITS, type PostgresLimits } from "./postgres";
 import { refuseNewerSchema } from "./version";
 
 interface Found<Row> {
@@ -44,7 +44,7 @@ async function upgraded(
 export function openPostgres(
   url: string,
   migrationsFolder: string,
-  limits: Limits = SERVER_LIMITS,
+  limits: PostgresLimits = SERVER_LIMITS,
 ): Promise<Database> {
   return upgraded(connectPostgres(url, limits), migrationsFolder, () =>
     migratePostgres(url, migrationsFolder),

@@ -6,10 +6,10 @@ import pg from "pg";
 import type { Database, Db } from "./database";
 import { Lane, type LaneLimits, type Query } from "./lane";
 
-export type Limits = Record<"reads" | "writes" | "quick", LaneLimits>;
+export type PostgresLimits = Record<"reads" | "writes" | "quick", LaneLimits>;
 
 /** A wait and one reply together stay under 30 seconds. */
-export const SERVER_LIMITS: Limits = {
+export const SERVER_LIMITS: PostgresLimits = {
   reads: {
     connections: 8,
     mostWaiting: 1000,
@@ -49,14 +49,14 @@ const UNHURRIED: LaneLimits = {
   settings: {},
 };
 /** A command, such as an export, takes as long as it needs. */
-export const COMMAND_LIMITS: Limits = { reads: UNHURRIED, writes: UNHURRIED, quick: UNHURRIED };
+export const COMMAND_LIMITS: PostgresLimits = { reads: UNHURRIED, writes: UNHURRIED, quick: UNHURRIED };
 
 const MIGRATION_LOCK = 1;
 const dialect = new PgDialect();
 
 const asClient = (query: Query): NodePgClient => ({ query }) as NodePgClient;
 
-export function connectPostgres(url: string, limits: Limits): Database {
+export function connectPostgres(url: string, limits: PostgresLimits): Database {
   const reads = new Lane(url, limits.reads);
   const writes = new Lane(url, limits.writes);
   const quick = new Lane(url, limits.quick);
