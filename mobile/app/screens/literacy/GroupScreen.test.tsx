@@ -290,7 +290,7 @@ test.each(["coordinator", "admin"])(
     await setOnline(false);
     await tap("Merge");
     await tap("Merge for good");
-    await screen.findByRole("alert");
+    await screen.findByText("No connection to the server.");
 
     await setOnline(true);
     await tap("Merge");
