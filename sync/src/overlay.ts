@@ -1,13 +1,5 @@
 // Changes laid over rows, field by field.
-import {
-  keyOf,
-  pickFields,
-  type Enrolment,
-  type KeyFields,
-  type Rows,
-  type TableName,
-  type WritableTable,
-} from "@field/core";
+import { keyOf, pickFields, type Enrolment, type KeyFields, type Rows, type TableName } from "@field/core";
 import type { Content, RowContent } from "./items";
 
 export type Row = Rows[TableName];
@@ -56,13 +48,13 @@ function followedBy(earlier: RowEdit, later: RowEdit): RowEdit {
 }
 
 /** The rows that are hidden along with a removed one. */
-const DEPENDANTS: Partial<Record<TableName | "photos", WritableTable[]>> = {
+const DEPENDANTS: Partial<Record<TableName | "photos", TableName[]>> = {
   batches: ["enrolments", "sessionLogs", "followUps"],
   enrolments: ["attendance", "followUps"],
 };
 
 /** The tables whose reads an item can change. */
-export const affectedTables = ({ table, op }: Content): Content["table"][] =>
+export const affectedTables = ({ table, op }: Content): (TableName | "photos")[] =>
   op === "delete" ? [table, ...(DEPENDANTS[table] ?? [])] : [table];
 
 function isOrphaned(table: TableName, row: KeyFields, edits: EditsByKey): boolean {
