@@ -1,6 +1,5 @@
 import { DAY_MS, toInstant } from "@field/core";
 import { eq } from "drizzle-orm";
-import { randomUUID } from "node:crypto";
 import { afterAll, beforeAll, beforeEach, expect, test } from "vitest";
 import { itemOf, signIn } from "../../test/client";
 import { createRunningBatch } from "../../test/district";
@@ -40,7 +39,7 @@ test("a restart loses no history, and a restore is answered before anything is j
 
   const replies = await calls(admin, lost.history);
   expect(errorsOf(replies)).toEqual(Array(3).fill("restored"));
-  expect(errorsOf(await calls(admin, `1.${randomUUID()}`))).toEqual(Array(3).fill("restored"));
+  expect(errorsOf(await calls(admin, "1.0123abcd"))).toEqual(Array(3).fill("restored"));
   expect(errorsOf(await calls(admin, replies[1].body.history))).toEqual(Array(3).fill(undefined));
   const resets = async ({ cursor }) => (await admin.get("/sync/pull", { since: cursor })).reset;
   expect([await resets(before), await resets(lost)]).toEqual([false, true]);

@@ -1,6 +1,6 @@
 // How the server notices that it was restored: a phone names a stamp that this database never lived through.
-import type { HistoryMark } from "@field/core";
-import { and, eq, gte, lte, sql } from "drizzle-orm";
+import { shortId, type HistoryMark } from "@field/core";
+import { and, gte, lte, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../context";
 import { CLOCK, type Clock } from "../db/clock";
@@ -13,12 +13,14 @@ import { ApiError, type Api } from "../http/api";
 export const historyQuery = z.object({
   history: z
     .string()
-    .regex(/^\d{1,15}\.[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/)
+    .regex(/^[0-9a-z]{1,10}\.[0-9a-f]{8}$/)
     .optional()
     .describe("The latest `history` that a reply gave"),
 });
 
-export const historyMark = ({ value, historyId }: Clock): HistoryMark => `${value}.${historyId}`;
+/** Short, since it crosses a slow link four times for one roll. */
+export const historyMark = ({ value, historyId }: Clock): HistoryMark =>
+  `${value.toString(36)}.${shortId(historyId)}`;
 
 export async function beginHistory({ db, now }: Pick<Context, "db" | "now">): Promise<void> {
   await db.update(changeClock).set({ origin: sql`default` });
@@ -33,9 +35,12 @@ export async function isLost(
   last = clock.value,
 ): Promise<boolean> {
   if (!mark) return false;
-  const [stamp, id = ""] = mark.split(".");
-  if (id === clock.historyId) return Number(stamp) > last;
-  return (await db.$count(histories, and(eq(histories.id, id), gte(histories.last, Number(stamp))))) === 0;
+  const [digits = "", id] = mark.split(".");
+  const stamp = parseInt(digits, 36);
+  if (id === shortId(clock.historyId)) return stamp > last;
+  return (
+    (await db.$count(histories, and(sql`starts_with(id::text, ${id})`, gte(histories.last, stamp)))) === 0
+  );
 }
 
 export const restored = (clock: Clock): ApiError =>
