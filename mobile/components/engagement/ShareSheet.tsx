@@ -15,7 +15,7 @@ import { useEngine, useUser } from "@/contexts/services";
 import { inOneLine } from "@/locales/format";
 import { ENGAGEMENT_PATH, type EngagementChoice } from "@/queries/engagement";
 import { useEngagementFilter } from "@/stores/engagementFilter";
-import { shareTextFile } from "@/utils/shareFile";
+import { shareFile } from "@/utils/shareFile";
 import { SettlingNotice } from "./Caveats";
 import { useNameOfBatch, useWords } from "./words";
 
@@ -59,7 +59,7 @@ export function ShareSheet({ report, onClose }: { report: Report; onClose: () =>
       countedAt: localTime.slice(0, 16).replace("T", " "),
     });
     const dates = range ? `${range.from}-to-${range.to}` : `all-time-${localTime.slice(0, 10)}`;
-    await shareTextFile(`engagement-by-${by}-${dates}.csv`, csv, "text/csv");
+    await shareFile(`engagement-by-${by}-${dates}.csv`, csv, "text/csv");
     onClose();
   }
 

@@ -17,9 +17,9 @@ import {
   tap,
   type,
 } from "@/test/app";
-import { shareTextFile } from "@/utils/shareFile";
+import { shareFile } from "@/utils/shareFile";
 
-jest.mock("@/utils/shareFile", () => ({ shareTextFile: jest.fn() }));
+jest.mock("@/utils/shareFile", () => ({ shareFile: jest.fn() }));
 beforeEach(forgetEngagementFilter);
 
 const part = async (testId) => within(await screen.findByTestId(testId));
@@ -139,7 +139,7 @@ test("the class filter and the search narrow the screen and its CSV alike", asyn
   await type("Search centers", "केंद्र २");
   await tap("Share report");
   await tap("CSV by center");
-  const [name, csv, mimeType] = jest.mocked(shareTextFile).mock.lastCall;
+  const [name, csv, mimeType] = jest.mocked(shareFile).mock.lastCall;
   expect([name, mimeType]).toEqual([`engagement-by-center-all-time-${district.day()}.csv`, "text/csv"]);
   expect(csv.trim().split("\r\n").slice(1)).toEqual([
     expect.stringMatching(/^"रामपुर, केंद्र 2",Sitapur,2,—,0,.*Tailoring · Search: केंद्र २/),

@@ -6,7 +6,7 @@ import Papa from "papaparse";
 import { engagement as words } from "@/locales/en/engagement";
 import { useEngagementFilter } from "@/stores/engagementFilter";
 import { goTo, openApp, server, setOnline, tap } from "@/test/app";
-import { shareTextFile } from "@/utils/shareFile";
+import { shareFile } from "@/utils/shareFile";
 import {
   naiveAttendance,
   naiveChange,
@@ -17,7 +17,7 @@ import {
 } from "../../../../server/test/naive-engagement";
 import { writeRandomProgram } from "../../../../server/test/random-program";
 
-jest.mock("@/utils/shareFile", () => ({ shareTextFile: jest.fn() }));
+jest.mock("@/utils/shareFile", () => ({ shareFile: jest.fn() }));
 
 const SENTENCES = {
   no_tutor: "has no active tutor",
@@ -69,7 +69,7 @@ function cellsOf(counts, range) {
 async function sharedRows(button) {
   await tap("Share report");
   await tap(button);
-  return Papa.parse<any>(jest.mocked(shareTextFile).mock.lastCall[1], { header: true, skipEmptyLines: true })
+  return Papa.parse<any>(jest.mocked(shareFile).mock.lastCall[1], { header: true, skipEmptyLines: true })
     .data;
 }
 
