@@ -1,1 +1,0 @@
-export { confirm, useQuestion } from "@/stores/confirm";

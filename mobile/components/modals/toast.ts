@@ -1,1 +1,0 @@
-export { toast, useToast } from "@/stores/toast";
