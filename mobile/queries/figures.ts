@@ -13,6 +13,7 @@ const SAVED_FORMATS: Partial<Record<string, number>> = {
   "/engagement": 2,
   "/dashboards": 2,
   "/reports/children": 1,
+  "/sync/staff": 1,
 };
 
 function figuresQuery<Data>(

@@ -11,8 +11,6 @@ export async function shareFile(name: string, content: string | Uint8Array, mime
   await shareAsync(file.uri, { mimeType, dialogTitle: name });
 }
 
-export const shareTextFile: (name: string, text: string, mimeType: string) => Promise<void> = shareFile;
-
 /** Some hold children's names, which must not outlast a sign-out or a deletion. */
 export function clearSharedFiles(): void {
   const folder = new Directory(Paths.cache, FOLDER);

@@ -5,7 +5,5 @@ export async function shareFile(name: string, text: string, mimeType: string): P
   URL.revokeObjectURL(href);
 }
 
-export const shareTextFile = shareFile;
-
 /** Downloads are the user's own, and out of the page's reach. */
 export function clearSharedFiles(): void {}
