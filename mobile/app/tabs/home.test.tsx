@@ -98,11 +98,12 @@ test("a clock that has jumped back ten years asks for today's date, questions a 
 
 test("a first download shows its progress, and says that lists are incomplete", async () => {
   await openApp(await server.admin.invite("tutor"));
-  const download = { rows: 12000, table: "attendance" } as const;
+  const download = { rows: 12000, todayReady: true } as any;
   act(() =>
     useSyncBadge.setState({ status: { ...engine().status, phase: "syncing", downloaded: false, download } }),
   );
   expect(screen.getByText("Downloading: 12,000 records so far")).toBeOnTheScreen();
+  expect(screen.getByText("Today's attendance can be marked")).toBeOnTheScreen();
   expect(screen.getByText(/lists may be incomplete/)).toBeOnTheScreen();
   expect(screen.queryByText("Nothing here yet")).toBeNull();
 });

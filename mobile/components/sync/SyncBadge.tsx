@@ -1,4 +1,3 @@
-import { TABLE_NAMES } from "@field/core";
 import type { SyncStatus } from "@field/sync";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
@@ -40,11 +39,13 @@ export function SyncBadge({ onPress }: { onPress?: () => void }): ReactElement {
   );
 }
 
-function DownloadProgress({ rows, table }: NonNullable<SyncStatus["download"]>): ReactElement {
+/** The total is not known, so the bar nears its end and never reaches it. */
+const HALFWAY_ROWS = 5000;
+
+function DownloadProgress({ rows, todayReady }: NonNullable<SyncStatus["download"]>): ReactElement {
   const { t } = useTranslation();
   const label = t("settings.sync.downloading", { rows: useFormat().count(rows) });
-  // The total is not known, but tables arrive in order.
-  const share = Math.round((100 * (TABLE_NAMES.indexOf(table) + 1)) / (TABLE_NAMES.length + 2));
+  const share = Math.round((100 * rows) / (rows + HALFWAY_ROWS));
   return (
     <View className="gap-1 pt-1">
       <View className="h-2 overflow-hidden rounded-full bg-raised">
@@ -53,6 +54,11 @@ function DownloadProgress({ rows, table }: NonNullable<SyncStatus["download"]>):
       <Text variant="caption" tone="muted">
         {label}
       </Text>
+      {todayReady && (
+        <Text variant="caption" tone="good">
+          {t("settings.sync.todayReady")}
+        </Text>
+      )}
     </View>
   );
 }

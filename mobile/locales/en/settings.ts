@@ -10,6 +10,7 @@ export const settings = {
     never: "Not synced yet",
     finished: "Everything is up to date",
     downloading: "Downloading: {{rows}} records so far",
+    todayReady: "Today's attendance can be marked",
     retryAt: "Next try at {{time}}.",
     retryOnline: "Changes will be sent when the connection is back.",
     retryManual: "Tap Sync now to try again.",

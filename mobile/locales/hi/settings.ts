@@ -12,6 +12,7 @@ export const settings: typeof english = {
     never: "अभी सिंक नहीं हुआ",
     finished: "सब कुछ सिंक हो गया",
     downloading: "डाउनलोड चालू है: अब तक {{rows}} एंट्री",
+    todayReady: "आज की हाज़िरी लगाई जा सकती है",
     retryAt: "अगली कोशिश {{time}} पर होगी।",
     retryOnline: "नेटवर्क आने पर भेज देंगे।",
     retryManual: "फिर कोशिश के लिए “अभी सिंक करें” दबाएँ।",
