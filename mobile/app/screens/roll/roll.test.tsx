@@ -1,5 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor, within } from "@testing-library/react-native";
+import { randomBytes } from "node:crypto";
 import {
   createRunningBatch,
   engine,
@@ -226,11 +227,12 @@ test("Home counts a partial roll, and has nothing to mark at an archived center 
 
 test("today's roll can be marked while the first download is unfinished", async () => {
   const { tutor, coordinator, batch, day } = await createRunningBatch(server.admin, 2);
+  // Notes that do not compress fill several pages.
   const logs = Array.from({ length: 400 }, () => ({
     batchId: batch.id,
     date: day(-1),
     minutes: 30,
-    notes: "x".repeat(1000),
+    notes: randomBytes(750).toString("base64"),
   }));
   await coordinator.saveAll("sessionLogs", logs);
   link.interference = (call, deliver) => (call.query.has("page") ? down : clear)(call, deliver);
