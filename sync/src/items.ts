@@ -2,6 +2,7 @@
 import {
   blanksOf,
   declarationOf,
+  fieldOf,
   personalTo,
   pickFields,
   type Instant,
@@ -51,12 +52,12 @@ export type Item = RowItem | PhotoItem;
 export const itemId = (actionId: string, index: number): string =>
   actionId.slice(0, -6) + index.toString(16).padStart(6, "0");
 
-/** An edit or a delete names its row and says no more. A mark's delete also says whose mark was seen. */
+/** An edit or a delete names its row and says no more. Only a mark's delete says whose mark it was. */
 export function wireItem({ id, table, op, payload, changed }: RowItem): PushItem {
-  if (op !== "delete" && !changed) return { id, table, op, payload };
-  const { fixed = [] } = declarationOf(table);
-  const fields = ["id", ...fixed, ...(changed ?? ["markedBy"]), "updatedAt"];
-  return { id, table, op, payload: pickFields(payload, fields), changed };
+  const stated = op === "delete" ? ["markedBy"] : table === "attendance" ? ["status"] : changed;
+  if (!stated) return { id, table, op, payload };
+  const naming = (declarationOf(table).fixed ?? []).filter((field) => fieldOf(payload, field) !== null);
+  return { id, table, op, payload: pickFields(payload, ["id", ...naming, ...stated, "updatedAt"]), changed };
 }
 
 /** The student of whom an item says something personal. */

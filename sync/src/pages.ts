@@ -13,7 +13,7 @@ export async function fetchPage(
   const { columns, ...page } = await connection.fetch<PullReply>({
     method: "GET",
     path,
-    params: { ...query, compact: true, columns: true },
+    params: { ...query, columns: true },
     timeoutMs: TRANSFER_TIMEOUT_MS,
   });
   const { changes, removed, user, cursor, serverTime } = page;

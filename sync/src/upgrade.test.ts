@@ -115,7 +115,12 @@ test.for(["kept", "lost"])("a version 1 phone opens with its work, with AsyncSto
 
   await engine.sync();
   expect(link.calls[0].body.items).toEqual([
-    { id: expect.any(String), table: "attendance", op: "insert", payload: marks[1] },
+    {
+      id: expect.any(String),
+      table: "attendance",
+      op: "insert",
+      payload: { ...marks[1], groupId: undefined, markedBy: undefined },
+    },
   ]);
 });
 

@@ -229,7 +229,7 @@ export class Simulation {
     if (this.restores > 0 && model.everErased.size > 0) await this.syncEveryone();
     const erased = [...model.server.erased].flatMap((id) => model.recordsOf(id));
     for (const handset of this.handsets) {
-      await handset.syncToTheEnd();
+      await handset.syncToTheEnd(true);
       await handset.expectSettled();
       handset.expectNoTraceOf(erased);
     }
