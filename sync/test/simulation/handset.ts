@@ -121,7 +121,8 @@ export class Handset {
     const { engine } = this.phone;
     const { dice, model } = this.simulation;
     if (!mayWrite(engine.user.role, "attendance")) return;
-    const student = dice.pick((await engine.read("students")).sort((a, b) => a.id.localeCompare(b.id)));
+    const students = (await engine.read("students")).sort((a, b) => a.id.localeCompare(b.id));
+    const student = dice.chance(0.5) ? students[0] : dice.pick(students);
     if (!student) return;
     if (dice.chance(0.4) || !mayWrite(engine.user.role, "students")) {
       return void (await engine.readPhoto(student).catch(() => null));

@@ -6,12 +6,12 @@ import { tagOf, type Organisation } from "./organisation";
 
 const WEIGHTS = {
   roll: 8,
-  unmark: 3,
+  unmark: 4,
   log: 2,
   followUp: 2,
   takeBack: 2,
   register: 2,
-  editStudent: 4,
+  editStudent: 6,
   assess: 2,
   editAssessment: 1,
   enrol: 3,
@@ -41,10 +41,12 @@ export async function chooseWork(
   const today = engine.today();
   const all = async (table, filter?): Promise<any[]> =>
     (await engine.read(table, filter)).sort((a, b) => keyOf(table, a).localeCompare(keyOf(table, b)));
-  const one = async (table) => dice.pick(await all(table));
-  const student = dice.pick((await all("students")).filter(({ status }) => status !== "deleted"));
+  // Everyone favours the same few rows, so that they collide.
+  const favoured = (rows: any[]) => (dice.chance(0.6) ? rows[0] : dice.pick(rows));
+  const one = async (table) => favoured(await all(table));
+  const student = favoured((await all("students")).filter(({ status }) => status !== "deleted"));
   const placeOf = ({ groupId = null, batchId = null }) => ({ groupId, batchId });
-  const belonging = async () => dice.pick([...(await all("enrolments")), ...(await all("groupMembers"))]);
+  const belonging = async () => favoured([...(await all("enrolments")), ...(await all("groupMembers"))]);
   const write = (table, row) => (row && mayWrite(role, table) ? [{ table, row }] : []);
   const enrol = (studentId, batch) =>
     write("enrolments", batch && { batchId: batch.id, studentId, completion: "enrolled" });
@@ -73,7 +75,7 @@ export async function chooseWork(
       );
     },
     async unmark() {
-      const mark = await one("attendance");
+      const mark = favoured(await all("attendance", { date: { from: addDays(today, -7) } }));
       if (!mark) return [];
       const roll = (await all("attendance", { date: mark.date })).filter(
         ({ batchId, groupId }) => batchId === mark.batchId && groupId === mark.groupId,
