@@ -44,7 +44,7 @@ test("2,500 rows of one transaction all arrive, though the link drops after ever
   expect(syncs).toBeGreaterThan(2);
   expect(phone.engine.status).toMatchObject({ phase: "idle", download: null });
   expect(await phone.engine.read("students")).toHaveLength(2500);
-  expect(progress[0]).toMatchObject({ table: "students", rows: expect.any(Number) });
+  expect(progress[0]).toMatchObject({ rows: 600 });
 });
 
 test("during a new download the old roster still works, and a restart resumes it", async () => {
@@ -149,8 +149,11 @@ test("today's roll can be marked after the first page of a first sync", async ()
   await phone.signIn(tutor);
   withPagesOf(Object.keys(await phone.fresh()).length - 90);
   phone.link.interference = droppingAfter(1);
+  const progress = [];
+  phone.engine.on("status", ({ download }) => download && progress.push(download));
   await phone.engine.sync();
 
+  expect(progress).toMatchObject([{ todayReady: true }]);
   expect(phone.engine.status.downloaded).toBe(false);
   const roster = await phone.engine.read("enrolments", { batchId: batch.id });
   expect(await phone.engine.read("students", { id: roster.map(({ studentId }) => studentId) })).toHaveLength(

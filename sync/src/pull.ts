@@ -37,9 +37,8 @@ export async function pullAll(
     if (!reply) continue;
     const whole = await local.inTurn(() => takePage(local, reply));
     if (whole) return local.inTurn(() => tidyUp(local, lastSyncAt ? Date.parse(lastSyncAt) : 0));
-    const tables = tablesIn(reply.changes);
-    for (const table of tables) rows += reply.changes[table]?.length ?? 0;
-    onProgress({ rows, table: tables.at(-1) ?? "attendance", todayReady: reply.todayReady ?? false });
+    for (const table of tablesIn(reply.changes)) rows += reply.changes[table]?.length ?? 0;
+    onProgress({ rows, todayReady: reply.todayReady ?? false });
   }
 }
 

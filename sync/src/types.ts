@@ -82,7 +82,7 @@ export interface SyncStatus {
   /** Whether the first download has finished. Until then an empty table proves nothing. */
   downloaded: boolean;
   /** Set during a download of several pages. A first download starts with what today's rolls need. */
-  download: { rows: number; table: TableName; todayReady: boolean } | null;
+  download: { rows: number; todayReady: boolean } | null;
   /** Records with anything unsent: a registration with its photo is 1. */
   pending: number;
   /** Those that Engagement would count: batch marks and enrolments. */

@@ -2,7 +2,6 @@
 import { DAY_MS, dayAt, mayWrite } from "@field/core";
 import { InvalidChange, StorageError } from "@field/sync";
 import { deepEqual, equal, ok } from "node:assert/strict";
-import { expect } from "vitest";
 import { findUser } from "../../../server/src/access/viewer";
 import { startSession } from "../../../server/src/auth/sessions";
 import { users } from "../../../server/src/db/schema";
@@ -61,7 +60,7 @@ export class Handset {
   async switchUser() {
     const { engine, disk } = this.phone;
     this.simulation.model.sentWorkWiped(this.phone);
-    await this.risking(() => engine.signOut().catch(() => expect(this.faulted).toBe(true)));
+    await this.risking(() => engine.signOut().catch(() => ok(this.faulted)));
     for (const [name, db] of disk.files) {
       if (this.faulted || !name.startsWith(engine.user.id)) continue;
       const left = db.prepare("SELECT key FROM students UNION ALL SELECT id FROM sent WHERE NOT due").all();
@@ -190,7 +189,7 @@ export class Handset {
   /** With nothing left to send, the phone has the server's photos, and no trace of a deleted student. */
   async expectSettled() {
     const { engine } = this.phone;
-    expect(engine.status).toMatchObject({ phase: "idle", pending: 0 });
+    deepEqual([engine.status.phase, engine.status.pending], ["idle", 0]);
     if (!mayWrite(engine.user.role, "attendance")) return;
     for (const student of await engine.read("students")) {
       const text = student.status !== "deleted" && this.simulation.model.server.photos.get(student.id)?.text;
@@ -200,7 +199,7 @@ export class Handset {
 
   expectNoTraceOf(studentIds: string[]) {
     const found = studentIds.map(tagOf).filter((tag) => this.phone.holds(tag));
-    expect(found, `deleted students on ${this.name}`).toEqual([]);
+    deepEqual(found, [], `deleted students on ${this.name}`);
   }
 
   private confirmToday() {
