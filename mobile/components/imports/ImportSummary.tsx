@@ -1,4 +1,4 @@
-import type { ImportReply } from "@field/core";
+import type { ImportReason, ImportReply } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { Button, Notice } from "@/components/ui";
@@ -20,29 +20,32 @@ export function ImportSummary({ sent, reply, onChoose }: Props): ReactElement {
   const { t } = useTranslation();
   const format = useFormat();
   const { added, changed, refused, rows } = reply;
-  const rowsWith = (wanted: string): number =>
-    rows.filter(({ problems }) => problems.some(({ reason }) => reason === wanted)).length;
-  const duplicates = rowsWith("likely_duplicate");
+  const anyRowHas = (wanted: ImportReason): boolean =>
+    rows.some(({ problems }) => problems.some(({ reason }) => reason === wanted));
   const hasWork = added + changed > 0;
-  const counts = { added: format.count(added), changed: format.count(changed) };
+  const counts = {
+    added: format.count(added),
+    changed: format.count(changed),
+    refused: format.count(refused),
+  };
   return (
     <>
       {sent.dryRun ? (
         <>
-          <Notice message={t(hasWork ? "imports.notSavedYet" : "imports.nothingToSave")} />
+          <Notice message={t("imports.notSavedYet", counts)} />
           <ColumnsCard columns={reply.columns} />
         </>
       ) : (
         <Notice tone="good" message={t("imports.imported", counts)} />
       )}
-      {sent.dryRun && (sent.consent || rowsWith("consent_unconfirmed") > 0) && (
+      {sent.dryRun && (sent.consent || anyRowHas("consent_unconfirmed")) && (
         <Checkbox
           label={t("imports.consent")}
           checked={sent.consent}
           onChange={(consent) => onChoose({ consent })}
         />
       )}
-      {sent.dryRun && (sent.addDuplicates || duplicates > 0) && (
+      {sent.dryRun && (sent.addDuplicates || anyRowHas("likely_duplicate")) && (
         <Checkbox
           label={t("imports.addDuplicates")}
           checked={sent.addDuplicates}
