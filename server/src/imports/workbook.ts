@@ -17,7 +17,7 @@ const READER = `
   const { parentPort, workerData: { library, bytes } } = require("node:worker_threads");
   require(library)(Buffer.from(bytes)).then((sheets) => parentPort.postMessage(sheets));`;
 
-const ADDRESSED_TAG = /<(?:\w+:)?(?:c|row)\s(?:[^<>]*\s)?r=["']([A-Z]*)(\d+)[^<>]*>/g;
+const ADDRESSED_TAG = /<(?:\w+:)?(?:c|row)\s(?:[^<>]{0,150}\s)?r=["']([A-Z]*)(\d+)[^<>]{0,250}>/g;
 
 const columnNumber = (letters: string): number =>
   [...letters].reduce((number, letter) => number * 26 + letter.charCodeAt(0) - 64, 0);
@@ -27,7 +27,7 @@ function cellCounter(): (xml: string) => number {
   let [rest, lastRow, filledRows, filledColumns] = ["", 0, 0, 0];
   return (piece) => {
     const xml = rest + piece;
-    rest = xml.slice(-200);
+    rest = xml.slice(-500);
     for (const [tag, letters, row] of xml.matchAll(ADDRESSED_TAG)) {
       lastRow = Math.max(lastRow, Number(row));
       if (!letters || tag.endsWith("/>")) continue;
