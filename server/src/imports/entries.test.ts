@@ -1,4 +1,4 @@
-import { STUDENT_COLUMNS, STUDENT_HEADINGS } from "@field/core";
+import { IMPORT_LIMITS, STUDENT_COLUMNS, STUDENT_HEADINGS } from "@field/core";
 import { zipSync } from "fflate";
 import { describe, expect, test } from "vitest";
 import { csvOf, workbookOf } from "../../test/spreadsheets";
@@ -172,8 +172,12 @@ test("dates that an American Excel has half converted are pointed out", async ()
 });
 
 test("20,000 rows are read, and one more is refused", async () => {
-  const file = (count) => `Title\nName,DOB\n${"Meena,2/7/2015\n".repeat(count)}Total`;
-  expect((await read(file(20_000))).entries).toHaveLength(20_000);
+  const file = (count) => `Title\nName,DOB\n${'"Meena ""M""\nRani","2/7/2015"\n'.repeat(count)}Total`;
+  const { entries } = await read(file(20_000));
+  expect([entries.length, entries.at(-1).line]).toEqual([20_000, 20_002]);
+  expect(new Set(entries.map(({ fields }) => `${fields.name} ${fields.dob}`))).toEqual(
+    new Set(['Meena "M" Rani 2015-07-02']),
+  );
   await expect(read(file(20_001))).rejects.toMatchObject({ status: 413, code: "too_many_rows" });
 });
 
@@ -191,6 +195,9 @@ test.each([
   ["headings alone", LINES[0], "no_rows"],
   ["a list without birth dates", "Name,Class\nMeena,6", "missing_column"],
   ["an unclosed quotation mark", `${LINES[0]}\n"${LINES[1]}\n${LINES[2]}`, "unclosed_quote"],
+  ["nothing but quotation marks", '"'.repeat(IMPORT_LIMITS.bytes), "unclosed_quote"],
+  ["nothing but line ends", "\r".repeat(IMPORT_LIMITS.bytes), "too_many_rows"],
+  ["one endless line", ",".repeat(IMPORT_LIMITS.bytes), "not_a_spreadsheet"],
   ["an old .xls workbook", Buffer.from("d0cf11e0a1b11ae10000", "hex"), "not_a_spreadsheet"],
   ["a PDF", Buffer.from("%PDF-1.7\n%\xe2\xe3\xcf\xd3\n", "latin1"), "not_a_spreadsheet"],
   ["a legacy code page", Buffer.from("Name,DOB\nD\x92Souza,2/7/2015", "latin1"), "not_a_spreadsheet"],

@@ -17,26 +17,38 @@ const MOST_FILLED_ROWS = IMPORT_LIMITS.rows * 1.1;
 /** As many as a spreadsheet has. */
 const MOST_LINES = 2 ** 20;
 const MOST_COLUMNS = 200;
+/** Text is parsed this much at a time, so that a limit stops it before memory runs out. */
+const CHUNK_LENGTH = 128 * 1024;
 
 /** A row of rules or other marks counts as empty. */
-const isFilled = (cells: string[]): boolean => cells.some((cell) => /[\p{L}\p{N}]/u.test(cell));
+const isFilled = (cells: string[]): boolean =>
+  cells.some((cell) => cell !== "" && /[\p{L}\p{N}]/u.test(cell));
 
 function readCsv(bytes: Buffer): SheetRow[] {
   const text = legacyHookDecode(bytes, "utf-8");
   if (text.includes("\ufffd")) throw fileRefusal("not_a_spreadsheet");
+  if (text.split(/\r\n?|\n/, MOST_LINES + 2).length > MOST_LINES + 1) throw fileRefusal("too_many_rows");
   const rows: SheetRow[] = [];
   let line = 0;
-  Papa.parse<string[]>(text.replace(/\r\n?/g, "\n").trimEnd(), {
-    // Fast mode would split the whole text before a limit can stop it.
-    fastMode: false,
-    step({ data, errors }) {
-      line += 1;
-      if (errors.some(({ type }) => type === "Quotes")) throw fileRefusal("unclosed_quote", { line });
-      const cells = data.slice(0, MOST_COLUMNS);
-      if (isFilled(cells)) rows.push({ line, cells });
-      if (rows.length > MOST_FILLED_ROWS || line > MOST_LINES) throw fileRefusal("too_many_rows");
+  const config = {
+    chunkSize: CHUNK_LENGTH,
+    chunk({ data, errors }: Papa.ParseResult<string[]>): void {
+      const broken = errors.find(({ type, row = 0 }) => type === "Quotes" && row < data.length);
+      if (broken) throw fileRefusal("unclosed_quote", { line: line + (broken.row ?? 0) + 1 });
+      // No row is as long as a chunk, unless a quotation mark has swallowed those after it.
+      if (data.length === 0 && text.length > CHUNK_LENGTH)
+        throw text.includes('"')
+          ? fileRefusal("unclosed_quote", { line: line + 1 })
+          : fileRefusal("not_a_spreadsheet");
+      for (const row of data) {
+        line += 1;
+        const cells = row.slice(0, MOST_COLUMNS);
+        if (isFilled(cells)) rows.push({ line, cells });
+      }
+      if (rows.length > MOST_FILLED_ROWS) throw fileRefusal("too_many_rows");
     },
-  });
+  };
+  Papa.parse(text.replace(/\r\n?/g, "\n").trimEnd(), config as Papa.ParseConfig);
   return rows;
 }
 

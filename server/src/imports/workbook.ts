@@ -10,6 +10,8 @@ import { fileRefusal } from "./refusal";
 
 const MOST_INFLATED_BYTES = 40 * 1024 * 1024;
 const MOST_CELLS = 4_000_000;
+/** The largest sound workbook takes a few seconds; broken XML can take for ever. */
+const MOST_READING_MS = 30_000;
 /** One step inflates to at most a thousand times this. */
 const STEP_BYTES = 8 * 1024;
 
@@ -72,12 +74,13 @@ export async function readWorkbook(bytes: Uint8Array): Promise<Sheet[]> {
       workerData: { library, bytes },
       resourceLimits: { maxOldGenerationSizeMb: 160, maxYoungGenerationSizeMb: 8 },
     });
-    const ended = once(worker, "exit").then(() => Promise.reject(new Error("The reader gave no answer")));
-    const [sheets] = await Promise.race([once(worker, "message"), ended]).finally(() => worker.terminate());
+    const signal = AbortSignal.timeout(MOST_READING_MS);
+    const [sheets] = await once(worker, "message", { signal }).finally(() => worker.terminate());
     return sheets as Sheet[];
   } catch (error) {
     if (error instanceof ApiError) throw error;
-    const isFull = (error as NodeJS.ErrnoException).code === "ERR_WORKER_OUT_OF_MEMORY";
-    throw fileRefusal(isFull ? "workbook_too_large" : "not_a_spreadsheet");
+    const { code } = error as NodeJS.ErrnoException;
+    const isTooMuch = code === "ERR_WORKER_OUT_OF_MEMORY" || code === "ABORT_ERR";
+    throw fileRefusal(isTooMuch ? "workbook_too_large" : "not_a_spreadsheet");
   }
 }
