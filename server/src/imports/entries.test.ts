@@ -214,6 +214,7 @@ test.each([
     workbookOf('<row r="1048576"><c r="XFD1048576"><v>1</v></c></row>'),
     "workbook_too_large",
   ],
+  ["a workbook of too many rows", workbookOf(Array(30_000).fill([1])), "too_many_rows"],
   ["a row that no sheet has", workbookOf('<row r="4000000000"/>'), "workbook_too_large"],
 ])("%s is refused with its cause", async (_, file, code) => {
   await expect(read(file)).rejects.toMatchObject({ code, details: { message: expect.any(String) } });

@@ -1,5 +1,8 @@
-import type { ImportError } from "@field/core";
+import { IMPORT_LIMITS, type ImportError } from "@field/core";
 import { ApiError } from "../http/api";
+
+/** A sheet with more is not read to its end. It leaves room for titles, headings and totals. */
+export const MOST_FILLED_ROWS = IMPORT_LIMITS.rows * 1.1;
 
 /** For callers without the app, which words these itself. */
 const MESSAGES = {

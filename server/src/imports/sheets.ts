@@ -1,8 +1,7 @@
 // A file's bytes as rows of text.
 import { legacyHookDecode } from "@exodus/bytes/encoding-lite.js";
-import { IMPORT_LIMITS } from "@field/core";
 import Papa from "papaparse";
-import { fileRefusal } from "./refusal";
+import { fileRefusal, MOST_FILLED_ROWS } from "./refusal";
 import { readWorkbook } from "./workbook";
 
 /** A row that is not empty. */
@@ -12,8 +11,6 @@ export interface SheetRow {
 }
 
 const ZIP_START = Buffer.from("PK\x03\x04");
-/** Leaves room for titles, headings and totals. */
-const MOST_FILLED_ROWS = IMPORT_LIMITS.rows * 1.1;
 /** As many as a spreadsheet has. */
 const MOST_LINES = 2 ** 20;
 const MOST_COLUMNS = 200;

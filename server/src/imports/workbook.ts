@@ -6,7 +6,7 @@ import { setImmediate } from "node:timers/promises";
 import { Worker } from "node:worker_threads";
 import type { Sheet } from "read-excel-file/node";
 import { ApiError } from "../http/api";
-import { fileRefusal } from "./refusal";
+import { fileRefusal, MOST_FILLED_ROWS } from "./refusal";
 
 const MOST_INFLATED_BYTES = 40 * 1024 * 1024;
 const MOST_CELLS = 4_000_000;
@@ -26,17 +26,18 @@ const columnNumber = (letters: string): number =>
 
 /** Takes a sheet's XML in pieces. The library fills every gap, so one far cell costs as much as a full sheet. */
 function cellCounter(): (xml: string) => number {
-  let [rest, lastRow, filledRows, filledColumns] = ["", 0, 0, 0];
+  let [rest, lastRow, filledRows, lastFilledRow, lastFilledColumn] = ["", 0, 0, 0, 0];
   return (piece) => {
     const xml = rest + piece;
     rest = xml.slice(-500);
     for (const [tag, letters, row] of xml.matchAll(ADDRESSED_TAG)) {
       lastRow = Math.max(lastRow, Number(row));
       if (!letters || tag.endsWith("/>")) continue;
-      filledRows = Math.max(filledRows, Number(row));
-      filledColumns = Math.max(filledColumns, columnNumber(letters));
+      if (Number(row) > lastFilledRow) [lastFilledRow, filledRows] = [Number(row), filledRows + 1];
+      lastFilledColumn = Math.max(lastFilledColumn, columnNumber(letters));
     }
-    return lastRow + filledRows * filledColumns;
+    if (filledRows > MOST_FILLED_ROWS) throw fileRefusal("too_many_rows");
+    return lastRow + lastFilledRow * lastFilledColumn;
   };
 }
 

@@ -40,7 +40,7 @@ export function ImportScreen({ route }: ScreenProps<"ImportStudents">): ReactEle
   const [pickedAction, setPickedAction] = useState<ImportAction>();
   const actions = ACTIONS.filter((action) => reply?.[action]);
   const action = actions.find((shown) => shown === pickedAction) ?? actions[0];
-  const rows = useMemo(() => reply?.rows.filter((row) => row.action === action), [reply, action]);
+  const rows = reply?.rows.filter((row) => row.action === action);
   const toSave = reply && sent?.dryRun ? reply.added + reply.changed : 0;
   const refusal = fileRefusalText(error instanceof RequestError ? error.reply : null, format);
 
