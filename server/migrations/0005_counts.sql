@@ -5,7 +5,7 @@ DROP TABLE center_versions;
 --> statement-breakpoint
 TRUNCATE batch_counts;
 --> statement-breakpoint
-ALTER TABLE batch_counts DROP COLUMN first_marked_on,
+ALTER TABLE batch_counts DROP COLUMN first_marked_on, ADD COLUMN continuing integer DEFAULT 0 NOT NULL,
   ALTER COLUMN marks DROP NOT NULL, ALTER COLUMN marks DROP DEFAULT,
   ALTER COLUMN roll DROP NOT NULL, ALTER COLUMN roll DROP DEFAULT;
 --> statement-breakpoint
@@ -103,10 +103,11 @@ END $make$;
 CREATE OR REPLACE FUNCTION count_enrolments(batch_ids uuid[]) RETURNS void LANGUAGE plpgsql AS $$
 BEGIN
   IF batch_ids IS NULL THEN RETURN; END IF;
-  INSERT INTO batch_counts (batch_id, roll)
-  SELECT touched, (
-    SELECT json_build_object('day', array_agg(day), 'joined', array_agg(joined), 'girls', array_agg(girls),
-      'completed', array_agg(completed), 'dropped', array_agg(dropped))
+  INSERT INTO batch_counts (batch_id, roll, continuing)
+  SELECT touched, sums.* FROM unnest(batch_ids) AS touched, LATERAL (
+    SELECT CASE WHEN count(*) > 0 THEN json_build_object('day', array_agg(day), 'joined', array_agg(joined),
+        'girls', array_agg(girls), 'completed', array_agg(completed), 'dropped', array_agg(dropped)) END,
+      coalesce(sum(joined - completed - dropped), 0)
     FROM (
       SELECT event.date - '1970-01-01' AS day,
         count(*) FILTER (WHERE kind = 'joined') AS joined,
@@ -120,9 +121,9 @@ BEGIN
       ) AS event (date, kind)
       WHERE batch_id = touched AND event.date IS NOT NULL
       GROUP BY event.date
-    ) days HAVING count(*) > 0
-  ) FROM unnest(batch_ids) AS touched
-  ON CONFLICT (batch_id) DO UPDATE SET roll = excluded.roll;
+    ) days
+  ) sums
+  ON CONFLICT (batch_id) DO UPDATE SET roll = excluded.roll, continuing = excluded.continuing;
 END $$;
 --> statement-breakpoint
 CREATE FUNCTION count_batches_of_students() RETURNS trigger LANGUAGE plpgsql AS $$

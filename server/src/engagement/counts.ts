@@ -23,14 +23,16 @@ export interface BatchRow extends Omit<Batch, "centerId" | "updatedAt"> {
   excused: number;
   /** Null too when they all lie before `marksFrom`. */
   marks: DailyMarks | null;
+  /** Null too when the batch ended before `rollsFrom`. */
   roll: DailyRoll | null;
+  continuing: number;
   slipping: number;
 }
 
 export type StaffRow = Pick<StaffMember, "id" | "name" | "role"> & { lastCleanSyncAt: Instant | null };
 
 export interface CenterRow extends Omit<CenterFacts, "weeks"> {
-  /** Those of the chosen classes, whoever teaches them. */
+  /** Those of the chosen classes that can bear on the reply, whoever teaches them. */
   batches: BatchRow[];
   /** Those with a Scope here who have signed in and are not disabled. */
   staff: StaffRow[];
@@ -45,7 +47,7 @@ export type CountsQuery = {
   firstHeldDay: Day;
 };
 
-export const given = (name: keyof CountsQuery | "marksFrom"): SQL =>
+export const given = (name: keyof CountsQuery | "marksFrom" | "rollsFrom"): SQL =>
   sql`${sql.placeholder(name)}::${sql.raw(name.endsWith("Ids") ? "uuid[]" : "date")}`;
 
 /** Read center by center: in one join, PostgreSQL scans the whole country's rows to find a district's. */
@@ -73,12 +75,16 @@ export const SLIPPING_IDS = sql`select student_id from (
       from ${enrolments} where batch_id = batch.id and student_id = run.student_id)
     and (select status <> 'deleted' from ${students} where id = run.student_id)`;
 
+const NEEDS_MARKS = sql`last_marked_on >= ${given("marksFrom")}`;
+const NEEDS_ROLL = sql`end_date >= ${given("rollsFrom")}`;
+
 const BATCHES = asList(sql`select id, class_id as "classId", name, tutor_ids as "tutorIds",
     start_date as "startDate", end_date as "endDate", weekdays, last_marked_on as "lastMarkedOn",
-    coalesce(present, 0) as present, coalesce(absent, 0) as absent, coalesce(excused, 0) as excused, roll,
-    case when last_marked_on >= ${given("marksFrom")} then marks end as marks,
+    coalesce(present, 0) as present, coalesce(absent, 0) as absent, coalesce(excused, 0) as excused,
+    coalesce(continuing, 0) as continuing,
+    case when ${NEEDS_MARKS} then marks end as marks, case when ${NEEDS_ROLL} then roll end as roll,
     case when ${IS_WATCHED} then (select count(*) from (${SLIPPING_IDS}) ids) else 0 end as slipping
-  from ${BATCHES_OF_CENTER}`);
+  from ${BATCHES_OF_CENTER} and (${NEEDS_MARKS} or ${NEEDS_ROLL} or continuing > 0)`);
 
 const STAFF = asList(sql`select id, name, role,
     (select last_clean_sync_at from ${staffSyncs} where user_id = id) as "lastCleanSyncAt"

@@ -34,7 +34,7 @@ export async function engagement(
 ): Promise<CenterEngagement[]> {
   const { query, titles } = await resolveChoice(context, user, choice);
   const counter = new BatchCounter(choice.range, query.today);
-  const centers = await readCenters(context.db, { ...query, marksFrom: counter.marksFrom });
+  const centers = await readCenters(context.db, { ...query, ...counter.needs });
   const entryOf = centerEntries(choice.range, query.today);
   const listsBatches = choice.batches ?? centers.length <= THRESHOLDS.centersWithBatches;
   const utcOffsetMinutes = context.utcOffsetMinutes();

@@ -25,6 +25,8 @@ const spanOf = ({ from, to }: DayRange): { first: number; last: number } => ({
   last: numberOf(to),
 });
 
+const earliest = (...days: Day[]): Day => days.reduce((a, b) => (a < b ? a : b));
+
 const NO_MARKS: DailyMarks = { day: [], present: [], absent: [], excused: [] };
 const NO_ROLL: DailyRoll = { day: [], joined: [], girls: [], completed: [], dropped: [] };
 
@@ -52,8 +54,8 @@ const rollSizeOn = (roll: DailyRoll, day: number): number =>
 
 /** Counts one request's batches, for a period (null is all time) as it stands today. */
 export class BatchCounter {
-  /** No figure needs a day's marks before this. */
-  readonly marksFrom: Day;
+  /** No figure needs marks before the one day, nor the roll of a batch that ended before the other. */
+  readonly needs: { marksFrom: Day; rollsFrom: Day };
   private readonly spans;
   private readonly firstMonday: number;
   private readonly watched: DayRange;
@@ -65,7 +67,6 @@ export class BatchCounter {
   ) {
     const [chosen, recent] = [comparedRanges(range, today), comparedRanges(null, today)];
     const [monday = today] = trendMondays(range, today);
-    this.marksFrom = [chosen.previous.from, recent.previous.from, monday].sort()[0]!;
     this.spans = {
       latest: spanOf(chosen.latest),
       previous: spanOf(chosen.previous),
@@ -74,6 +75,10 @@ export class BatchCounter {
     };
     this.firstMonday = numberOf(monday);
     this.watched = watchedRange(today);
+    this.needs = {
+      marksFrom: earliest(chosen.previous.from, recent.previous.from, monday),
+      rollsFrom: range ? earliest(range.from, this.watched.from) : "-infinity",
+    };
     this.watchedDays = daysOf(this.watched).map((day) => ({ day, number: numberOf(day) }));
   }
 
@@ -95,7 +100,7 @@ export class BatchCounter {
       lastMarkedOn: row.lastMarkedOn,
       markedDays: watched.filter(({ number }) => marks.day.includes(number)).map(({ day }) => day),
       rollDays: watched.filter(({ number }) => rollSizeOn(roll, number) > 0).map(({ day }) => day),
-      continuing: rollSizeOn(roll, Infinity),
+      continuing: row.continuing,
       counts,
     };
   }

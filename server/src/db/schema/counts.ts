@@ -30,6 +30,8 @@ export const batchCounts = pgTable("batch_counts", {
   absent: integer("absent").notNull().default(0),
   excused: integer("excused").notNull().default(0),
   roll: json("roll").$type<DailyRoll>(),
+  /** Enrolments that are neither completed nor dropped. */
+  continuing: integer("continuing").notNull().default(0),
 });
 
 /** Students whose last three counted marks in a batch are absences. */
