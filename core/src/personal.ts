@@ -14,9 +14,11 @@ export function blanksOf(table: TableName): object {
   return { ...declarationOf(table).personal, ...(table === "students" && { status: "deleted" }) };
 }
 
-/** Takes a full name out of a note, in any case and spacing, but not out of a longer word. */
-export function withoutName(text: string, name: string): string {
+/** Finds a full name in a note in any case and spacing, but not inside a longer word. */
+export function replaceName(text: string, name: string, replacement: string): string {
   const words = name.split(/\s+/).map((word) => word.replace(/[\\^$.*+?()[\]{}|/]/g, "\\$&"));
   const whole = new RegExp(`(^|[^\\p{L}\\p{M}])${words.join("\\s+")}(?![\\p{L}\\p{M}])`, "giu");
-  return name ? text.replace(whole, "$1…") : text;
+  return name ? text.replace(whole, (_, before: string) => before + replacement) : text;
 }
+
+export const withoutName = (text: string, name: string): string => replaceName(text, name, "…");

@@ -23,6 +23,7 @@ export interface PushItem {
   id: string;
   table: WritableTable;
   op: "insert" | "update" | "delete";
+  /** The delete of a mark may add `seenAt`, the time of the mark that its sender saw, beside its `markedBy`. */
   payload: object;
   /** The fields that the person changed. Left out, every field in the payload counts. */
   changed?: string[];

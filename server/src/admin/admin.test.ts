@@ -222,11 +222,14 @@ test("an invitation can be repeated, and its email corrected until the first sig
 test("a user change that is sent again yields to later ones, field by field", async () => {
   const { admin, tutor } = await createDistrict(server.admin);
   const path = `/admin/users/${tutor.id}`;
-  await admin.call("PATCH", path, { name: "Later name" });
+  const { history } = await admin.call("PATCH", path, { name: "Later name" });
   const resent = {
     name: "Earlier name",
     status: "disabled",
     updatedAt: new Date(Date.now() - 60_000).toISOString(),
   };
-  expect(await admin.call("PATCH", path, resent)).toMatchObject({ name: "Later name", status: "disabled" });
+  expect(await admin.call("PATCH", `${path}?history=${history}`, resent)).toMatchObject({
+    name: "Later name",
+    status: "disabled",
+  });
 });

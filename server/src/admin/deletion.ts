@@ -12,7 +12,7 @@ export type Erasure = { studentId: string } | { userId: string };
 
 const erase = (context: Context, tx: Db, stamp: number, whose: Erasure): Promise<void> =>
   "studentId" in whose
-    ? eraseStudent(tx, stamp, whose.studentId)
+    ? eraseStudent(tx, stamp, toInstant(context.now()), whose.studentId)
     : eraseAccount(tx, stamp, toInstant(context.now()), whose.userId);
 
 /** Repeating a decision is harmless, since its reply may have been lost; reversing one is refused. */

@@ -49,9 +49,10 @@ function userRoutes(api: Api, context: Context): void {
         body: userChangeSchema,
       },
     },
-    async ({ params: { id }, body }) => {
+    async ({ params: { id }, query, body }) => {
       const { email } = await requireUser(context.db, id);
-      const user = await changeUser(context, id, body);
+      // Only a phone that follows the history sends a change again. Any other `updatedAt` is just the user's own.
+      const user = await changeUser(context, id, query.history ? body : { ...body, updatedAt: undefined });
       if (user.email !== email) await context.sendInvitation?.(user);
       return user;
     },

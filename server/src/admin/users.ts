@@ -121,15 +121,13 @@ export async function applyUserChange(
       .set({ creatorLeft: true })
       .where(and(eq(students.createdBy, id), eq(students.creatorLeft, false)));
   if (lostScope || next.role !== user.role)
-    await tx
-      .insert(lapses)
-      .values({
-        table: "users",
-        id,
-        was: { id, role: user.role, scopes: user.scopes },
-        endedAt: now,
-        resent: asked.updatedAt !== undefined,
-      });
+    await tx.insert(lapses).values({
+      table: "users",
+      id,
+      was: { id, role: user.role, scopes: user.scopes },
+      endedAt: now,
+      resent: asked.updatedAt !== undefined,
+    });
   await tx
     .update(users)
     .set({

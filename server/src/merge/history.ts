@@ -1,5 +1,5 @@
 // Gives one record of a child the history of another.
-import { keyOf, type Completion } from "@field/core";
+import { keyOf, type Completion, type Instant } from "@field/core";
 import { randomUUID } from "node:crypto";
 import { putMembership } from "../sync/push/effects";
 import type { Stored, WorkingSet } from "../sync/push/working-set";
@@ -19,7 +19,7 @@ function ofTwoEnrolments(a: Stored["enrolments"], b: Stored["enrolments"]): Stor
 const ofTwoMarks = (a: Stored["attendance"], b: Stored["attendance"]): Stored["attendance"] =>
   a.updatedAt > b.updatedAt ? a : b;
 
-export function moveHistory(set: WorkingSet, id: string, studentId: string, by: string): void {
+export function moveHistory(set: WorkingSet, id: string, studentId: string, by: string, now: Instant): void {
   /** These have the student in their key, so phones must hear that the old row is gone. */
   function rekey<Table extends "enrolments" | "attendance">(
     table: Table,
@@ -35,6 +35,6 @@ export function moveHistory(set: WorkingSet, id: string, studentId: string, by: 
   }
   rekey("enrolments", ofTwoEnrolments);
   rekey("attendance", ofTwoMarks);
-  for (const row of set.of("groupMembers", id)) putMembership(set, { ...row, studentId });
+  for (const row of set.of("groupMembers", id)) putMembership(set, { ...row, studentId }, now);
   for (const table of REPOINTED) for (const row of set.of(table, id)) set.put(table, { ...row, studentId });
 }

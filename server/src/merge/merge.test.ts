@@ -162,3 +162,47 @@ test("a mark made and taken back on the duplicate leaves none", async () => {
   expect(await tutor.push(items)).toMatchObject([{ result: "ok" }, { result: "ok" }]);
   expect(await tutor.synced("attendance")).toEqual([]);
 });
+
+test("the roll of a duplicate who was not yet enrolled arrives", async () => {
+  const { admin, tutor, batch, addStudents, studentFields, markOf } = await createRunningBatch(
+    server.admin,
+    0,
+  );
+  const [[kept], double] = [await addStudents(1), await tutor.save("students", studentFields())];
+  await merge(admin, double, kept);
+  await tutor.push([
+    itemOf("enrolments", { batchId: batch.id, studentId: double.id, completion: "enrolled" }),
+    itemOf("attendance", markOf(double)),
+  ]);
+  expect(await tutor.synced("attendance")).toMatchObject([{ studentId: kept.id }]);
+});
+
+test("dropping the duplicate, still on a phone, undoes no completion", async () => {
+  const { tutor, coordinator, students, enrolments } = await createRunningBatch(server.admin, 2);
+  await coordinator.edit("enrolments", enrolments[1], { completion: "completed" });
+  const drop = { ...enrolments[0], completion: "dropped", updatedAt: tick() };
+  await merge(coordinator, students[0], students[1]);
+  expect((await tutor.attempt("enrolments", drop)).result).toBe("conflict");
+  expect(await tutor.synced("enrolments")).toMatchObject([{ completion: "completed" }]);
+});
+
+test("deletion reaches the duplicate's spelling in a note, and a stale copy does not bring it back", async () => {
+  const { tutor, coordinator, batch, addStudents, enrol, deleteStudent, day } = await createRunningBatch(
+    server.admin,
+    0,
+  );
+  const [double, kept] = await addStudents(["Arti Pal", "Aarti Pal"]);
+  await enrol(batch, [double]);
+  const log = await tutor.save("sessionLogs", {
+    batchId: batch.id,
+    date: day(),
+    minutes: 30,
+    notes: "Arti Pal read",
+    updatedAt: tick(),
+  });
+  tick();
+  await merge(coordinator, double, kept);
+  await deleteStudent(kept);
+  await tutor.attempt("sessionLogs", log);
+  expect(await tutor.synced("sessionLogs")).toMatchObject([{ notes: "… read" }]);
+});

@@ -1,5 +1,6 @@
-import { toInstant, type User } from "@field/core";
+import { toInstant, withoutName, type User } from "@field/core";
 import { eq } from "drizzle-orm";
+import { replaceMentions } from "../admin/mentions";
 import type { Context } from "../context";
 import { merges, photos, students } from "../db/schema";
 import { writeTransaction } from "../db/transactions";
@@ -43,15 +44,18 @@ export function mergeStudents(context: Context, user: User, id: string, intoId: 
 
     const { schoolId, createdBy, creatorLeft } = set.require("students", id);
     const left = [schoolId, createdBy, ...placesOf(set, id)].map((placeId): Departure => [placeId, id]);
-    moveHistory(set, id, intoId, user.id);
+    const now = toInstant(moment.now);
+    moveHistory(set, id, intoId, user.id, now);
     await storeSet(tx, set, stamp);
+    // Notes must name the child as the remaining record does, or her deletion would miss them.
+    const [{ name }, kept] = [set.require("students", id), set.require("students", intoId)];
+    if (withoutName(kept.name, name) === kept.name)
+      await replaceMentions(tx, { stamp, now }, { id: intoId, name }, kept.name);
     await recordDepartures(tx, left, stamp);
     await recordArrivals(tx, [intoId], stamp);
     await tx.delete(photos).where(eq(photos.studentId, id));
     await tx.delete(students).where(eq(students.id, id));
     await tx.update(merges).set({ intoId }).where(eq(merges.intoId, id));
-    await tx
-      .insert(merges)
-      .values({ id, intoId, schoolId, createdBy, creatorLeft, mergedAt: toInstant(moment.now) });
+    await tx.insert(merges).values({ id, intoId, schoolId, createdBy, creatorLeft, mergedAt: now });
   });
 }

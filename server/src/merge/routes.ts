@@ -1,4 +1,4 @@
-import { fields } from "@field/core";
+import { fields, mayMerge } from "@field/core";
 import { z } from "zod";
 import type { Context } from "../context";
 import { ApiError, type Api } from "../http/api";
@@ -15,7 +15,7 @@ export function mergeRoutes(api: Api, context: Context): void {
       },
     },
     async ({ user, params: { id }, body: { into } }) => {
-      if (user.role !== "coordinator" && user.role !== "admin") throw new ApiError(403, "role_not_allowed");
+      if (!mayMerge(user.role)) throw new ApiError(403, "role_not_allowed");
       if (id === into) throw new ApiError(400, "same_student");
       await mergeStudents(context, user, id, into);
       return { id: into };

@@ -24,6 +24,9 @@ async function onRequest({ user }: FastifyRequest): Promise<void> {
 
 function writeRoutes(api: Api, context: Context): void {
   joinHistory(api, context);
+  // A removal has no body, though many clients name a type for every call.
+  api.removeContentTypeParser("application/json");
+  api.addContentTypeParser("application/json", { parseAs: "buffer" }, (_request, _body, done) => done(null));
   api.addContentTypeParser(
     "image/jpeg",
     { parseAs: "buffer", bodyLimit: LIMITS.photoBytes },

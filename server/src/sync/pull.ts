@@ -81,7 +81,10 @@ export async function pull(
     const passes = start.reset && !reach.everything ? todayFirst(selection, reach, start) : [selection];
     const page = await readPage(tx, reach, passes, start, form);
     const ends = !idle && !page.nextPage;
-    const removed = ends && floor !== null ? await readRemovals(tx, viewer, isNew, form !== "plain") : {};
+    const removed =
+      ends && floor !== null
+        ? await readRemovals(tx, viewer, isNew, { compact: form !== "plain", today: start.today })
+        : {};
     const erasedSince = query.since ?? query.erasedSince;
     const erased = ends && erasedSince ? await readErased(tx, Date.parse(erasedSince)) : [];
     return {

@@ -1,10 +1,10 @@
-import type { PullReply, TableName } from "@field/core";
+import { firstHeldDay, type Day, type PullReply, type TableName } from "@field/core";
 import { sql, type SQL, type SQLWrapper } from "drizzle-orm";
 import type { Viewer } from "../access/viewer";
 import { inReach, isSeenStudent } from "../access/visibility";
 import type { Db } from "../db/database";
 import { readList, readTogether } from "../db/json";
-import { assessments, departures, merges, removedRows, students } from "../db/schema";
+import { assessments, departures, followUps, merges, removedRows, sessionLogs, students } from "../db/schema";
 
 const idList = (query: SQL): SQL<string[]> => sql`to_json(array(${query}))`;
 
@@ -13,7 +13,7 @@ export async function readRemovals(
   tx: Db,
   { user, reach }: Viewer,
   isNew: (stamp: SQLWrapper) => SQL,
-  compact: boolean,
+  { compact, today }: { compact: boolean; today: Day },
 ): Promise<PullReply["removed"]> {
   const removed = (table: TableName, where: SQL): SQL =>
     sql`select ${compact && table === "attendance" ? sql`key` : sql`id`} from ${removedRows}
@@ -38,14 +38,17 @@ export async function readRemovals(
       "assessments",
       sql`(${isSeenStudent(reach, removedRows.studentId)} or student_id = any(${owners}))`,
     );
+    // Moved to a day that phones no longer hold.
+    const redated = (table: typeof followUps | typeof sessionLogs, place: SQLWrapper): SQL =>
+      sql`select id from ${table} where ${place} = any${places()} and date < ${firstHeldDay(today)} and ${isNew(table.stamp)}`;
     return {
       students: gone,
       ...(reach.seesAssessments && {
         assessments: sql`select id from ${assessments} where student_id = any(${owners}) union ${takenBack}`,
       }),
       enrolments: removed("enrolments", atPlace),
-      followUps: removed("followUps", atPlace),
-      sessionLogs: removed("sessionLogs", atPlace),
+      followUps: sql`${removed("followUps", atPlace)} union ${redated(followUps, followUps.batchId)}`,
+      sessionLogs: sql`${removed("sessionLogs", atPlace)} union ${redated(sessionLogs, sessionLogs.placeId)}`,
       attendance: removed("attendance", atPlace),
     };
   };

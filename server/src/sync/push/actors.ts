@@ -11,8 +11,10 @@ import {
   type Group,
   type Instant,
   type Reach,
+  type Scope,
   type StaffMember,
 } from "@field/core";
+import { beats } from "./field-times";
 import type { Lapse, Merge, Stored, WorkingSet } from "./working-set";
 
 type Holder = Pick<StaffMember, "id" | "role" | "scopes">;
@@ -89,11 +91,8 @@ export class Actors {
     merge?: Merge,
   ): Actor[] {
     const { set, user } = this;
-    const lapses = set.lapses.filter(
-      ({ endedAt, resent }) =>
-        endedAt > madeAt &&
-        endedAt > this.graceFrom &&
-        counts({ resent, endedOn: dayAt(Date.parse(endedAt), this.moment.utcOffsetMinutes) }),
+    const lapses = this.lapsesAfter(madeAt).filter(({ endedAt, resent }) =>
+      counts({ resent, endedOn: dayAt(Date.parse(endedAt), this.moment.utcOffsetMinutes) }),
     );
     const was = <Row>(table: Lapse["table"]): Row[] =>
       lapses.flatMap((lapse) => (lapse.table === table ? [lapse.was as Row] : []));
@@ -106,7 +105,17 @@ export class Actors {
     );
   }
 
+  /** Within the days of grace. */
   lostScopeAfter(madeAt: Instant): boolean {
-    return this.set.lapses.some(({ table, endedAt }) => table === "users" && endedAt > madeAt);
+    const places = new Set(this.user.scopes.map(({ schoolId, centerId }) => schoolId ?? centerId));
+    const isLost = ({ schoolId, centerId }: Scope): boolean => !places.has(schoolId ?? centerId);
+    return this.lapsesAfter(madeAt).some(
+      ({ table, was }) => table === "users" && (was as Holder).scopes.some(isLost),
+    );
+  }
+
+  private lapsesAfter(madeAt: Instant): Lapse[] {
+    const now = toInstant(this.moment.now);
+    return this.set.lapses.filter(({ endedAt }) => beats(endedAt, madeAt, now) && endedAt > this.graceFrom);
   }
 }

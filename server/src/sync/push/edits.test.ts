@@ -125,7 +125,7 @@ test("an older photo does not replace a newer one, nor bring back a removed one"
   const { photoPath } = await put(newer, 2);
   expect(await put(older, 1)).toMatchObject({ photoPath, lost: true });
   expect((await tutor.call("GET", photoPath)).at(-1)).toBe(2);
-  await tutor.call("DELETE", removal);
+  await tutor.call("DELETE", removal, "", { "content-type": "application/json" });
   expect(await put(newer, 2)).toMatchObject({ photoPath: null, lost: true });
   expect((await tutor.request("GET", photoPath)).status).toBe(404);
 });
@@ -142,6 +142,14 @@ test("those who began with a batch move with its start", async () => {
     day(-2),
     day(35),
   ]);
+});
+
+test("a start that is moved past a drop, and back, takes that child back too", async () => {
+  const { coordinator, batch, enrolments, day } = await createRunningBatch(server.admin, 1);
+  await coordinator.edit("enrolments", enrolments[0], { completion: "dropped", endedOn: day(-30) });
+  for (const startDate of [day(-10), batch.startDate])
+    await coordinator.edit("batches", batch, { startDate });
+  expect(await coordinator.synced("enrolments")).toMatchObject([{ enrolledOn: batch.startDate }]);
 });
 
 test("a date that cannot be true is refused", async () => {

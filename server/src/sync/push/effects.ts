@@ -1,17 +1,17 @@
 // What an accepted row does to others.
 import { laterDay, keyOf, type Day, type GroupMember, type Instant, type Subject } from "@field/core";
-import { edited } from "./field-times";
+import { beats, edited } from "./field-times";
 import type { Stored, WorkingSet } from "./working-set";
 
 /** One active group per student and subject: of two moves the later wins, and the other is closed. */
-export function putMembership(set: WorkingSet, row: Stored["groupMembers"]): void {
+export function putMembership(set: WorkingSet, row: Stored["groupMembers"], latest: Instant): void {
   const subjectOf = ({ groupId }: GroupMember): Subject => set.require("groups", groupId).subject;
   const rival = set
     .of("groupMembers", row.studentId)
     .find((other) => other.id !== row.id && !other.leftAt && subjectOf(other) === subjectOf(row));
   set.put("groupMembers", row);
   if (row.leftAt || !rival) return;
-  const [winner, loser] = rival.updatedAt > row.updatedAt ? [rival, row] : [row, rival];
+  const [winner, loser] = beats(rival.updatedAt, row.updatedAt, latest) ? [rival, row] : [row, rival];
   set.put("groupMembers", { ...loser, leftAt: laterDay(winner.joinedAt, loser.joinedAt) });
 }
 
@@ -31,9 +31,10 @@ export function leaveGroupsAt(
 /** Those who began with a batch move with its start, though never past the day on which they first left. */
 export function moveFirstEnrolments(set: WorkingSet, batchId: string, from: Day, to: Day, at: Instant): void {
   for (const row of set.of("enrolments", batchId)) {
-    if (row.enrolledOn !== from) continue;
-    const left = row.breaks[0]?.droppedOn ?? row.endedOn ?? to;
-    set.put("enrolments", edited("enrolments", row, { enrolledOn: left < to ? left : to }, at));
+    const left = row.breaks[0]?.droppedOn ?? row.endedOn;
+    const beganAt = (start: Day): Day => (left && left < start ? left : start);
+    if (row.enrolledOn === beganAt(from))
+      set.put("enrolments", edited("enrolments", row, { enrolledOn: beganAt(to) }, at));
   }
 }
 

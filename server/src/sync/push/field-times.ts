@@ -1,8 +1,12 @@
 // Last-write-wins, field by field. A row's `updatedAt` is its latest edit's; `fieldTimes` holds the older ones.
-import { withCompanions, writtenFields, type Instant, type WritableTable } from "@field/core";
+import { MINUTE_MS, withCompanions, writtenFields, type Instant, type WritableTable } from "@field/core";
 import type { Stored } from "./working-set";
 
 type Timed = Pick<Stored[WritableTable], "updatedAt" | "fieldTimes">;
+
+/** A stored time that lies after `latest` came from a wrong clock, and beats nothing. */
+export const beats = (stored: Instant, incoming: Instant, latest: Instant): boolean =>
+  stored > incoming && Date.parse(stored) < Date.parse(latest) + MINUTE_MS;
 
 export const timeOf = (row: Timed, field: string): Instant => row.fieldTimes?.[field] ?? row.updatedAt;
 

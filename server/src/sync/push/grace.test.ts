@@ -110,6 +110,28 @@ test("the pupils whom a coordinator registered leave her when she is moved", asy
   expect(await coordinator.synced("students")).toHaveLength(1);
 });
 
+test.each(["role", "scopes"])(
+  "a child registered before a change of %s elsewhere can be enrolled after it",
+  async (field) => {
+    const [{ admin, tutor, batch, centers, studentFields, markOf }, other] = [
+      await createRunningBatch(server.admin, 0),
+      await createRunningBatch(server.admin, 0),
+    ];
+    const patch = (change) => admin.call("PATCH", `/admin/users/${tutor.id}`, change);
+    await patch({ scopes: [{ centerId: centers[0].id }, { centerId: other.centers[0].id }] });
+    const child = studentFields({ id: randomUUID(), updatedAt: tick() });
+    tick();
+    await patch(field === "role" ? { role: "coordinator" } : { scopes: [{ centerId: centers[0].id }] });
+    tick();
+    const results = await tutor.push([
+      itemOf("students", child),
+      itemOf("enrolments", { batchId: batch.id, studentId: child.id, completion: "enrolled" }),
+      itemOf("attendance", markOf(child)),
+    ]);
+    expect(results.map(({ result }) => result)).toEqual(["ok", "ok", "ok"]);
+  },
+);
+
 test("the grace ends after 14 days", async () => {
   const place = await createRunningBatch(server.admin, 2);
   const marks = place.students.map((student) => place.markOf(student, { updatedAt: tick() }));

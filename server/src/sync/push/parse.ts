@@ -30,6 +30,8 @@ export interface Request<Table extends WritableTable = WritableTable> {
   payload: object;
   changed: string[] | null;
   updatedAt: Instant | null;
+  /** In the delete of a mark: the time of the one that its sender saw. */
+  seenAt?: Instant;
   /** The payload's well-formed id, references and date, which are safe to look up. */
   named: KeyFields;
   /** False when the payload has no id. A table without a natural key then gets one made up. */
@@ -74,8 +76,9 @@ export function parseItem(item: RawItem): ParsedItem {
   const { id: ownId, updatedAt } = identity.data;
   const rowId = ownId ?? (declarationOf(table).key ? null : randomUUID());
   const named = { ...namedIn(table, payload), ...(rowId && { id: rowId }) };
+  const seenAt = wellFormed(fields.instant, fieldOf(payload, "seenAt"));
   const { op, changed = null } = outer.data;
-  return { id, request: { table, op, payload, changed, updatedAt, named, hasOwnId: ownId !== null } };
+  return { id, request: { table, op, payload, changed, updatedAt, seenAt, named, hasOwnId: ownId !== null } };
 }
 
 /** Each id that a row names, with the field that holds it and the table it belongs to. */

@@ -2,7 +2,7 @@
 import { writeFault, type Fault, type KeyFields, type WritableTable } from "@field/core";
 import type { Actor } from "./actors";
 import { RULES, type Case, type Rule } from "./rules";
-import type { Merge, Stored } from "./working-set";
+import type { Stored } from "./working-set";
 
 export type Permit = { fault: Fault } | { fault?: undefined; byGrace: boolean };
 
@@ -11,7 +11,6 @@ export function permit<Table extends WritableTable>(
   write: Case<Table>,
   fields: KeyFields,
   row: Stored[Table],
-  merge?: Merge,
 ): Permit {
   const { set, actors, request, stored, updatedAt, madeOn } = write;
   const rule: Rule<Table> = RULES[request.table];
@@ -39,7 +38,7 @@ export function permit<Table extends WritableTable>(
   // An ending that was sent again after a restore may have overtaken work of any kind that came before it.
   const overtaken = write.afterRestore ? actors.former(updatedAt, ({ resent }) => resent) : [];
   const former = date
-    ? [...actors.former(updatedAt, ({ endedOn }) => endedOn >= date, merge), ...overtaken]
+    ? [...actors.former(updatedAt, ({ endedOn }) => endedOn >= date, request.merge), ...overtaken]
     : overtaken;
   return former.some((actor) => !faultOf(actor)) ? { byGrace: true } : { fault };
 }

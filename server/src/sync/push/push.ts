@@ -1,4 +1,12 @@
-import { toInstant, type HistoryMark, type PushReply, type Reason, type User } from "@field/core";
+import {
+  DAY_MS,
+  GRACE_DAYS,
+  toInstant,
+  type HistoryMark,
+  type PushReply,
+  type Reason,
+  type User,
+} from "@field/core";
 import type { Context } from "../../context";
 import type { Clock } from "../../db/clock";
 import type { Db } from "../../db/database";
@@ -10,7 +18,8 @@ import { noteMarksSent } from "../staff-syncs";
 import { Actors } from "./actors";
 import { answer, type Judged } from "./answers";
 import { recordReassignments } from "./consequences";
-import { judge, timeGiven, type Hearing, type Verdict } from "./judge";
+import { timeGiven, type Hearing, type Verdict } from "./hearing";
+import { judge } from "./judge";
 import { fill } from "./lookups";
 import { parseItem, type ParsedItem, type RawItem } from "./parse";
 import { receiptsOf, sweep } from "./receipts";
@@ -83,7 +92,7 @@ export async function push(
     const moment = { now: context.now(), utcOffsetMinutes: context.utcOffsetMinutes() };
     const now = toInstant(moment.now);
     // A wall clock that has run back past this server's start says nothing of what is in the future.
-    const latest = moment.now < clock.startedAt ? toInstant(clock.value) : now;
+    const latest = moment.now < clock.startedAt ? toInstant(clock.value + GRACE_DAYS * DAY_MS) : now;
     const set = new WorkingSet();
     const actors = new Actors(set, user, moment, options.asCoordinator && user.role === "admin");
     const { earlier } = await fill(

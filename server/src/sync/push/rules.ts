@@ -13,23 +13,19 @@ import {
   type Subject,
   type WritableTable,
 } from "@field/core";
-import type { Actor, Actors } from "./actors";
+import type { Actor } from "./actors";
 import { bringBackFor, leaveGroupsAt, makeRoomFor, moveFirstEnrolments, putMembership } from "./effects";
-import type { Request } from "./parse";
+import type { Hearing } from "./hearing";
+import type { Target } from "./target";
 import type { Stored, WorkingSet } from "./working-set";
 
-export interface Case<Table extends WritableTable> {
-  set: WorkingSet;
-  actors: Actors;
-  /** All of the push, this one too. */
-  requests: Request[];
-  request: Request<Table>;
+export interface Case<Table extends WritableTable> extends Hearing {
+  request: Target<Table>;
   /** The row that is edited or deleted. */
   stored: Stored[Table] | undefined;
   updatedAt: Instant;
   /** The organisation's date when the person made the change. */
   madeOn: Day;
-  afterRestore: boolean;
 }
 
 export interface Rule<Table extends WritableTable> {
@@ -96,6 +92,13 @@ function leavesForArchived(row: Stored["groupMembers"], { set, requests }: Case<
   });
 }
 
+function isOwnRegistration(
+  { studentId }: Stored["enrolments"],
+  { set, actors, request }: Case<"enrolments">,
+): boolean {
+  return (request.merge ?? set.require("students", studentId)).createdBy === actors.current.user.id;
+}
+
 /** For rows that belong to the whole organisation, whose writers' role is all that counts. */
 const SHARED = { fault: () => null };
 
@@ -144,7 +147,7 @@ export const RULES: { [Table in WritableTable]: Rule<Table> } = {
       status: status === "deleted" ? (stored?.status ?? "active") : status,
     }),
     fault: (row, actor, { set, stored }) =>
-      (stored && personFault(set, actor, stored.id)) ?? unless(actor.sees(row), "out_of_reach"),
+      stored ? personFault(set, actor, stored.id) : unless(actor.sees(row), "out_of_reach"),
     graceDate: (_, { stored, madeOn }) => (stored ? null : madeOn),
     store(row, { set, stored = row, madeOn, updatedAt }) {
       set.put("students", row);
@@ -171,7 +174,7 @@ export const RULES: { [Table in WritableTable]: Rule<Table> } = {
         unless(!strands, "group_archived")
       );
     },
-    store: (row, { set }) => putMembership(set, row),
+    store: (row, { set, latest }) => putMembership(set, row, latest),
   },
 
   enrolments: {
@@ -189,7 +192,12 @@ export const RULES: { [Table in WritableTable]: Rule<Table> } = {
     fault(row, actor, write) {
       const { set, stored } = write;
       const joins = !row.deleted && (!stored || stored.deleted);
-      const finds = (): boolean => actor.finds(set.require("students", row.studentId));
+      // A registration that reached the server as its writer lost a Scope must still be able to join her batch.
+      const awaits = (): boolean =>
+        isOwnRegistration(row, write) &&
+        set.of("enrolments", row.studentId).length === 0 &&
+        write.actors.lostScopeAfter("");
+      const finds = (): boolean => actor.finds(set.require("students", row.studentId)) || awaits();
       return (
         placeFault(actor, row) ??
         (joins ? (deletedFault(write, row.studentId) ?? unless(finds(), "out_of_reach")) : null) ??
@@ -199,10 +207,11 @@ export const RULES: { [Table in WritableTable]: Rule<Table> } = {
         )
       );
     },
-    graceDate(row, { set, actors, stored, madeOn }) {
+    graceDate(row, write) {
+      const { stored, madeOn } = write;
       if (stored)
         return !stored.deleted && row.enrolledOn === stored.enrolledOn ? (row.endedOn ?? madeOn) : null;
-      return set.require("students", row.studentId).createdBy === actors.current.user.id ? madeOn : null;
+      return isOwnRegistration(row, write) ? madeOn : null;
     },
   },
 

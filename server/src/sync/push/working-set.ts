@@ -11,7 +11,7 @@ import type { lapses, merges } from "../../db/schema";
 interface Bookkeeping {
   fieldTimes?: Record<string, Instant> | null;
   /** Set on a row that was itself taken back. A late mark undoes that for an enrolment, unless its marks went too. */
-  deleted?: { by: string; withMarks?: boolean; movedByMerge?: boolean };
+  deleted?: { by: string; withMarks?: boolean; movedByMerge?: boolean; seenAt?: Instant };
 }
 
 /** Rows as push handles them, with what only the server knows. */

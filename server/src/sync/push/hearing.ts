@@ -1,0 +1,29 @@
+// What judging a push works with, and what it gives.
+import type { Fault, Instant, WritableTable } from "@field/core";
+import type { Actors } from "./actors";
+import type { Request } from "./parse";
+import type { Stored, WorkingSet } from "./working-set";
+
+export type Verdict =
+  /** `row` is as the request left it, if its writer may keep that under the key that they sent. */
+  | { result: "ok"; row?: Stored[WritableTable] }
+  | { result: "conflict"; lost?: string[] }
+  | ({ result: "forbidden" } & Fault);
+
+export interface Hearing {
+  set: WorkingSet;
+  actors: Actors;
+  /** All of the push. */
+  requests: Request[];
+  now: Instant;
+  /** No change can have been made after this. */
+  latest: Instant;
+  utcOffsetMinutes: number;
+  afterRestore: boolean;
+}
+
+export const refuse = (fault: Fault): Verdict => ({ result: "forbidden", ...fault });
+
+/** A time in the future would beat every honest edit until then. */
+export const timeGiven = ({ updatedAt }: Request, { now, latest }: Hearing): Instant =>
+  updatedAt === null ? now : updatedAt < latest ? updatedAt : latest;
