@@ -165,6 +165,21 @@ describe("taking back", () => {
     expect(field.discarded).toEqual([]);
   });
 
+  test.for(["delete", "roll"])(
+    "a mark never costs another's that was not seen, with the %s synced first",
+    async (first) => {
+      const { field, office, students, markOf, syncAll } = await twoPhones(1);
+      await office.mark(markOf(students[0]));
+      await office.engine.sync();
+      await world.pass(60_000);
+      await field.mark(markOf(students[0], { status: "absent" }));
+      await world.pass(60_000);
+      await office.remove("attendance", markOf(students[0]));
+      await syncAll(first === "delete" ? [office, field] : [field, office]);
+      expect(await office.engine.read("attendance")).toMatchObject([{ status: "absent" }]);
+    },
+  );
+
   test("a batch never costs someone's offline roll", async () => {
     const { field, office, batch, students, markOf, syncAll } = await twoPhones(2);
     await field.mark(markOf(students[0]));

@@ -18,6 +18,8 @@ export interface RowContent {
   payload: Rows[WritableTable];
   /** For an edit of anything but a mark. */
   changed?: string[];
+  /** For a mark's delete: the time of the mark that the user saw. */
+  seenAt?: Instant;
   /** Outlasts the group or batch, which may have left the phone by the time this is listed. */
   placeName?: string;
 }
@@ -52,12 +54,18 @@ export type Item = RowItem | PhotoItem;
 export const itemId = (actionId: string, index: number): string =>
   actionId.slice(0, -6) + index.toString(16).padStart(6, "0");
 
-/** An edit or a delete names its row and says no more. Only a mark's delete says whose mark it was. */
-export function wireItem({ id, table, op, payload, changed }: RowItem): PushItem {
-  const stated = op === "delete" ? ["markedBy"] : table === "attendance" ? ["status"] : changed;
+/** An edit or a delete names its row and says no more. Only a mark's delete says which mark was seen. */
+export function wireItem({ id, table, op, payload, changed, seenAt }: RowItem): PushItem {
+  const stated = op === "delete" ? ["markedBy", "seenAt"] : table === "attendance" ? ["status"] : changed;
   if (!stated) return { id, table, op, payload };
   const naming = (declarationOf(table).fixed ?? []).filter((field) => fieldOf(payload, field) !== null);
-  return { id, table, op, payload: pickFields(payload, ["id", ...naming, ...stated, "updatedAt"]), changed };
+  return {
+    id,
+    table,
+    op,
+    payload: pickFields({ ...payload, seenAt }, ["id", ...naming, ...stated, "updatedAt"]),
+    changed,
+  };
 }
 
 /** The student of whom an item says something personal. */

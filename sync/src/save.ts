@@ -117,7 +117,8 @@ class ActionDraft {
       const { batchId, studentId } = stored as Enrolment;
       if (await this.hasMarks({ batchId, studentId })) refuse(table, { reason: "has_marks" });
     }
-    this.add({ table, op: "delete", payload: { ...stored, updatedAt: this.stampFor(table, given) } });
+    const seenAt = table === "attendance" ? stored.updatedAt : undefined;
+    this.add({ table, op: "delete", seenAt, payload: { ...stored, updatedAt: this.stampFor(table, given) } });
   }
 
   private add(content: RowContent): void {

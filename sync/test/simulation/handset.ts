@@ -249,7 +249,16 @@ function meaningOf(
 ): Change[] {
   const keys = keysIn(row ?? edit ?? remove);
   const seen = shown[nameOf(table, keys)];
-  if (remove) return [{ table, keys: keysIn(seen), kind: "remove", values: {}, seenBy: seen.markedBy }];
+  if (remove)
+    return [
+      {
+        table,
+        keys: keysIn(seen),
+        kind: "remove",
+        values: {},
+        seen: { by: seen.markedBy, at: Date.parse(seen.updatedAt) },
+      },
+    ];
   const typed = decidedIn(table, row ?? edit);
   if (!seen)
     return [

@@ -49,7 +49,7 @@ interface Row {
   /** Of its latest edit, or its removal. */
   time: number;
   markedBy?: string;
-  removed?: { by: string; withMarks: boolean };
+  removed?: { by: string; withMarks: boolean; seenAt: number };
 }
 
 export interface Change {
@@ -57,8 +57,8 @@ export interface Change {
   keys: Row["keys"];
   kind: "new" | "edit" | "remove";
   values: Record<string, any>;
-  /** Whose mark the person saw. */
-  seenBy?: string;
+  /** The mark that the person saw. */
+  seen?: { by: string; at: number };
 }
 
 export interface Circumstances {
@@ -118,12 +118,13 @@ export class ServerModel {
     const formerName =
       hasOwnKey(table) && keys.studentId !== change.keys.studentId && nameOf(table, change.keys);
     const row = this.rows.get(nameOf(table, keys));
-    if (change.kind === "remove")
-      return !row || (formerName && !this.moved.has(formerName))
-        ? "ok"
-        : this.remove(row, change, circumstances);
-    const { result, stored } = this.write(row, { ...change, keys }, circumstances);
-    if (stored && formerName) this.moved.add(formerName);
+    // The record that remains had one of its own, which work on the other must not take back or un-complete.
+    const isTwin = formerName && !this.moved.has(formerName);
+    if (change.kind === "remove") return !row || isTwin ? "ok" : this.remove(row, change, circumstances);
+    const isFresh = !row || (row.removed && change.kind === "new");
+    const isSettled = isTwin && row?.values.completion === "completed";
+    const { result, stored } = this.write(row, { ...change, keys }, circumstances, isSettled);
+    if (stored && formerName && (isFresh || table === "attendance")) this.moved.add(formerName);
     if (stored && table === "attendance") this.bringBackFor(keys);
     return result;
   }
@@ -149,27 +150,34 @@ export class ServerModel {
     this.mergedInto.set(id, into);
   }
 
-  private remove(row: Row, { table, seenBy }: Change, { userId, role, time, afterRestore }: Circumstances) {
+  private remove(row: Row, { table, seen }: Change, { userId, role, time, afterRestore }: Circumstances) {
     if (row.time > time) return row.removed ? "ok" : "conflict";
-    const isUnseen = table === "attendance" && ![seenBy, userId].includes(row.markedBy);
-    if (isUnseen && !row.removed && !afterRestore) return "conflict";
+    const isUnseen = table === "attendance" && ![seen.by, userId].includes(row.markedBy);
+    if (isUnseen && !row.removed && (!afterRestore || row.time > seen.at)) return "conflict";
     const withMarks = row.removed?.withMarks || (table === "enrolments" && role === "coordinator");
-    Object.assign(row, { time, removed: { by: userId, withMarks } });
+    const seenAt = Math.max(seen.at, row.removed?.seenAt ?? row.time);
+    Object.assign(row, { time, removed: { by: userId, withMarks, seenAt } });
     return "ok";
   }
 
-  private write(row: Row | undefined, { table, keys, kind, values }: Change, circumstances: Circumstances) {
+  private write(
+    row: Row | undefined,
+    { table, keys, kind, values }: Change,
+    circumstances: Circumstances,
+    isSettled: boolean,
+  ) {
     const { userId, time, afterRestore } = circumstances;
     if (row?.removed && row.time > time) {
       const isUnseen = table === "attendance" && ![row.markedBy, row.removed.by].includes(userId);
-      if (!isUnseen || afterRestore) return { result: "conflict", stored: false } as const;
+      if (!isUnseen || (afterRestore && time <= row.removed.seenAt))
+        return { result: "conflict", stored: false } as const;
     }
     if (!row || (row.removed && kind === "new")) {
       this.put(table, keys, values, time, userId);
       return { result: "ok", stored: true } as const;
     }
     const fields = table === "enrolments" && kind === "new" ? [] : Object.keys(values);
-    const winning = fields.filter((field) => row.times[field] <= time);
+    const winning = fields.filter((field) => !isSettled && row.times[field] <= time);
     const stored = winning.length > 0 || Boolean(row.removed);
     for (const field of winning) [row.values[field], row.times[field]] = [values[field], time];
     if (stored) Object.assign(row, { time: Math.max(row.time, time), markedBy: userId, removed: undefined });
