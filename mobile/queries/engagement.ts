@@ -11,13 +11,12 @@ import {
 } from "@field/core";
 import type { QueryParams, RowSource } from "@field/sync";
 import { useEffect, useMemo } from "react";
-import type { Loadable } from "@/components/ui";
 import { useEngine, useSyncStatus, useUser } from "@/contexts/services";
 import { AppError } from "@/locales/errors";
 import { useEngagementFilter, type FilterChoice } from "@/stores/engagementFilter";
 import { useToday } from "./clock";
 import { useServerFigures, type ServerFigures } from "./figures";
-import { useRows, useTable } from "./rows";
+import { useRows, useTable, type RowsQuery } from "./rows";
 
 export const ENGAGEMENT_PATH = "/engagement";
 
@@ -91,7 +90,7 @@ export function useProgramEngagement(): Engagement<CenterEngagement[]> {
 /** `data` is null for a center out of reach. In a large organisation its batches come in a request of their own. */
 export function useCenterEngagement(centerId: string): Engagement<CenterEngagement | null> & {
   centers: CenterEngagement[];
-  withBatches: Loadable<CenterEngagement>;
+  withBatches: RowsQuery<CenterEngagement>;
 } {
   const program = useProgramEngagement();
   const listed = program.data && (program.data.find((center) => center.centerId === centerId) ?? null);
@@ -124,7 +123,7 @@ const EARLIEST_DAY = "1900-01-01";
 export function useBatchRows(
   batchId: string,
   range: DayRange | null,
-): Loadable<BatchRows> & { partial: boolean } {
+): RowsQuery<BatchRows> & { partial: boolean } {
   const { role } = useUser();
   const firstHeld = firstHeldDay(useToday());
   const read = async (source: RowSource): Promise<BatchRows> => {

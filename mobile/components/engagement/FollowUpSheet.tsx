@@ -8,6 +8,7 @@ import {
   ChoiceField,
   confirmLeaving,
   Field,
+  Text,
   TextField,
   useZodForm,
   type IconName,
@@ -73,7 +74,10 @@ export function FollowUpSheet({
   }
 
   return (
-    <Sheet visible title={name} onClose={() => void leave()}>
+    <Sheet visible title={t("engagement.followUp.add")} onClose={() => void leave()}>
+      <Text variant="heading" tone="accent">
+        {name}
+      </Text>
       <TextField control={form.control} name="note" label={t("engagement.followUp.note")} multiline />
       {stored ? (
         <>

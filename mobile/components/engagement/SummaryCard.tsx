@@ -47,13 +47,14 @@ export function Totals({ total, ...period }: CountedPeriod & { total: Engagement
   const { t } = useTranslation();
   const format = useFormat();
   const words = useWords();
+  const isNarrow = useIsNarrow();
   const tone = toneOfAttendance(total.avgAttendancePct);
   const change = { counts: total, isAllTime: !period.range };
   return (
     <View className="gap-3 p-4">
       <View className="flex-row items-center gap-4">
         <Ring
-          size={useIsNarrow() ? "medium" : "large"}
+          size={isNarrow ? "medium" : "large"}
           percent={total.avgAttendancePct}
           // Green would vouch for every center in it.
           tone={tone === "good" ? "accent" : tone}
@@ -76,8 +77,10 @@ export function Totals({ total, ...period }: CountedPeriod & { total: Engagement
           )}
         </View>
       </View>
-      <View className="flex-row flex-wrap justify-between gap-x-3">
-        <Stat value={format.count(total.enrolled)} label={t("engagement.figures.enrolled")} />
+      <View className="-mr-3 flex-row flex-wrap gap-x-4">
+        <View className={isNarrow ? "min-w-[90px]" : "min-w-[125px]"}>
+          <Stat value={format.count(total.enrolled)} label={t("engagement.figures.enrolled")} />
+        </View>
         <Stat
           value={format.percent(total.completionPct)}
           label={t("engagement.figures.completion")}

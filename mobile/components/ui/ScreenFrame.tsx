@@ -86,7 +86,7 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
                 icon="arrow-back"
                 label={t("common.back")}
                 onPress={() => navigation.goBack()}
-                className="-ml-3 -mr-1"
+                className="-ml-3 -mr-1 self-start"
               />
             )}
             <View className="flex-1">
@@ -99,7 +99,7 @@ export function ScreenFrame(props: FrameProps & { children: ReactNode }): ReactE
             </View>
             {toolbarIsBeside && <View className="max-w-[60%]">{toolbar}</View>}
             {headerRight}
-            {action && <Button iconOnly {...action} />}
+            {action && <Button iconOnly {...action} className={toolbarIsBeside ? "" : "self-start"} />}
           </View>
           {toolbar && !toolbarIsBeside ? <View className="px-5 pb-1">{toolbar}</View> : null}
         </Pinned>

@@ -48,7 +48,7 @@ export const engagement = {
     down: "Down {{points}}",
     same: "No change",
     recent: "Last 4 weeks",
-    range: "Change",
+    range: "On the period before",
   },
 
   upToDate: "{{fresh}} of {{total}} up to date",

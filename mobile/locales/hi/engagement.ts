@@ -50,7 +50,7 @@ export const engagement: typeof english = {
     down: "{{points}} घटी",
     same: "कोई बदलाव नहीं",
     recent: "पिछले 4 हफ़्ते",
-    range: "बदलाव",
+    range: "पिछली अवधि से",
   },
 
   upToDate: "{{fresh}}/{{total}} का डेटा पूरा",
