@@ -80,13 +80,11 @@ export function useMergeStudents(): (id: string, intoId: string) => Promise<void
   };
 }
 
-export const jpegUri = (jpeg: Uint8Array): string => `data:image/jpeg;base64,${fromByteArray(jpeg)}`;
-
 /** As a `data:` URI; null when there is no photo. */
 export function useStudentPhoto(student: Student | null): RowsQuery<string | null> {
   return useRows(["photo", student?.id, student?.photoPath, student?.status], async (source) => {
     const jpeg = student && student.status !== "deleted" && (await source.readPhoto(student));
-    return jpeg ? jpegUri(jpeg) : null;
+    return jpeg ? `data:image/jpeg;base64,${fromByteArray(jpeg)}` : null;
   });
 }
 
