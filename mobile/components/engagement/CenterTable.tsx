@@ -98,7 +98,7 @@ export function CenterTable({ districts, isAllTime, inCallList, order, onOrder }
   function renderRow(row: DistrictEngagement | CenterEngagement): ReactElement {
     if ("total" in row) {
       return (
-        <View accessible testID="district-row" className="flex-row items-center bg-raised px-4 py-1.5">
+        <View accessible testID="district-row" className="flex-row items-center bg-raised px-4 py-0.5">
           {cellsOf(row.name, row.total)}
         </View>
       );
@@ -108,7 +108,7 @@ export function CenterTable({ districts, isAllTime, inCallList, order, onOrder }
         testID="center-row"
         style={ROW}
         onPress={() => navigation.navigate("EngagementCenter", { centerId: row.centerId })}
-        className="flex-row items-center border-t border-line px-4"
+        className={`flex-row items-center border-t border-line bg-card px-4 ${row === rows.at(-1) ? "rounded-b-xl" : ""}`}
       >
         {cellsOf(row.name, row, row)}
       </Touch>
@@ -116,8 +116,8 @@ export function CenterTable({ districts, isAllTime, inCallList, order, onOrder }
   }
 
   return (
-    <View testID="center-table" className="flex-1 overflow-hidden rounded-xl bg-card">
-      <View className="flex-row px-4">
+    <View testID="center-table" className="flex-1 overflow-hidden rounded-xl">
+      <View className="flex-row bg-card px-4">
         {columns.map((column) => {
           const isChosen = column === order.sort;
           const heading = headingOf(column);
