@@ -165,6 +165,7 @@ export class Handset {
       engine = this.phone.engine;
       await this.sync(compares);
     }
+    if (this.simulation.broken) throw this.simulation.broken;
     equal(engine.status.failure, null);
   }
 

@@ -10,6 +10,7 @@ import { backUp } from "../backup";
 import { diceOf, type Dice } from "../dice";
 import type { Call } from "../link";
 import type { Phone } from "../phone";
+import { MORNING } from "../world";
 import { Admin } from "./admin";
 import { Handset } from "./handset";
 import { Model } from "./model";
@@ -17,6 +18,8 @@ import type { Organisation } from "./organisation";
 import { decidedIn, nameOf } from "./server-model";
 
 const STEPS = 70;
+/** With the days that settling takes, inside the 90 for which the server keeps a receipt. */
+const LONGEST_MS = 55 * DAY_MS;
 const HOUR_MS = DAY_MS / 24;
 
 const EVENTS = {
@@ -89,7 +92,7 @@ export class Simulation {
   private readonly fresh = new Map<string, object>();
   private depth = 0;
   /** The engine would take a check that fails inside a request for a network error. */
-  private broken: unknown;
+  broken: unknown;
 
   constructor(
     readonly organisation: Organisation,
@@ -248,7 +251,6 @@ export class Simulation {
       for (const userId of [...handset.userIds.filter((id) => id !== current), current]) {
         if (userId !== handset.phone.session.user.id) await handset.signIn(userId);
         await handset.syncToTheEnd();
-        if (this.broken) throw this.broken;
         await handset.check();
         left += handset.phone.pending.length;
       }
@@ -274,7 +276,10 @@ export class Simulation {
       switchUser: () => handset.switchUser(),
       loseAsyncStorage: () => handset.loseAsyncStorage(),
       wrongClock: () => (handset.phone.skewMs = dice.pick([0, -1, 1, -24, 24, -80_000, 9000]) * HOUR_MS),
-      timePasses: () => (organisation.clock.time += dice.pick([1, 1, 3, 14, 24, 48, 200, 800]) * HOUR_MS),
+      timePasses: () => {
+        const later = organisation.clock.time + dice.pick([1, 1, 3, 14, 24, 48, 200, 800]) * HOUR_MS;
+        if (later < MORNING + LONGEST_MS) organisation.clock.time = later;
+      },
       scopeChanges: () =>
         admin.changeUser(userId, {
           scopes: dice
