@@ -39,7 +39,7 @@ export class SentWork {
     await this.db.runAsync(
       `INSERT INTO sent (id, kind, sentAt, due, markKey, item)
        SELECT value ->> '$[0].id', value ->> '$[0].table', ?, 0, value ->> '$[1]', value -> '$[0]' FROM json_each(?) WHERE 1
-       ON CONFLICT (id) DO UPDATE SET sentAt = excluded.sentAt, due = 0, markKey = excluded.markKey`,
+       ON CONFLICT (id) DO UPDATE SET sentAt = excluded.sentAt, due = 0, markKey = excluded.markKey, item = excluded.item`,
       [now, JSON.stringify(entries.map((entry) => [entry, keys.get(entry) ?? null]))],
     );
   }
