@@ -172,7 +172,7 @@ export class Model {
     if (result === "ok") sent.storedAs = time;
     for (const earlier of own.slice(0, own.indexOf(sent))) {
       earlier.answers.add("superseded");
-      earlier.mustTell = earlier.owed = earlier.storedAs = undefined;
+      Object.assign(earlier, { receipt: "superseded", mustTell: false, owed: false });
     }
   }
 
