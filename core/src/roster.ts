@@ -4,7 +4,7 @@ import { countMarks, type MarkCounts } from "./formulas";
 import type { Batch, Enrolment, GroupMember, Mark, Student } from "./rows";
 import { isRunning } from "./rules";
 import type { MarkStatus } from "./schemas";
-import { compareText, foldName, sortedByName } from "./text";
+import { foldName, sortedByName } from "./text";
 
 export function isMemberOn(
   { joinedAt, leftAt }: Pick<GroupMember, "joinedAt" | "leftAt">,
@@ -67,10 +67,7 @@ export function rosterOn(day: Day, { students, members, enrolments, marks }: Pla
     ({ id, status }) => expected.has(id) || (latest.has(id) && status !== "deleted"),
   );
   // Namesakes keep their order from one day to the next.
-  const sorted = sortedByName(
-    listed.sort((a, b) => compareText(a.id, b.id)),
-    ({ name }) => name,
-  );
+  const sorted = sortedByName(listed, ({ name, id }) => [name, id]);
   const names = sorted.map(({ name }) => foldName(name));
   return sorted.map((student, at) => ({
     student,

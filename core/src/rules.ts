@@ -34,19 +34,19 @@ export function isClassDay(batch: Schedule, day: Day): boolean {
 const earlier = (a: Day, b: Day): Day => (a < b ? a : b);
 export const laterDay = (a: Day, b: Day): Day => (a > b ? a : b);
 
-/** Fills in the dates that an enrolment was saved without. `held` is the enrolment as it stood. */
+/** Fills in the dates that an enrolment was saved without. `stored` is the enrolment as it stood. */
 export function enrolmentDates(
   { completion, enrolledOn, endedOn }: Pick<Fields<"enrolments">, "completion" | "enrolledOn" | "endedOn">,
   batch: Pick<Batch, "startDate" | "endDate">,
   savedOn: Day,
-  held?: Enrolment,
+  stored?: Enrolment,
 ): Pick<Enrolment, "enrolledOn" | "endedOn"> {
-  const began = enrolledOn ?? held?.enrolledOn ?? batch.startDate;
+  const began = enrolledOn ?? stored?.enrolledOn ?? batch.startDate;
   if (!hasEnded(completion)) return { enrolledOn: began, endedOn: null };
   if (endedOn) return { enrolledOn: earlier(began, endedOn), endedOn };
-  const ended = (held?.completion === completion && held.endedOn) || earlier(batch.endDate, savedOn);
+  const ended = (stored?.completion === completion && stored.endedOn) || earlier(batch.endDate, savedOn);
   return {
     enrolledOn: began,
-    endedOn: laterDay(held?.breaks.at(-1)?.returnedOn ?? began, laterDay(began, ended)),
+    endedOn: laterDay(stored?.breaks.at(-1)?.returnedOn ?? began, laterDay(began, ended)),
   };
 }

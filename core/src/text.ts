@@ -24,14 +24,27 @@ export function compareText(a: string, b: string): number {
   return a < b ? -1 : Number(a > b);
 }
 
+/** A name to sort by, or several keys in order of weight. False sorts before true. */
+type SortKeys = string | (string | boolean)[];
+
+const padNumbers = (key: string): string => key.replace(/\d+/g, (run) => run.padStart(8, "0"));
+
+function compareKeys(a: string[], b: string[]): number {
+  const at = a.findIndex((key, index) => key !== b[index]);
+  return compareText(a[at] ?? "", b[at] ?? "");
+}
+
 /** In dictionary order within each script. Intl's collator would be a native call per comparison on Android. */
-export function sortedByFolded<Item>(items: readonly Item[], foldedOf: (item: Item) => string): Item[] {
+export function sortedByFolded<Item>(
+  items: readonly Item[],
+  keysOf: (item: Item) => (string | boolean)[],
+): Item[] {
   return items
-    .map((item) => ({ item, key: foldedOf(item).replace(/\d+/g, (run) => run.padStart(8, "0")) }))
-    .sort((a, b) => compareText(a.key, b.key))
+    .map((item) => ({ item, keys: keysOf(item).map((key) => padNumbers(String(key))) }))
+    .sort((a, b) => compareKeys(a.keys, b.keys))
     .map(({ item }) => item);
 }
 
-export function sortedByName<Item>(items: readonly Item[], nameOf: (item: Item) => string): Item[] {
-  return sortedByFolded(items, (item) => foldName(nameOf(item)));
+export function sortedByName<Item>(items: readonly Item[], keysOf: (item: Item) => SortKeys): Item[] {
+  return sortedByFolded(items, (item) => [keysOf(item)].flat().map((key) => foldName(String(key))));
 }

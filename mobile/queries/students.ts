@@ -103,5 +103,5 @@ export async function readSchoolChoices(
       id === student?.schoolId ||
       (!archived && seesStudent(reach, { schoolId: id, createdBy }, memberships, enrolments)),
   );
-  return sortedByName(choices, ({ id, name }) => `${reach.schoolIds.includes(id) ? "a" : "b"} ${name}`);
+  return sortedByName(choices, ({ id, name }) => [!reach.schoolIds.includes(id), name]);
 }

@@ -63,7 +63,8 @@ export function studentFinder<Item extends Named>(students: readonly Item[]): (t
   }
   const entries = sortedByFolded(
     students.map(entryOf),
-    ({ words }) => words.map(({ spelling }) => spelling).join(" ") || "\uffff",
+    // Deleted students have no name, and come last.
+    ({ words }) => [words.length === 0, words.map(({ spelling }) => spelling).join(" ")],
   );
   const wholes = entries.map(({ words }) => indexOfWhole(words));
   const wordColumns = columnsOf(vocabulary.map(indexOfWord));

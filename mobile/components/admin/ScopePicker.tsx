@@ -3,7 +3,7 @@ import { useTranslation } from "react-i18next";
 import { View } from "react-native";
 import { Button, Field, Select, Tag, Text } from "@/components/ui";
 import { useTable } from "@/queries/rows";
-import { offered, placeChoices } from "./metadataKinds";
+import { offered, siteChoices } from "./metadataKinds";
 
 interface Props {
   table: "schools" | "centers";
@@ -15,7 +15,7 @@ interface Props {
 export function ScopePicker({ table, ids, onChange }: Props): ReactElement {
   const { t } = useTranslation();
   const places = useTable(table).data;
-  const choices = useMemo(() => placeChoices(places ?? []), [places]);
+  const choices = useMemo(() => siteChoices(places ?? []), [places]);
   const others = useMemo(() => offered(choices).filter(({ value }) => !ids.includes(value)), [choices, ids]);
   const noneYet = places && choices.every(({ archived }) => archived);
   return (

@@ -52,12 +52,12 @@ export const archivedFields = (
 type SchoolOrCenter = Rows["schools" | "centers"];
 
 /** Many share a name, so each says its district, and namesakes in one district whatever else tells them apart. */
-export function placeChoices(places: SchoolOrCenter[]): Choice[] {
-  const labels = distinctLabels(places, (place) => [
-    `${place.name}, ${place.district}`,
-    ...("udiseCode" in place ? [place.state, place.udiseCode] : []),
+export function siteChoices(sites: SchoolOrCenter[]): Choice[] {
+  const labels = distinctLabels(sites, (site) => [
+    `${site.name}, ${site.district}`,
+    ...("udiseCode" in site ? [site.state, site.udiseCode] : []),
   ]);
-  const choices = places.map(({ id, archived }) => ({ value: id, label: labels.get(id) ?? "", archived }));
+  const choices = sites.map(({ id, archived }) => ({ value: id, label: labels.get(id) ?? "", archived }));
   return sortedByName(choices, ({ label }) => label);
 }
 
@@ -85,13 +85,13 @@ const NAME = { name: "name", label: "common.name", input: "text" } as const;
 const DISTRICT = { name: "district", label: "admin.fields.district", input: "text" } as const;
 
 function askAboutNamesake(
-  place: Draft<"schools" | "centers">,
+  site: Draft<"schools" | "centers">,
   others: SchoolOrCenter[],
   { t }: Metadata,
 ): Question | undefined {
-  const namesakes = others.filter(({ name }) => foldName(name) === foldName(place.name));
+  const namesakes = others.filter(({ name }) => foldName(name) === foldName(site.name));
   const nearest =
-    namesakes.find(({ district }) => foldName(district) === foldName(place.district)) ?? namesakes[0];
+    namesakes.find(({ district }) => foldName(district) === foldName(site.district)) ?? namesakes[0];
   return (
     nearest && {
       title: t("admin.metadata.namesakeTitle"),
@@ -146,7 +146,7 @@ const KINDS: { [Table in MetadataTable]: Kind<Table> } = {
         label: "admin.fields.hostSchool",
         input: "select",
         optional: true,
-        choices: ({ rows }) => placeChoices(rows.schools),
+        choices: ({ rows }) => siteChoices(rows.schools),
       },
     ],
     title: (center) => center.name,

@@ -11,7 +11,7 @@ import { useDashboardFilters } from "@/stores/dashboardFilters";
 
 /** Reports keep what is archived, so it is offered too: last, and saying so. */
 function archivedLast(options: (Option<string> & { archived: boolean })[], word: string): Option<string>[] {
-  return sortedByName(options, ({ archived, label }) => `${Number(archived)} ${label}`).map(
+  return sortedByName(options, ({ archived, label }) => [archived, label]).map(
     ({ value, label, archived }) => ({ value, label: inOneLine([label, archived && word]) }),
   );
 }

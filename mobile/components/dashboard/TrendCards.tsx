@@ -37,7 +37,7 @@ function Trend(
   );
 }
 
-export function AttendanceCard({ figures }: Props): ReactElement {
+export function AttendanceTrendCard({ figures }: Props): ReactElement {
   const { t } = useTranslation();
   const { count } = useFormat();
   const { present, absent, excused, pct } = figures.attendance;

@@ -1,7 +1,7 @@
 import { reachOf, type Batch, type Group, type Reach, type User } from "@field/core";
 import { eq, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
-import { CLOCK, type Clock } from "../db/clock";
+import { CLOCK, type ClockState } from "../db/clock";
 import type { Db } from "../db/database";
 import { asList, readList, readTogether, selectList } from "../db/json";
 import { batches, groups, scopes, users } from "../db/schema";
@@ -13,7 +13,7 @@ export interface Viewer {
   reach: Reach;
   resetStamp: number;
   /** As it stood when the reach was read. */
-  clock: Clock;
+  clock: ClockState;
 }
 
 export async function findUser(db: Db, where: SQL | undefined): Promise<User | undefined> {
@@ -30,8 +30,8 @@ const BATCH_FIELDS = selectList({ id: batches.id, centerId: batches.centerId, tu
 
 /** Reads a user and their reach at one moment. */
 export async function loadViewer(db: Db, userId: string): Promise<Viewer> {
-  const scoped = (place: PgColumn): SQL =>
-    sql`array(select ${place} from ${scopes} where ${scopes.userId} = ${userId})`;
+  const scoped = (column: PgColumn): SQL =>
+    sql`array(select ${column} from ${scopes} where ${scopes.userId} = ${userId})`;
   const found = await readTogether(db, {
     users: rowsWhere("users", eq(users.id, userId)),
     groups: asList<Group>(

@@ -16,9 +16,9 @@ import { centers, lapses, schools, scopes, signInCodes, students, users } from "
 import { writeTransaction } from "../db/transactions";
 import { ApiError } from "../http/api";
 
-type Place = Invitation["scopes"][number];
+type Site = Invitation["scopes"][number];
 
-const hasMoreThan = (these: Place[], those: Place[]): boolean => {
+const hasMoreThan = (these: Site[], those: Site[]): boolean => {
   const known = new Set(those.map(({ schoolId, centerId }) => schoolId ?? centerId));
   return these.some(({ schoolId, centerId }) => !known.has(schoolId ?? centerId));
 };
@@ -29,13 +29,13 @@ export async function requireUser(db: Db, id: string): Promise<User> {
   return user;
 }
 
-async function replaceScopes(tx: Db, userId: string, places: Place[]): Promise<void> {
+async function replaceScopes(tx: Db, userId: string, sites: Site[]): Promise<void> {
   await tx.delete(scopes).where(eq(scopes.userId, userId));
   for (const [field, table] of [
     ["schoolId", schools],
     ["centerId", centers],
   ] as const) {
-    const ids = [...new Set(places.flatMap((place) => place[field] ?? []))];
+    const ids = [...new Set(sites.flatMap((site) => site[field] ?? []))];
     if (ids.length === 0) continue;
     if ((await tx.$count(table, isAmong(table.id, ids))) < ids.length)
       throw new ApiError(400, "unknown_reference", { field });
@@ -46,7 +46,7 @@ async function replaceScopes(tx: Db, userId: string, places: Place[]): Promise<v
 /** A repeat with the same id corrects the invitation, except where a change has been made since. */
 export function inviteUser(
   context: Pick<Context, "db" | "now">,
-  { scopes: places, ...person }: Invitation,
+  { scopes: sites, ...person }: Invitation,
 ): Promise<User> {
   const now = toInstant(context.now());
   return writeTransaction(context.db, context.now(), async (tx, stamp) => {
@@ -56,7 +56,7 @@ export function inviteUser(
       if (known.status === "invited")
         await applyUserChange(tx, stamp, now, known.id, {
           ...details,
-          scopes: places,
+          scopes: sites,
           updatedAt: known.createdAt,
         });
       return requireUser(tx, known.id);
@@ -67,7 +67,7 @@ export function inviteUser(
       .onConflictDoNothing()
       .returning({ id: users.id });
     if (!invited) throw new ApiError(409, "email_taken");
-    await replaceScopes(tx, invited.id, places);
+    await replaceScopes(tx, invited.id, sites);
     return requireUser(tx, invited.id);
   });
 }
@@ -98,7 +98,7 @@ export async function applyUserChange(
 ): Promise<void> {
   const user = await requireUser(tx, id);
   if (!user.email) throw new ApiError(409, "account_deleted");
-  const { scopes: places = user.scopes, ...change } = await withoutOutdated(tx, id, asked, now);
+  const { scopes: sites = user.scopes, ...change } = await withoutOutdated(tx, id, asked, now);
   const next = { ...user, ...change };
   if (isActiveAdmin(user) && !isActiveAdmin(next)) {
     const others = await tx.$count(
@@ -112,9 +112,9 @@ export async function applyUserChange(
     if (await tx.$count(users, eq(users.email, next.email))) throw new ApiError(409, "email_taken");
   }
 
-  const lostScope = hasMoreThan(user.scopes, places);
-  const moved = lostScope || hasMoreThan(places, user.scopes);
-  if (moved) await replaceScopes(tx, id, places);
+  const lostScope = hasMoreThan(user.scopes, sites);
+  const moved = lostScope || hasMoreThan(sites, user.scopes);
+  if (moved) await replaceScopes(tx, id, sites);
   if (lostScope)
     await tx
       .update(students)

@@ -11,13 +11,13 @@ import {
 import { todayOf, type Context } from "../context";
 import { readList, readTogether } from "../db/json";
 import { snapshot } from "../db/transactions";
-import { resolveFilters, type Filters } from "./filters";
+import { resolveFilters, type DashboardFilter } from "./filters";
 import { daysWithMovement, firstMovesByDay, headCounts, levelCounts, marksByDay } from "./queries";
 
 const NO_MARKS = { present: 0, absent: 0, excused: 0 };
 const NO_MOVEMENT = { progressed: 0, regressed: 0 };
 
-export function dashboard(context: Context, userId: string, asked: Filters): Promise<Dashboard> {
+export function dashboard(context: Context, userId: string, asked: DashboardFilter): Promise<Dashboard> {
   return snapshot(context.db, async (tx) => {
     const filters = await resolveFilters(tx, userId, asked);
     const { heads, marks, levels, movedOn } = await readTogether(tx, {

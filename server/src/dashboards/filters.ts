@@ -7,7 +7,7 @@ import { centers, programs, schools } from "../db/schema";
 import { ApiError } from "../http/api";
 
 /** Null does not filter. */
-export interface Filters extends OpenRange {
+export interface DashboardFilter extends OpenRange {
   /** An id or a code. */
   program: string | null;
   school: string | null;
@@ -25,7 +25,7 @@ export interface ResolvedFilters extends OpenRange {
 export async function resolveFilters(
   db: Db,
   userId: string,
-  { program, school, from, to }: Filters,
+  { program, school, from, to }: DashboardFilter,
 ): Promise<ResolvedFilters> {
   const { reach } = await loadViewer(db, userId);
   if (!reach.seesEngagement) throw new ApiError(403, "role_not_allowed");

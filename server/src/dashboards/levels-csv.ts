@@ -4,14 +4,14 @@ import { readTogether } from "../db/json";
 import { rowsWhere } from "../db/synced";
 import { snapshot } from "../db/transactions";
 import { CSV_WORDS } from "../reports/words";
-import { resolveFilters, type Filters } from "./filters";
+import { resolveFilters, type DashboardFilter } from "./filters";
 import { levelCountsBySchool } from "./queries";
 
 /** The dashboard's children per level, with a row for each school and level that has any. */
 export function levelsCsv(
   context: Context,
   userId: string,
-  asked: Filters,
+  asked: DashboardFilter,
   language: Language,
 ): Promise<string> {
   return snapshot(context.db, async (tx) => {
@@ -23,28 +23,27 @@ export function levelsCsv(
     const words = CSV_WORDS[language];
     const countOf = new Map(counts.map((count) => [`${count.schoolId}/${count.levelId}`, count]));
     levels.sort((a, b) => compareText(a.subject, b.subject) || a.order - b.order);
-    const rows = sortedByName(schools, ({ district, name, id }) => `${district} ! ${name} ! ${id}`).flatMap(
-      (school) =>
-        levels.flatMap((level) => {
-          const count = countOf.get(`${school.id}/${level.id}`);
-          if (!count) return [];
-          const label = (language === "hi" && level.label_hi) || level.label_en;
-          return [
-            [
-              school.district,
-              school.name,
-              school.udiseCode,
-              school.id,
-              words[level.subject],
-              level.order,
-              label,
-              count.baseline,
-              count.now,
-              asked.from,
-              asked.to,
-            ],
-          ];
-        }),
+    const rows = sortedByName(schools, ({ district, name, id }) => [district, name, id]).flatMap((school) =>
+      levels.flatMap((level) => {
+        const count = countOf.get(`${school.id}/${level.id}`);
+        if (!count) return [];
+        const label = (language === "hi" && level.label_hi) || level.label_en;
+        return [
+          [
+            school.district,
+            school.name,
+            school.udiseCode,
+            school.id,
+            words[level.subject],
+            level.order,
+            label,
+            count.baseline,
+            count.now,
+            asked.from,
+            asked.to,
+          ],
+        ];
+      }),
     );
     const columns = [
       "district",

@@ -4,7 +4,7 @@ import type { Db } from "./database";
 import { prepareRead } from "./json";
 import { changeClock, histories } from "./schema";
 
-export type Clock = Omit<typeof changeClock.$inferSelect, "origin"> & {
+export type ClockState = Omit<typeof changeClock.$inferSelect, "origin"> & {
   /** The database was started or restored since the history began. The next write begins another. */
   interrupted: boolean;
 };
@@ -15,16 +15,16 @@ const { origin, ...columns } = getTableColumns(changeClock);
 const pairs = Object.entries(columns).map(([key, column]) => sql`${sql.raw(`'${key}'`)}, ${column}`);
 const AS_JSON = sql`json_build_object(${sql.join(pairs, sql`, `)}, 'interrupted', ${origin} <> ${ORIGIN})`;
 
-export const CLOCK = sql<Clock>`(select ${AS_JSON} from ${changeClock})`;
+export const CLOCK = sql<ClockState>`(select ${AS_JSON} from ${changeClock})`;
 
-const advance = prepareRead<{ clock: Clock }>(
+const advance = prepareRead<{ clock: ClockState }>(
   "advance_clock",
   sql`update ${changeClock} set previous = value, value = greatest(value + 1, ${sql.placeholder("now")})
     returning ${AS_JSON} as clock`,
 );
 
 /** Takes the next stamp, and with it the lock on the clock's row. */
-export async function takeStamp(tx: Db, now: number): Promise<Clock> {
+export async function takeStamp(tx: Db, now: number): Promise<ClockState> {
   const [taken] = await advance(tx, { now: Math.floor(now) });
   if (!taken) throw new Error("The change clock has no row");
   const { clock } = taken;

@@ -1,5 +1,5 @@
 import type { SQL } from "drizzle-orm";
-import { takeStamp, type Clock } from "./clock";
+import { takeStamp, type ClockState } from "./clock";
 import type { Db } from "./database";
 import { DatabaseUnavailable } from "./unavailable";
 
@@ -11,7 +11,7 @@ import { DatabaseUnavailable } from "./unavailable";
 export function writeTransaction<Result>(
   db: Db,
   now: number,
-  work: (tx: Db, stamp: number, clock: Clock) => Promise<Result>,
+  work: (tx: Db, stamp: number, clock: ClockState) => Promise<Result>,
 ): Promise<Result> {
   return db.transaction(async (tx) => {
     const clock = await takeStamp(tx, now);

@@ -18,12 +18,12 @@ import { loadViewer } from "../access/viewer";
 import { visibleTo } from "../access/visibility";
 import { todayOf, type Context } from "../context";
 import { schools, students } from "../db/schema";
-import { currentBatchIds, currentGroupIds, loadChildren, type Child } from "../imports/children";
+import { currentBatchIds, currentGroupIds, loadChildren, type KnownChild } from "../imports/children";
 import { loadDirectory, type Directory } from "../imports/directory";
 import { inPieces } from "../imports/pieces";
 
 /** "Assessed on" and "Joined on" stay empty: they date what an import adds. */
-function fieldsOf(child: Child, directory: Directory, language: Language): ImportFields {
+function fieldsOf(child: KnownChild, directory: Directory, language: Language): ImportFields {
   const { id, name, gender, dob, grade, guardianName, guardianPhone, status, schoolId, cohortId } =
     child.student;
   const school = directory.schools.get(schoolId);

@@ -14,7 +14,7 @@ import { asList, isAmong, readTogether } from "../db/json";
 import { assessments, enrolments, groupMembers, removedRows, students } from "../db/schema";
 import { rowsWhere } from "../db/synced";
 
-export interface Child {
+export interface KnownChild {
   student: Student;
   baselines: Assessment[];
   memberships: GroupMember[];
@@ -24,7 +24,7 @@ export interface Child {
 }
 
 /** `ids` are of students whom the user sees. */
-export async function loadChildren(db: Db, reach: Reach, ids: string[]): Promise<Map<string, Child>> {
+export async function loadChildren(db: Db, reach: Reach, ids: string[]): Promise<Map<string, KnownChild>> {
   if (ids.length === 0) return new Map();
   const found = await readTogether(db, {
     students: rowsWhere("students", isAmong(students.id, ids)),
@@ -45,7 +45,7 @@ export async function loadChildren(db: Db, reach: Reach, ids: string[]): Promise
         where ${isAmong(removedRows.studentId, ids)} and ${removedRows.table} = 'assessments' group by student_id`,
     ),
   });
-  const children = new Map<string, Child>(
+  const children = new Map<string, KnownChild>(
     found.students.map((student) => [
       student.id,
       { student, baselines: [], memberships: [], enrolments: [], unassessedAt: 0 },
@@ -59,8 +59,8 @@ export async function loadChildren(db: Db, reach: Reach, ids: string[]): Promise
   return children;
 }
 
-export const currentGroupIds = (child?: Child): string[] =>
+export const currentGroupIds = (child?: KnownChild): string[] =>
   child?.memberships.flatMap(({ groupId, leftAt }) => (leftAt ? [] : groupId)) ?? [];
 
-export const currentBatchIds = (child: Child): string[] =>
+export const currentBatchIds = (child: KnownChild): string[] =>
   child.enrolments.flatMap(({ batchId, completion }) => (hasEnded(completion) ? [] : batchId));

@@ -17,7 +17,7 @@ import { loadDirectory } from "./directory";
 import { readEntries } from "./entries";
 import { matchEntries } from "./match";
 import { inPieces } from "./pieces";
-import { COLUMN_OF_FIELD, planRow, type Plan, type Write } from "./plan";
+import { COLUMN_OF_FIELD, planRow, type Plan, type PlannedWrite } from "./plan";
 
 export interface ImportOptions {
   dryRun: boolean;
@@ -27,7 +27,7 @@ export interface ImportOptions {
   onProgress(progress: ImportProgress): void;
 }
 
-type Results = Map<Write, PushResult>;
+type Results = Map<PlannedWrite, PushResult>;
 
 /** Pushes the sound rows. One that the server refuses takes all its writes with it, and the rest go again. */
 async function pushPlans(context: Context, user: User, plans: Plan[], dryRun: boolean): Promise<Results> {

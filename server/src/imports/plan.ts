@@ -11,19 +11,19 @@ import {
   type Student,
   type StudentColumn,
 } from "@field/core";
-import { currentGroupIds, type Child } from "./children";
+import { currentGroupIds, type KnownChild } from "./children";
 import type { Directory, Found } from "./directory";
 import { idFrom, type Matched } from "./match";
 import { tidyCell, wordKey } from "./words";
 
-export interface Write extends Omit<PushItem, "id"> {
+export interface PlannedWrite extends Omit<PushItem, "id"> {
   /** The columns that it comes from. */
   columns: StudentColumn[];
 }
 
 export interface Plan {
   row: Matched;
-  writes: Write[];
+  writes: PlannedWrite[];
   problems: ImportProblem[];
   /** Columns that are not written, since someone changed them after the export. */
   outdated: StudentColumn[];
@@ -36,7 +36,7 @@ export interface PlanFacts {
   consent: boolean;
 }
 
-type Planner = (plan: Plan, child: Child | undefined, facts: PlanFacts) => void;
+type Planner = (plan: Plan, child: KnownChild | undefined, facts: PlanFacts) => void;
 
 /** The column behind each field that the server may find fault with. */
 export const COLUMN_OF_FIELD: Partial<Record<string, StudentColumn>> = {
@@ -184,7 +184,7 @@ const planBatches: Planner = (plan, child, { directory }) => {
   }
 };
 
-export function planRow(row: Matched, child: Child | undefined, facts: PlanFacts): Plan {
+export function planRow(row: Matched, child: KnownChild | undefined, facts: PlanFacts): Plan {
   const plan: Plan = { row, writes: [], problems: [...row.problems], outdated: [] };
   if (row.kind !== "gone")
     for (const planner of [planStudent, planBaselines, planGroups, planBatches]) planner(plan, child, facts);

@@ -14,7 +14,7 @@ const MESSAGES = {
     "No row has headings such as Name and Date of birth. Add them, and save as .xlsx or CSV UTF-8.",
   no_rows: "There are no children under the headings.",
   missing_column: "Without an ID column, the file needs this column.",
-  mixed_dates: "This column has both day-first and month-first dates. Write them all day first.",
+  mixed_dates: "This column has both day-first and month-first dates. PlannedWrite them all day first.",
 } satisfies Partial<Record<ImportError, string>>;
 
 /** The file as a whole cannot be imported. */

@@ -30,14 +30,14 @@ function add(counts: ChildCounts, { gender, children }: Cluster): void {
   if (gender === "m") counts.boys += children;
 }
 
-/** A child counts once in each of the distinct places that `placeOf` gives for their centers. */
-function countByPlace(clusters: Cluster[], placeOf: (centerId: string) => string): [string, ChildCounts][] {
+/** A child counts once in each of the distinct areas that `areaOf` gives for their centers. */
+function countByArea(clusters: Cluster[], areaOf: (centerId: string) => string): [string, ChildCounts][] {
   const counts = new Map<string, ChildCounts>();
   for (const cluster of clusters) {
-    for (const place of new Set(cluster.centerIds.map(placeOf))) {
-      const count = counts.get(place) ?? noChildren();
+    for (const area of new Set(cluster.centerIds.map(areaOf))) {
+      const count = counts.get(area) ?? noChildren();
       add(count, cluster);
-      counts.set(place, count);
+      counts.set(area, count);
     }
   }
   return [...counts].sort(([a], [b]) => compareText(a, b));
@@ -85,11 +85,11 @@ export function childrenReport(context: Context, userId: string, choice: Choice)
     for (const cluster of found.clusters) add(total, cluster);
     return {
       total,
-      districts: countByPlace(found.clusters, (id) => districtOf.get(id) ?? "").map(([district, counts]) => ({
+      districts: countByArea(found.clusters, (id) => districtOf.get(id) ?? "").map(([district, counts]) => ({
         district,
         ...counts,
       })),
-      centers: countByPlace(found.clusters, (id) => id).map(([centerId, counts]) => ({
+      centers: countByArea(found.clusters, (id) => id).map(([centerId, counts]) => ({
         centerId,
         ...counts,
       })),

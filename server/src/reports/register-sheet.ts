@@ -35,20 +35,18 @@ export function registerSheet(
   language: Language,
 ): string {
   const words = CSV_WORDS[language];
-  const childRows = sortedByName(students, (student) => `${student.name} !${student.id}`).map(
-    (student): CsvRow => {
-      const statuses = days.map((day) => marksOf.get(student.id)?.[day]);
-      const counts = count(statuses);
-      return [
-        student.status === "deleted" ? words.deletedStudent : student.name,
-        // Whole, since a spreadsheet takes a short ID such as 12345e67 for a number.
-        student.id,
-        ...statuses.map((status) => status && LETTERS[status]),
-        ...MARK_STATUSES.map((status) => counts[status]),
-        attendancePct(counts) ?? "—",
-      ];
-    },
-  );
+  const childRows = sortedByName(students, (student) => [student.name, student.id]).map((student): CsvRow => {
+    const statuses = days.map((day) => marksOf.get(student.id)?.[day]);
+    const counts = count(statuses);
+    return [
+      student.status === "deleted" ? words.deletedStudent : student.name,
+      // Whole, since a spreadsheet takes a short ID such as 12345e67 for a number.
+      student.id,
+      ...statuses.map((status) => status && LETTERS[status]),
+      ...MARK_STATUSES.map((status) => counts[status]),
+      attendancePct(counts) ?? "—",
+    ];
+  });
   const byDay = days.map((day) => [...marksOf.values()].map((marks) => marks[day]));
   const [dayCounts, total] = [byDay.map(count), count(byDay.flat())];
   const totalRows = MARK_STATUSES.map((status): CsvRow => [

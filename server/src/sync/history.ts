@@ -3,7 +3,7 @@ import { shortId, type HistoryMark } from "@field/core";
 import { and, gte, lte, sql } from "drizzle-orm";
 import { z } from "zod";
 import type { Context } from "../context";
-import { CLOCK, type Clock } from "../db/clock";
+import { CLOCK, type ClockState } from "../db/clock";
 import type { Db } from "../db/database";
 import { readTogether } from "../db/json";
 import { changeClock, histories } from "../db/schema";
@@ -19,7 +19,7 @@ export const historyQuery = z.object({
 });
 
 /** Short, since it crosses a slow link four times for one roll. */
-export const historyMark = ({ value, historyId }: Clock): HistoryMark =>
+export const historyMark = ({ value, historyId }: ClockState): HistoryMark =>
   `${value.toString(36)}.${shortId(historyId)}`;
 
 export async function beginHistory({ db, now }: Pick<Context, "db" | "now">): Promise<void> {
@@ -30,7 +30,7 @@ export async function beginHistory({ db, now }: Pick<Context, "db" | "now">): Pr
 /** `last` is the current history's last stamp before this request. */
 export async function isLost(
   db: Db,
-  clock: Clock,
+  clock: ClockState,
   mark: HistoryMark | undefined,
   last = clock.value,
 ): Promise<boolean> {
@@ -43,13 +43,14 @@ export async function isLost(
   );
 }
 
-export const restored = (clock: Clock): ApiError =>
+export const restored = (clock: ClockState): ApiError =>
   new ApiError(409, "restored", { history: historyMark(clock) });
 
-export const readClock = async (db: Db): Promise<Clock> => (await readTogether(db, { clock: CLOCK })).clock;
+export const readClock = async (db: Db): Promise<ClockState> =>
+  (await readTogether(db, { clock: CLOCK })).clock;
 
 /** For a client that sends only `since`, which may be a wall time later than the last write. */
-export async function liesInHistory(db: Db, clock: Clock, since: number, now: number): Promise<boolean> {
+export async function liesInHistory(db: Db, clock: ClockState, since: number, now: number): Promise<boolean> {
   if (since >= clock.historyFirst)
     return since <= (clock.interrupted ? clock.value : Math.max(clock.value, now));
   return (await db.$count(histories, and(lte(histories.first, since), gte(histories.last, since)))) > 0;

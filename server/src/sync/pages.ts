@@ -29,7 +29,7 @@ const SECTIONS = TABLE_NAMES.flatMap((table) =>
 /** Each of those tables is read this far ahead, since nothing says how far the others will let it go. */
 const READ_AHEAD = 1200;
 
-const rowPlaceSchema = z
+const bookmarkSchema = z
   .object({ table: z.enum(TABLE_NAMES), key: z.string(), studentId: fields.id.nullable() })
   .refine(
     ({ table, key, studentId }) => isKeyOf(table, key) && BY_STUDENT.includes(table) === (studentId !== null),
@@ -42,16 +42,16 @@ const positionSchema = z.object({
   reset: z.boolean(),
   /** Which selection is being sent, and the last row that was. */
   pass: z.int().min(0).max(1),
-  after: rowPlaceSchema.nullable(),
+  after: bookmarkSchema.nullable(),
 });
 
-export type Position = z.output<typeof positionSchema>;
-type RowPlace = z.output<typeof rowPlaceSchema>;
+export type PagePosition = z.output<typeof positionSchema>;
+type Bookmark = z.output<typeof bookmarkSchema>;
 
 /** Which rows of each table are wanted; a table left out is skipped. `visibleTo` always applies as well. */
 export type Selection = Partial<Record<TableName, SQL>>;
 
-export function positionOf(token: string): Position {
+export function positionOf(token: string): PagePosition {
   try {
     return positionSchema.parse(JSON.parse(Buffer.from(token, "base64url").toString()));
   } catch {
@@ -59,14 +59,15 @@ export function positionOf(token: string): Position {
   }
 }
 
-const tokenOf = (position: Position): string => Buffer.from(JSON.stringify(position)).toString("base64url");
+const tokenOf = (position: PagePosition): string =>
+  Buffer.from(JSON.stringify(position)).toString("base64url");
 
 function studentColumn(table: TableName): PgColumn {
   const columns = SQL_TABLES[table];
   return "studentId" in columns ? columns.studentId : columns.id;
 }
 
-function placeOf(table: TableName, row: KeyFields): RowPlace {
+function bookmarkOf(table: TableName, row: KeyFields): Bookmark {
   return {
     table,
     key: keyOf(table, row),
@@ -74,12 +75,12 @@ function placeOf(table: TableName, row: KeyFields): RowPlace {
   };
 }
 
-const inOrder = (a: RowPlace, b: RowPlace): number =>
+const inOrder = (a: Bookmark, b: Bookmark): number =>
   compareText(a.studentId ?? "", b.studentId ?? "") ||
   BY_STUDENT.indexOf(a.table) - BY_STUDENT.indexOf(b.table) ||
   compareText(a.key, b.key);
 
-function isAfter(table: TableName, { table: lastTable, key, studentId }: RowPlace): SQL {
+function isAfter(table: TableName, { table: lastTable, key, studentId }: Bookmark): SQL {
   if (!studentId) return hasKeyAfter(table, key);
   const student = studentColumn(table);
   const ofSameStudent =
@@ -99,12 +100,12 @@ async function* rowsOf(
   { tx, sight, form, budget }: Reading,
   selection: Selection,
   section: TableName[],
-  after: RowPlace | null,
-): AsyncIterable<{ place: RowPlace; row: KeyFields }[]> {
+  after: Bookmark | null,
+): AsyncIterable<{ bookmark: Bookmark; row: KeyFields }[]> {
   for (;;) {
     const found = [];
     /** Past this row, some table has rows that are still unread. */
-    let horizon: RowPlace | undefined;
+    let horizon: Bookmark | undefined;
     for (const table of section.filter((name) => selection[name]).reverse()) {
       const byStudent = section === BY_STUDENT;
       const limit = Math.min(budget.roomFor(table) + 1, byStudent ? READ_AHEAD : Infinity);
@@ -121,15 +122,15 @@ async function* rowsOf(
         asList(sql`select ${wireList(table, without)} from ${SQL_TABLES[table]} where ${where}
           order by ${sql.join(order, sql`, `)} limit ${limit}`),
       );
-      const placed = rows.map((row) => ({ place: placeOf(table, row), row }));
-      const last = placed[limit - 1]?.place;
+      const read = rows.map((row) => ({ bookmark: bookmarkOf(table, row), row }));
+      const last = read[limit - 1]?.bookmark;
       if (last && (!horizon || inOrder(last, horizon) < 0)) horizon = last;
-      found.push(placed);
+      found.push(read);
     }
     yield found
       .flat()
-      .filter(({ place }) => !horizon || inOrder(place, horizon) <= 0)
-      .sort((a, b) => inOrder(a.place, b.place));
+      .filter(({ bookmark }) => !horizon || inOrder(bookmark, horizon) <= 0)
+      .sort((a, b) => inOrder(a.bookmark, b.bookmark));
     if (!horizon) return;
     after = horizon;
   }
@@ -142,7 +143,7 @@ export async function readPage(
   tx: Db,
   sight: Sight,
   passes: Selection[],
-  start: Position,
+  start: PagePosition,
   form: PageForm,
 ): Promise<Page> {
   const changes: Partial<Record<TableName, KeyFields[]>> = {};
@@ -166,11 +167,11 @@ export async function readPage(
     for (const section of SECTIONS.slice(first)) {
       const from = section === SECTIONS[first] ? resumed : null;
       for await (const rows of rowsOf({ tx, sight, form, budget }, passes[pass] ?? {}, section, from)) {
-        for (const { place, row } of rows) {
-          if (budget.roomFor(place.table) === 0) return page(tokenOf({ ...start, pass, after }));
-          (changes[place.table] ??= []).push(row);
-          budget.spend(place.table, row);
-          after = place;
+        for (const { bookmark, row } of rows) {
+          if (budget.roomFor(bookmark.table) === 0) return page(tokenOf({ ...start, pass, after }));
+          (changes[bookmark.table] ??= []).push(row);
+          budget.spend(bookmark.table, row);
+          after = bookmark;
         }
       }
     }

@@ -16,7 +16,7 @@ import { SQL_TABLES } from "../db/synced";
 import { snapshot } from "../db/transactions";
 import { historyMark, isLost, liesInHistory, restored } from "./history";
 import { formOf } from "./page-budget";
-import { positionOf, readPage, type Position, type Selection } from "./pages";
+import { positionOf, readPage, type PagePosition, type Selection } from "./pages";
 import { readErased, readRemovals } from "./removals";
 import { recordSync } from "./staff-syncs";
 import { todayFirst } from "./today-first";
@@ -50,7 +50,7 @@ export function replyHeader(
   };
 }
 
-export function firstPosition(context: Context, { clock }: Viewer, reset: boolean): Position {
+export function firstPosition(context: Context, { clock }: Viewer, reset: boolean): PagePosition {
   return { cursor: clock.value, today: todayOf(context), reset, pass: 0, after: null };
 }
 

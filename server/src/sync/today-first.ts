@@ -12,10 +12,10 @@ import {
   schools,
   students,
 } from "../db/schema";
-import type { Position, Selection } from "./pages";
+import type { PagePosition, Selection } from "./pages";
 
 /** Only rows unchanged since `cursor` count, so none can join the first part late and be missed by both. */
-function neededToday(reach: Reach, { today, cursor }: Position): Selection {
+function neededToday(reach: Reach, { today, cursor }: PagePosition): Selection {
   const all = sql`true`;
   const running = sql`array(select id from ${batches} where ${isAmong(batches.id, reach.batchIds)}
     and stamp <= ${cursor} and start_date <= ${today} and end_date >= ${today})`;
@@ -38,7 +38,7 @@ function neededToday(reach: Reach, { today, cursor }: Position): Selection {
   };
 }
 
-export function todayFirst(selection: Selection, reach: Reach, position: Position): Selection[] {
+export function todayFirst(selection: Selection, reach: Reach, position: PagePosition): Selection[] {
   const needed = neededToday(reach, position);
   const [first, rest]: [Selection, Selection] = [{}, {}];
   for (const [table, wanted] of Object.entries(selection) as [TableName, SQL][]) {

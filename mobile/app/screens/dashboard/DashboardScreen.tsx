@@ -5,7 +5,7 @@ import { View } from "react-native";
 import { CohortNames, CountTiles } from "@/components/dashboard/CountTiles";
 import { DashboardFilters } from "@/components/dashboard/DashboardFilters";
 import { LevelsCard } from "@/components/dashboard/LevelsCard";
-import { AttendanceCard, ProgressionCard } from "@/components/dashboard/TrendCards";
+import { AttendanceTrendCard, ProgressionCard } from "@/components/dashboard/TrendCards";
 import { Notice, QueryState, Screen, SectionTitle, Text } from "@/components/ui";
 import { useUser } from "@/contexts/services";
 import { errorText } from "@/locales/errors";
@@ -51,7 +51,7 @@ export function DashboardScreen(): ReactElement {
                 <CohortNames cohortIds={figures.cohortIds} metadata={metadata} />
               </View>
             )}
-            <AttendanceCard figures={figures} />
+            <AttendanceTrendCard figures={figures} />
             {hasLevels && <ProgressionCard figures={figures} />}
             {hasLevels && metadata && (
               <LevelsCard figures={figures} levels={metadata.rows.levels} filters={params} />

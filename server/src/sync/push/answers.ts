@@ -15,14 +15,14 @@ import type { Db } from "../../db/database";
 import { readTogether } from "../../db/json";
 import { hasKeyAmong, rowsWhere, SERVER_ONLY } from "../../db/synced";
 import { snapshot } from "../../db/transactions";
-import type { Request } from "./parse";
+import type { WriteRequest } from "./parse";
 import type { Receipt } from "./receipts";
 
 type Row = Rows[WritableTable];
 
 export interface Judged {
   receipt: Receipt;
-  request?: Request;
+  request?: WriteRequest;
   /** Set when the item was accepted just now. The rows of refusals and repeats are looked up. */
   accepted?: { row?: Row };
   retry?: true;
@@ -32,7 +32,7 @@ const without = (row: Row, fields: readonly string[]): Row =>
   Object.fromEntries(Object.entries(row).filter(([name]) => !fields.includes(name))) as Row;
 
 /** Whether the server changed something that the user wrote. */
-function differsFrom({ table, payload, changed }: Request, row: Row): boolean {
+function differsFrom({ table, payload, changed }: WriteRequest, row: Row): boolean {
   const written = changed ? ["id", ...withCompanions(table, changed)] : Object.keys(payload);
   return written.some(
     (name) =>

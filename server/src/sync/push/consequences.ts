@@ -4,7 +4,7 @@ import { and, eq, ne, sql } from "drizzle-orm";
 import type { Db } from "../../db/database";
 import { insertRows, isAmong } from "../../db/json";
 import { assessments, departures, lapses, scopes, students, users } from "../../db/schema";
-import type { Lapse, Outcome, Write } from "./working-set";
+import type { Lapse, Outcome, RowWrite } from "./working-set";
 
 export type Departure = [placeId: string, studentId: string];
 
@@ -64,7 +64,7 @@ const inOnlyOne = (a: string[], b: string[]): string[] =>
 /** Whoever gained or lost a group or batch that already had rows downloads afresh, and keeps the days of grace. */
 export async function recordReassignments(
   tx: Db,
-  writes: Write[],
+  writes: RowWrite[],
   stamp: number,
   ending: Pick<Lapse, "endedAt" | "resent">,
 ): Promise<void> {

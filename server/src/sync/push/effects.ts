@@ -1,6 +1,6 @@
 // What an accepted row does to others.
 import { laterDay, keyOf, type Day, type GroupMember, type Instant, type Subject } from "@field/core";
-import { beats, edited } from "./field-times";
+import { beats, withEdit } from "./field-times";
 import type { Stored, WorkingSet } from "./working-set";
 
 /** One active group per student and subject: of two moves the later wins, and the other is closed. */
@@ -24,7 +24,7 @@ export function leaveGroupsAt(
 ): void {
   for (const row of set.of("groupMembers", studentId)) {
     if (row.leftAt || set.require("groups", row.groupId).schoolId !== schoolId) continue;
-    set.put("groupMembers", edited("groupMembers", row, { leftAt: laterDay(on, row.joinedAt) }, at));
+    set.put("groupMembers", withEdit("groupMembers", row, { leftAt: laterDay(on, row.joinedAt) }, at));
   }
 }
 
@@ -34,7 +34,7 @@ export function moveFirstEnrolments(set: WorkingSet, batchId: string, from: Day,
     const left = row.breaks[0]?.droppedOn ?? row.endedOn;
     const beganAt = (start: Day): Day => (left && left < start ? left : start);
     if (row.enrolledOn === beganAt(from))
-      set.put("enrolments", edited("enrolments", row, { enrolledOn: beganAt(to) }, at));
+      set.put("enrolments", withEdit("enrolments", row, { enrolledOn: beganAt(to) }, at));
   }
 }
 
@@ -50,7 +50,7 @@ export function makeRoomFor(set: WorkingSet, level: Stored["levels"], at: Instan
         order === level.order,
     );
   if (!taken) return;
-  const raised = edited("levels", taken, { order: taken.order + 1 }, at);
+  const raised = withEdit("levels", taken, { order: taken.order + 1 }, at);
   set.put("levels", raised);
   makeRoomFor(set, raised, at);
 }

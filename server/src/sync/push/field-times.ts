@@ -27,7 +27,7 @@ export function timesAfter(
 }
 
 /** A row after the server itself changed some fields, as a consequence of an edit made at `at`. */
-export function edited<Table extends WritableTable>(
+export function withEdit<Table extends WritableTable>(
   table: Table,
   row: Stored[Table],
   fields: Partial<Stored[Table]>,

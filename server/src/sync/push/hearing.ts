@@ -1,7 +1,7 @@
 // What judging a push works with, and what it gives.
 import type { Fault, Instant, WritableTable } from "@field/core";
 import type { Actors } from "./actors";
-import type { Request } from "./parse";
+import type { WriteRequest } from "./parse";
 import type { Stored, WorkingSet } from "./working-set";
 
 export type Verdict =
@@ -14,7 +14,7 @@ export interface Hearing {
   set: WorkingSet;
   actors: Actors;
   /** All of the push. */
-  requests: Request[];
+  requests: WriteRequest[];
   now: Instant;
   /** No change can have been made after this. */
   latest: Instant;
@@ -25,5 +25,5 @@ export interface Hearing {
 export const refuse = (fault: Fault): Verdict => ({ result: "forbidden", ...fault });
 
 /** A time in the future would beat every honest edit until then. */
-export const timeGiven = ({ updatedAt }: Request, { now, latest }: Hearing): Instant =>
+export const timeGiven = ({ updatedAt }: WriteRequest, { now, latest }: Hearing): Instant =>
   updatedAt === null ? now : updatedAt < latest ? updatedAt : latest;

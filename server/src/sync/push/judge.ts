@@ -3,10 +3,10 @@ import { dayAt, declarationOf, fieldOf, keyOf } from "@field/core";
 import { refuse, timeGiven, type Hearing, type Verdict } from "./hearing";
 import { judgeDelete } from "./judge-delete";
 import { judgeWrite } from "./judge-write";
-import type { Request } from "./parse";
+import type { WriteRequest } from "./parse";
 import { keyNamed, targetOf } from "./target";
 
-export function judge(hearing: Hearing, request: Request): Verdict {
+export function judge(hearing: Hearing, request: WriteRequest): Verdict {
   const { set, actors } = hearing;
   const target = targetOf(set, request);
   const { table, key, named, op } = target;

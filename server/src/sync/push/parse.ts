@@ -24,7 +24,7 @@ export interface RawItem {
 }
 
 /** A request to write one row. Its values are checked later, against the row as it stands. */
-export interface Request<Table extends WritableTable = WritableTable> {
+export interface WriteRequest<Table extends WritableTable = WritableTable> {
   table: Table;
   op: PushItem["op"];
   payload: object;
@@ -39,7 +39,7 @@ export interface Request<Table extends WritableTable = WritableTable> {
 }
 
 export type ParsedItem = { id: string } & (
-  { request: Request; fault?: undefined } | { request?: undefined; fault: Fault }
+  { request: WriteRequest; fault?: undefined } | { request?: undefined; fault: Fault }
 );
 
 const envelope = z.object({

@@ -8,7 +8,7 @@ import {
   type User,
 } from "@field/core";
 import type { Context } from "../../context";
-import type { Clock } from "../../db/clock";
+import type { ClockState } from "../../db/clock";
 import type { Db } from "../../db/database";
 import { insertRows } from "../../db/json";
 import { receipts } from "../../db/schema";
@@ -88,7 +88,7 @@ export async function push(
   const marks = requests.filter(({ table }) => table === "attendance").length;
   const planning = { planOnce: marks === requests.length };
 
-  async function hear(tx: Db, clock: Clock): Promise<Judged[]> {
+  async function hear(tx: Db, clock: ClockState): Promise<Judged[]> {
     const moment = { now: context.now(), utcOffsetMinutes: context.utcOffsetMinutes() };
     const now = toInstant(moment.now);
     // A wall clock that has run back past this server's start says nothing of what is in the future.

@@ -1,9 +1,9 @@
 // Which row a request is about.
 import { declarationOf, fieldOf, keyOf, placeIdOf, type KeyFields, type WritableTable } from "@field/core";
-import type { Request } from "./parse";
+import type { WriteRequest } from "./parse";
 import type { Merge, Stored, WorkingSet } from "./working-set";
 
-export interface Target<Table extends WritableTable = WritableTable> extends Request<Table> {
+export interface Target<Table extends WritableTable = WritableTable> extends WriteRequest<Table> {
   /** Null when the payload does not say enough. */
   key: string | null;
   /** Set when the request names a student's record that was merged into another, and was led to that one. */
@@ -14,7 +14,7 @@ export const studentIdOf = (table: WritableTable, row: KeyFields): string | null
   table === "students" ? row.id : row.studentId;
 
 /** The key of the row as the sender knows it. */
-export function keyNamed(set: WorkingSet, { table, named, payload, hasOwnId }: Request): string | null {
+export function keyNamed(set: WorkingSet, { table, named, payload, hasOwnId }: WriteRequest): string | null {
   if (table === "groupMembers" && !hasOwnId) {
     // A membership may come with no id. It then means the one with its group, student and joining day, if any.
     const same = set
@@ -30,7 +30,7 @@ export function keyNamed(set: WorkingSet, { table, named, payload, hasOwnId }: R
   return row ? keyOf(table, row) : null;
 }
 
-export function targetOf(set: WorkingSet, request: Request): Target {
+export function targetOf(set: WorkingSet, request: WriteRequest): Target {
   const { table, named, payload } = request;
   const merge = set.merges.get(studentIdOf(table, named) ?? "");
   if (!merge) return { ...request, key: keyNamed(set, request) };

@@ -2,7 +2,7 @@
 import { declarationOf, fieldOf, keyOf, mayWrite, placeIdOf, SUBJECTS, type KeyFields } from "@field/core";
 import type { Actors } from "./actors";
 import type { Lookup } from "./lookups";
-import { referencesOf, type Request } from "./parse";
+import { referencesOf, type WriteRequest } from "./parse";
 import { studentIdOf, targetOf, type Target } from "./target";
 import type { WorkingSet } from "./working-set";
 
@@ -71,7 +71,7 @@ function* ofTarget(set: WorkingSet, target: Target, afterFirstRound: boolean): I
   yield* dependants(set, target, row);
 }
 
-export function wantedBy(set: WorkingSet, actors: Actors, requests: Request[]): () => Iterable<Lookup> {
+export function wantedBy(set: WorkingSet, actors: Actors, requests: WriteRequest[]): () => Iterable<Lookup> {
   let rounds = 0;
   return function* () {
     const afterFirstRound = rounds++ > 0;

@@ -23,12 +23,12 @@ export type Stored = { [Table in TableName]: Rows[Table] & Bookkeeping } & {
 export type Merge = typeof merges.$inferSelect;
 export type Lapse = typeof lapses.$inferSelect;
 
-export type Write = {
+export type RowWrite = {
   [Table in WritableTable]: { table: Table; before?: Stored[Table]; after: Stored[Table] };
 }[WritableTable];
 
 /** A row that must be stored: it was written, or it left or returned with its batch or enrolment. */
-export type Outcome = Write & { key: string; wasLive: boolean; wasRemoved: boolean; live: boolean };
+export type Outcome = RowWrite & { key: string; wasLive: boolean; wasRemoved: boolean; live: boolean };
 
 type AnyRow = Stored[TableName] & KeyFields;
 
@@ -44,7 +44,7 @@ const ownersOf = ({ studentId, batchId }: KeyFields): string[] =>
 
 /** The rows that one push or merge concerns, removed ones too, as they stand after the writes so far. */
 export class WorkingSet {
-  readonly writes: Write[] = [];
+  readonly writes: RowWrite[] = [];
   readonly merges = new Map<string, Merge>();
   readonly lapses: Lapse[] = [];
   /** Rises whenever a group or batch is written, which may change a user's reach. */
@@ -85,7 +85,7 @@ export class WorkingSet {
   }
 
   put<Table extends WritableTable>(table: Table, row: Stored[Table]): void {
-    this.writes.push({ table, before: this.get(table, keyOf(table, row)), after: row } as Write);
+    this.writes.push({ table, before: this.get(table, keyOf(table, row)), after: row } as RowWrite);
     this.hold(table, row);
   }
 
