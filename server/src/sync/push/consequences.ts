@@ -29,15 +29,23 @@ export async function recordArrivals(tx: Db, ids: string[], stamp: number): Prom
     .where(and(isAmong(assessments.studentId, ids), ne(assessments.stamp, stamp)));
 }
 
-export async function recordMoves(tx: Db, outcomes: Outcome[], stamp: number): Promise<void> {
+export async function recordMoves(
+  tx: Db,
+  writes: RowWrite[],
+  outcomes: Outcome[],
+  stamp: number,
+): Promise<void> {
   const arrivals: string[] = [];
   const enrolled: string[] = [];
   const left: Departure[] = [];
+  // Write by write: the sender holds a student whom one push both registers and moves away.
+  for (const { table, before, after } of writes) {
+    if (table !== "students" || !before || before.schoolId === after.schoolId) continue;
+    arrivals.push(after.id);
+    left.push([before.schoolId, after.id]);
+  }
   for (const { table, before, after, live, wasLive } of outcomes) {
-    if (table === "students" && before && before.schoolId !== after.schoolId) {
-      arrivals.push(after.id);
-      left.push([before.schoolId, after.id]);
-    } else if (table === "groupMembers") {
+    if (table === "groupMembers") {
       if (after.leftAt) left.push([after.groupId, after.studentId]);
       else if (before?.leftAt !== null) arrivals.push(after.studentId);
     } else if (table === "enrolments" && !(live && wasLive)) {

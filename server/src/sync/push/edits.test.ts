@@ -225,6 +225,15 @@ test("a child who changes school leaves its groups that day, and its volunteer's
   expect(volunteer.rows("students")).toEqual([]);
 });
 
+test("a child who is registered and moved away in one push leaves the sender's phone", async () => {
+  const { admin, teacher, school, studentFields } = await createDistrict(server.admin);
+  const next = await admin.save("schools", { ...school, id: randomUUID() });
+  const child = studentFields({ id: randomUUID() });
+  await teacher.pull();
+  await teacher.push([itemOf("students", child), editOf("students", child, { schoolId: next.id })]);
+  expect((await teacher.pull())[0].removed).toEqual({ students: [child.id] });
+});
+
 test("a move into an archived group is refused whole", async () => {
   const { coordinator, addGroup, addStudents, addToGroup, day } = await createDistrict(server.admin);
   const [member] = await addToGroup(await addGroup(), await addStudents(1));

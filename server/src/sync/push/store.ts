@@ -49,5 +49,5 @@ export async function storeSet(
     ),
   );
   await writeTogether(tx, [...writes, ...also], planning);
-  await recordMoves(tx, outcomes, stamp);
+  await recordMoves(tx, set.writes, outcomes, stamp);
 }
