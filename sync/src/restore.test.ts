@@ -1,7 +1,8 @@
-import { DAY_MS } from "@field/core";
+import { DAY_MS, toInstant } from "@field/core";
 import { expect, test } from "vitest";
 import { beginHistory } from "../../server/src/sync/history";
 import { backUp } from "../test/backup";
+import { down, only } from "../test/link";
 import { Phone } from "../test/phone";
 import { setUpWorld } from "../test/world";
 
@@ -34,6 +35,25 @@ test("sent work goes again before pending work, with its ids, and costs AsyncSto
     "present",
   ]);
   expect(phone.engine.status).toMatchObject({ phase: "idle", pending: 0, discarded: 0 });
+  await phone.expectSameAsFresh();
+});
+
+test("a row that the restored server refuses leaves the phone, though its cursor is older than the backup", async () => {
+  const { tutor, students, markOf } = await world.batchOf(1);
+  const phone = await Phone.of(tutor);
+  const restore = await takeBackup();
+  await phone.edit("students", { id: students[0].id, grade: 9 });
+  await phone.mark(markOf(students[0]));
+  phone.link.interference = only("/pull", down);
+  await phone.engine.sync();
+  await restore();
+  phone.link.interference = only("/push", async ({ body }, deliver) => {
+    if (!body.afterRestore) return deliver();
+    const results = body.items.map(({ id }) => ({ id, result: "forbidden", reason: "invalid" }));
+    return { status: 200, body: { serverTime: toInstant(world.time), results } };
+  });
+  await phone.engine.sync();
+  expect(phone.discarded).toHaveLength(2);
   await phone.expectSameAsFresh();
 });
 

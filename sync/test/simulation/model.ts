@@ -240,6 +240,25 @@ export class Model {
     }
   }
 
+  /**
+   * The rows that must be the same in whatever order they are sent again. Two changes of one millisecond may
+   * swap, and what is said of a student is refused, and listed, if they have left its maker's sight by then.
+   */
+  orderlessRows(rows: Record<string, object>) {
+    const isTied = (save: Saved) =>
+      this.saves.some(
+        ({ name, phone, storedAs }) =>
+          name === save.name && phone !== save.phone && storedAs === save.storedAs,
+      );
+    const isOvertaken = ({ table, kind, answers }: Saved) =>
+      answers.has("out_of_reach") &&
+      (table === "students" ? kind === "edit" : ["assessments", "deletionRequests"].includes(table));
+    const unsure = this.saves.filter((save) => save.storedAs && (isTied(save) || isOvertaken(save)));
+    return Object.fromEntries(
+      Object.entries(rows).filter(([name]) => !unsure.some((save) => save.name === name)),
+    );
+  }
+
   expectNothingOwed() {
     const owed = this.saves.filter((save) => save.owed && !save.forgotten && !this.isOfErased(save));
     deepEqual(

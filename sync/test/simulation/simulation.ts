@@ -162,10 +162,15 @@ export class Simulation {
     await this.settle();
     if (!this.isSteady) return;
 
-    const before = this.model.server.live();
+    const { model } = this;
+    const before = structuredClone(model.server.live());
     await this.restore();
     await this.settle();
-    deepEqual(this.model.server.live(), structuredClone(before), "a restore loses nothing");
+    deepEqual(
+      model.orderlessRows(model.server.live()),
+      model.orderlessRows(before),
+      "a restore loses nothing",
+    );
     this.count("whole restore");
   }
 
