@@ -19,6 +19,8 @@ export class Handset {
   syncing = false;
   /** The simulation's step when the last pull was answered. */
   pulledAtStep = -1;
+  /** Those who have signed in on it. */
+  readonly usedBy = new Set<string>();
   private killed = false;
   private faulted = false;
   private faultedSinceStart = false;
@@ -45,6 +47,7 @@ export class Handset {
     if (user.status === "disabled") await simulation.admin.letBackIn(userId);
     simulation.tick();
     phone.session = { ...(await startSession(context, user)), serverUrl: "https://field.example.org" };
+    this.usedBy.add(userId);
     this.signedInAt = context.now();
     this.restoresBeforeSignIn = simulation.restores;
     await this.restart();

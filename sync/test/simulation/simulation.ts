@@ -253,7 +253,7 @@ export class Simulation {
     const turns = this.handsets.map((handset) => async () => {
       this.log(`${handset.name} settles`);
       const current = handset.phone.session.user.id;
-      for (const userId of [...handset.userIds.filter((id) => id !== current), current]) {
+      for (const userId of [...[...handset.usedBy].filter((id) => id !== current), current]) {
         if (userId !== handset.phone.session.user.id) await handset.signIn(userId);
         await handset.syncToTheEnd();
         await handset.check();
