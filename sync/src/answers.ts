@@ -26,6 +26,7 @@ export async function takeAnswers(
     edits: settled.flatMap(({ item, answer }) => storeEditOf(item, answer) ?? []),
     sent: settled.flatMap(({ item, answer }) => storedPartOf(item, answer) ?? []),
     refused,
+    superseded: settled.flatMap(({ item, answer }) => (hasComeToAgree(item, answer) ? item : [])),
     history,
   });
   await local.outbox.noteFailure(
@@ -58,17 +59,18 @@ function storedPartOf(item: RowItem, { result, lost }: PushResult): RowItem | nu
   return changed.length > 0 ? { ...item, changed } : null;
 }
 
-function refusalOf(
-  item: RowItem,
-  { result, reason = "invalid", field, lost, row }: PushResult,
-): Refusal | null {
+/** A mark that lost, though the server's `row`, which is as it stands now, says the same. */
+function hasComeToAgree({ table, op, payload }: RowItem, { result, row }: PushResult): boolean {
+  const agrees = (row as Mark | undefined)?.status === (payload as Mark).status;
+  return result === "conflict" && table === "attendance" && op !== "delete" && agrees;
+}
+
+function refusalOf(item: RowItem, answer: PushResult): Refusal | null {
+  const { result, reason = "invalid", field, lost, row } = answer;
   if (result === "forbidden") return { ...item, cause: reason, field: field ?? null };
   // What is sent again and loses was overtaken after it was stored, which is ordinary work.
   if (result === "ok" || item.resent) return null;
-  if (item.table === "attendance") {
-    // `row` is as it stands now, and may have come to agree since.
-    const [own, stored] = [item.payload as Mark, row as Mark | undefined];
-    return item.op !== "delete" && stored?.status === own.status ? null : replacedMark(item, stored);
-  }
+  if (item.table === "attendance")
+    return hasComeToAgree(item, answer) ? null : replacedMark(item, row as Mark | undefined);
   return { ...item, cause: "conflict", field: null, lost };
 }

@@ -121,6 +121,17 @@ describe("two rolls of one day", () => {
     },
   );
 
+  test("a mark that lost, and was then corrected to agree, is neither listed nor left pending", async () => {
+    const { field, office, students, markOf, syncAll } = await twoPhones(1);
+    await field.mark(markOf(students[0]));
+    await world.pass(60_000);
+    await office.mark(markOf(students[0], { status: "absent" }));
+    await world.pass(60_000);
+    for (const status of ["excused", "present"]) await field.mark(markOf(students[0], { status }));
+    await syncAll([office, field]);
+    expect(field.engine.status).toMatchObject({ pending: 0, discarded: 0 });
+  });
+
   test("a mark that someone else took back is listed, and one's own correction is not", async () => {
     const { field, office, tutor, students, markOf, syncAll } = await twoPhones(3);
     await field.mark(...students.map((student) => markOf(student)));

@@ -33,7 +33,7 @@ export interface Settlement {
   /** The server stored these, or some of their fields. */
   sent?: Item[];
   refused?: Refusal[];
-  /** Later items made these pointless. */
+  /** Later changes made these pointless. */
   superseded?: Item[];
   history?: HistoryMark;
 }

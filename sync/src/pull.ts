@@ -17,6 +17,7 @@ import { RequestError } from "./errors";
 import type { Local } from "./local";
 import { fetchPage } from "./pages";
 import { listReplacedMarks } from "./replaced-marks";
+import { dateRestore } from "./restore";
 import { KEPT_MS } from "./sent";
 import { afresh, type Position } from "./store";
 import type { SyncStatus } from "./types";
@@ -153,6 +154,7 @@ async function dropOldDays({ store, clock }: Local): Promise<TableName[]> {
 async function tidyUp(local: Local, previousSync: number): Promise<void> {
   const { discards, photos, outbox, sent, clock } = local;
   await listReplacedMarks(local);
+  await dateRestore(local);
   await discards.expire(clock.now());
   // Counted from the sync before, so that one wrong reading of the server's clock loses nothing.
   await sent.removeSentBefore(Math.min(previousSync, clock.now()) - KEPT_MS);

@@ -11,19 +11,26 @@ export const isRestored = (error: unknown): error is RequestError =>
 
 /** For this long, what an item depends on may still be on another phone. */
 export const isAfterRestore = ({ store, clock }: Local): boolean =>
-  clock.now() < (store.notes.restoredAt ?? -Infinity) + KEPT_MS;
+  clock.setting.serverTime < (store.notes.restoredAt ?? -Infinity) + KEPT_MS;
 
 /** In one step, so that the phone never takes the new history and forgets what it owes. */
 export async function takeRestore(local: Local, { reply }: RequestError): Promise<void> {
-  const { store, sent, outbox, clock } = local;
+  const { store, sent, outbox } = local;
   await store.transaction(async () => {
     await sent.makeAllDue();
     await store.note({
       history: reply?.history as HistoryMark,
-      restoredAt: clock.now(),
+      // The phone's clock may be wrong, so the 14 days start at the end of this sync.
+      restoredAt: Number.MAX_SAFE_INTEGER,
       position: afresh(store.notes.position),
     });
   });
   outbox.sendFirst(await sent.dueItems());
   local.announce(outbox.items.flatMap(affectedTables));
+}
+
+/** For when the server has just given the time. */
+export async function dateRestore({ store, clock }: Local): Promise<void> {
+  const { serverTime } = clock.setting;
+  if ((store.notes.restoredAt ?? 0) > serverTime) await store.note({ restoredAt: serverTime });
 }
