@@ -4,9 +4,20 @@ import typescript from "typescript-eslint";
 
 const TESTS = ["**/*.test.{ts,tsx}", "**/test/**", "e2e/**"];
 const DEVICE = ["react", "react-*", "@react-*", "expo", "expo-*"];
+const NOT_ON_A_PHONE = ["@field/server", "node:*"];
+const MOBILE_FOLDERS = [
+  "app",
+  "components",
+  "navigation",
+  "queries",
+  "stores",
+  "contexts",
+  "locales",
+  "utils",
+];
 
 /** Dependencies point one way: mobile → sync → core ← server. */
-const boundary = (folder, banned) => ({
+const boundary = (folder, banned, upward = []) => ({
   files: [`${folder}/**/*.{ts,tsx}`],
   ignores: TESTS,
   rules: {
@@ -20,6 +31,7 @@ const boundary = (folder, banned) => ({
         patterns: [
           { group: banned, message: "Dependencies point one way: mobile → sync → core ← server." },
           { regex: "\\.\\./(core|sync|server)/src/", message: "Import a workspace by its package name." },
+          ...upward,
         ],
       },
     ],
@@ -83,5 +95,13 @@ export default defineConfig(
   boundary("core", ["@field/*", "node:*", "axios", ...DEVICE]),
   boundary("sync", ["@field/server", "@field/mobile", "node:*", ...DEVICE]),
   boundary("server", ["@field/sync", "@field/mobile", ...DEVICE]),
-  boundary("mobile", ["@field/server", "node:*"]),
+  boundary("mobile", NOT_ON_A_PHONE),
+  MOBILE_FOLDERS.slice(1).map((folder, above) =>
+    boundary(`mobile/${folder}`, NOT_ON_A_PHONE, [
+      {
+        regex: `^(@/|(\\.\\./)+)(${MOBILE_FOLDERS.slice(0, above + 1).join("|")})(/|$)`,
+        message: `Inside mobile/, imports point one way: ${MOBILE_FOLDERS.join(" → ")}.`,
+      },
+    ]),
+  ),
 );

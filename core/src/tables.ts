@@ -192,6 +192,10 @@ export function mayWrite(role: Role, table: TableName): boolean {
 
 export type KeyFields = Partial<Record<"id" | "studentId" | "groupId" | "batchId" | "date", string | null>>;
 
+/** A roll or a session log belongs to exactly one of these. */
+export type GroupOrBatch =
+  { groupId: string; batchId?: undefined } | { batchId: string; groupId?: undefined };
+
 /** The group or batch that a mark or a session log belongs to. */
 export function placeIdOf(row: Pick<KeyFields, "groupId" | "batchId">): string {
   return row.groupId ?? row.batchId ?? "";

@@ -1,6 +1,5 @@
-import { staffOfGroup, type Batch, type Group } from "@field/core";
+import { staffOfGroup, type Batch, type Group, type GroupOrBatch } from "@field/core";
 import type { RowSource } from "@field/sync";
-import type { GroupOrBatch } from "@/app/navigation/params";
 import { useFormat, type Format } from "@/locales/format";
 import { readBatchNames } from "./batchNames";
 import { readGroupNames } from "./groupNames";

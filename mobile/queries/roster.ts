@@ -6,9 +6,9 @@ import {
   type Mark,
   type PlaceRows,
   type RosterLine,
+  type GroupOrBatch,
 } from "@field/core";
 import { useMemo } from "react";
-import type { GroupOrBatch } from "@/app/navigation/params";
 import { useUser } from "@/contexts/services";
 import { useToday } from "./clock";
 import { useRows, type RowsQuery } from "./rows";

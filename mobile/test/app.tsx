@@ -6,7 +6,7 @@ import { act, fireEvent, render, screen, waitFor } from "@testing-library/react-
 import { getDocumentAsync } from "expo-document-picker";
 import { App } from "@/app/App";
 import { restoreSession } from "@/app/launch";
-import { navigationRef } from "@/app/navigation/params";
+import { navigationRef } from "@/navigation/params";
 import { useToast } from "@/stores/toast";
 import { keepProfile, keepTokens } from "@/stores/cachedSession";
 import { useCodeSent } from "@/stores/codeSent";

@@ -2,7 +2,7 @@ import { fileURLToPath } from "node:url";
 import { inviteUser } from "../src/admin/users";
 import { buildApp, type AppOptions } from "../src/app";
 import type { Context } from "../src/context";
-import { openEmbedded, openPostgres } from "../src/db/database";
+import { openEmbedded, openPostgres } from "../src/db/open";
 import { ADMIN_EMAIL, signIn, type Backend } from "./client";
 import { IST } from "./district";
 import { createDatabase } from "./postgres";

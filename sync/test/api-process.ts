@@ -2,7 +2,7 @@
 import { buildApp } from "../../server/src/app";
 import { listen, liveContext, runUntilStopped } from "../../server/src/command/listen";
 import { printCode } from "../../server/src/command/mail";
-import { openPostgres } from "../../server/src/db/database";
+import { openPostgres } from "../../server/src/db/open";
 import { MIGRATIONS } from "../../server/test/server";
 
 const [url, port] = process.argv.slice(2);

@@ -27,12 +27,12 @@ export function absenceRunOf(
   expectedFrom: Day | null,
   days: DayRange,
 ): AbsenceRun {
-  const held = marks.filter(({ date }) => isWithin(date, days));
-  const lastPresentOn = held.reduce(
+  const inRange = marks.filter(({ date }) => isWithin(date, days));
+  const lastPresentOn = inRange.reduce(
     (last, { date, status }) => (status === "present" ? laterDay(last, date) : last),
     "",
   );
-  const counted = held.filter(
+  const counted = inRange.filter(
     ({ date }) => expectedFrom !== null && date >= expectedFrom && date > lastPresentOn,
   );
   const absencesInARow = countMarks(counted).absent;

@@ -8,7 +8,7 @@ import { LoadingState } from "@/components/ui";
 import { DraftsContext } from "@/components/ui/form/useDraft";
 import { ServicesContext, type Services } from "@/contexts/services";
 import { useColors } from "@/contexts/theme";
-import { navigationRef, type Routes, type StackParams } from "./params";
+import { navigationRef, type Routes, type StackParams } from "@/navigation/params";
 import { adminRoutes } from "./routes/admin";
 import { engagementRoutes } from "./routes/engagement";
 import { importRoutes } from "./routes/imports";

@@ -9,7 +9,7 @@ import { HomeTab } from "../tabs/HomeTab";
 import { LiteracyTab } from "../tabs/LiteracyTab";
 import { MoreTab } from "../tabs/MoreTab";
 import { SkillsTab } from "../tabs/SkillsTab";
-import type { TabParams } from "./params";
+import type { TabParams } from "@/navigation/params";
 
 // As on a phone: hidden tabs leave the page, and so the keyboard's path.
 if (Platform.OS === "web") enableScreens();

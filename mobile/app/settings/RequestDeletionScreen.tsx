@@ -8,7 +8,7 @@ import { StudentPicker } from "@/components/settings/StudentPicker";
 import { ChoiceField, Field, FormScreen, Notice, TextField, useZodForm } from "@/components/ui";
 import { reasonText } from "@/locales/errors";
 import { useSave } from "@/queries/save";
-import type { ScreenProps } from "../navigation/params";
+import type { ScreenProps } from "@/navigation/params";
 
 // A request with no student is for one's own account, so a forgotten student must not pass as that.
 const schema = deletionRequestSchema

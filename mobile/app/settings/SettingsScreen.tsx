@@ -8,7 +8,7 @@ import { SyncNow } from "@/components/sync/SyncNow";
 import { Row, RowGroup, Screen, SectionTitle, Text } from "@/components/ui";
 import { useServices, useSyncStatus, useUser } from "@/contexts/services";
 import { signOut } from "@/stores/session";
-import type { ScreenProps } from "../navigation/params";
+import type { ScreenProps } from "@/navigation/params";
 
 export function SettingsScreen({ navigation }: ScreenProps<"Settings">): ReactElement {
   const { t } = useTranslation();

@@ -1,7 +1,7 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import dayjs from "dayjs";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { navigationRef } from "@/app/navigation/params";
+import { navigationRef } from "@/navigation/params";
 import { toast, useToast } from "@/stores/toast";
 import {
   createRunningBatch,

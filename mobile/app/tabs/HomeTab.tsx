@@ -13,7 +13,7 @@ import { useFormat } from "@/locales/format";
 import { useToday } from "@/queries/clock";
 import { useProgramsInReach } from "@/queries/reach";
 import { useRows, useTable } from "@/queries/rows";
-import { useNav } from "../navigation/params";
+import { useNav } from "@/navigation/params";
 
 const PROGRAMS = {
   literacy_numeracy: { tab: "Literacy", icon: "book" },

@@ -5,7 +5,7 @@ import { Row, RowGroup, Screen, Tag } from "@/components/ui";
 import { useUser } from "@/contexts/services";
 import { useProgramsInReach } from "@/queries/reach";
 import { useTable } from "@/queries/rows";
-import { useNav } from "../navigation/params";
+import { useNav } from "@/navigation/params";
 
 export function MoreTab(): ReactElement {
   const { t } = useTranslation();

@@ -8,7 +8,7 @@ import { useEngine, useUser } from "@/contexts/services";
 import { inOneLine } from "@/locales/format";
 import { useToday } from "@/queries/clock";
 import { useRows } from "@/queries/rows";
-import { useNav } from "../navigation/params";
+import { useNav } from "@/navigation/params";
 
 const SEARCH_FROM_BATCHES = 8;
 

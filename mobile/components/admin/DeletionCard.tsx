@@ -2,7 +2,7 @@ import { shortId, type DeletionRequest } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useNav } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import { confirm } from "@/stores/confirm";
 import { Button, Card, StatusDot, Text } from "@/components/ui";
 import { errorText } from "@/locales/errors";

@@ -15,7 +15,6 @@ import type { IconName, Option } from "@/components/ui";
 import type { Metadata, MetadataTable } from "@/queries/metadata";
 import type { Question } from "@/stores/confirm";
 
-export type { MetadataTable };
 export type MetadataRow = Rows[MetadataTable];
 
 export interface Choice extends Option<string> {

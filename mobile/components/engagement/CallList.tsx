@@ -2,7 +2,7 @@ import type { CenterEngagement } from "@field/core";
 import { useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useNav } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import { Sheet } from "@/components/modals/Sheet";
 import { CallButton, Notice, RowGroup, Span, Text, Touch } from "@/components/ui";
 import { useContacts } from "@/queries/contacts";

@@ -8,7 +8,7 @@ import {
 import type { ComponentProps, ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useNav } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import { Card, StatusDot, Tag, Text } from "@/components/ui";
 import { inOneLine, useFormat } from "@/locales/format";
 import { batchStatus, centerStatus } from "./status";

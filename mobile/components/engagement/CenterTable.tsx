@@ -9,7 +9,7 @@ import { FlashList } from "@shopify/flash-list";
 import { useMemo, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { useWindowDimensions, View } from "react-native";
-import { useNav } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import { Icon, StatusDot, Text, Touch } from "@/components/ui";
 import type { TextTone } from "@/components/ui/Text";
 import { useFormat } from "@/locales/format";

@@ -2,7 +2,7 @@ import { overviewOf } from "@field/core";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useNav } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import { Tile } from "@/components/home/Tile";
 import { Icon, Row, RowGroup, Text, Touch } from "@/components/ui";
 import { useWhen } from "@/queries/clock";

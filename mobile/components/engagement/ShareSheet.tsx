@@ -8,7 +8,7 @@ import {
 } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useNav } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import { Sheet } from "@/components/modals/Sheet";
 import { Button, Card, Notice, Text } from "@/components/ui";
 import { useEngine, useUser } from "@/contexts/services";

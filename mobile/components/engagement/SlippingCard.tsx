@@ -2,7 +2,7 @@ import { mayChange, mayWrite, type FollowUp, type SlippingStudent } from "@field
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useNav } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import { Button, CallButton, Card, Icon, Text, Touch } from "@/components/ui";
 import { useUser } from "@/contexts/services";
 import { inOneLine, useFormat } from "@/locales/format";

@@ -1,6 +1,6 @@
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useNav } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import { Row } from "@/components/ui";
 import { useFormat } from "@/locales/format";
 

@@ -1,5 +1,5 @@
 import { mayWrite } from "@field/core";
-import { useNav } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import { useUser } from "@/contexts/services";
 
 /** Those who may edit go straight to the completion status; others to the student's report. */

@@ -1,7 +1,7 @@
 import { mayWrite, placeIdOf } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useNav } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import { Button, ErrorState, Notice, Row, RowGroup, SectionTitle, Text } from "@/components/ui";
 import { useSyncStatus, useUser } from "@/contexts/services";
 import { inOneLine } from "@/locales/format";

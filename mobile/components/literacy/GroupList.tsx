@@ -2,7 +2,7 @@ import { isHeadOffice, mayWrite } from "@field/core";
 import type { ReactElement, ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useNav } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import {
   Card,
   EmptyState,

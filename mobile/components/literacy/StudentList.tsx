@@ -2,7 +2,7 @@ import { isHeadOffice, mayImport, mayWrite, schoolLabels } from "@field/core";
 import { useMemo, useState, type ReactElement, type ReactNode } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useNav } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import { Button, EmptyState, ListScreen, SearchBox, Text } from "@/components/ui";
 import { useEngine, useSyncStatus, useUser } from "@/contexts/services";
 import { useFormat } from "@/locales/format";

@@ -1,8 +1,16 @@
-import { compareText, firstHeldDay, HELD_DAYS, mayChange, mayWrite, type SessionLog } from "@field/core";
+import {
+  compareText,
+  firstHeldDay,
+  HELD_DAYS,
+  mayChange,
+  mayWrite,
+  type SessionLog,
+  type GroupOrBatch,
+} from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useNav, type GroupOrBatch } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import { Button, QueryState, RowGroup, SectionTitle, Text } from "@/components/ui";
 import { useUser } from "@/contexts/services";
 import { useToday } from "@/queries/clock";

@@ -10,11 +10,11 @@ import {
   type Reason,
   type RollTally,
   type RosterLine,
+  type GroupOrBatch,
 } from "@field/core";
 import type { RowChange } from "@field/sync";
 import { useCallback, useState } from "react";
 import { useTranslation } from "react-i18next";
-import type { GroupOrBatch } from "@/app/navigation/params";
 import { confirm } from "@/stores/confirm";
 import { confirmLeaving, useLeaveGuard } from "@/components/ui";
 import { useKept, useRestored } from "@/components/ui/form/useDraft";

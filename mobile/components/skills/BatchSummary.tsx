@@ -2,7 +2,7 @@ import { completionPct, mayWrite, tutorNamesOf } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useNav } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import { Button, Card, Notice, Ring, Text } from "@/components/ui";
 import { useUser } from "@/contexts/services";
 import type { Enrolled } from "@/queries/batch";

@@ -2,7 +2,7 @@ import type { ListedClass } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useNav } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import { Button, SectionTitle } from "@/components/ui";
 import { inOneLine } from "@/locales/format";
 

@@ -1,7 +1,7 @@
 import { DAY_MS } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useNav } from "@/app/navigation/params";
+import { useNav } from "@/navigation/params";
 import { DateQuestion } from "@/components/modals/DatePrompt";
 import { Button, Notice } from "@/components/ui";
 import { useSyncStatus } from "@/contexts/services";

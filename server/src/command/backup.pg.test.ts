@@ -12,7 +12,7 @@ import { createRunningBatch, IST } from "../../test/district";
 import { postgresProgram } from "../../test/postgres";
 import { MIGRATIONS, startTestServer } from "../../test/server";
 import { buildApp } from "../app";
-import { openEmbedded, openPostgres } from "../db/database";
+import { openEmbedded, openPostgres } from "../db/open";
 
 const MANUAL = readFileSync(new URL("../../../docs/server.md", import.meta.url), "utf8");
 const run = promisify(execFile);

@@ -1,6 +1,7 @@
 import { existsSync } from "node:fs";
 import { join } from "node:path";
-import { openEmbedded, openPostgres, type Database } from "../db/database";
+import type { Database } from "../db/database";
+import { openEmbedded, openPostgres } from "../db/open";
 import type { PostgresLimits } from "../db/postgres";
 import type { Storage } from "./settings";
 

@@ -10,7 +10,7 @@ import { itemOf } from "../../test/client";
 import { scratchFolder } from "../../test/command";
 import { createDatabase, lockChangeClock } from "../../test/postgres";
 import { MIGRATIONS, startTestServer } from "../../test/server";
-import { openPostgres } from "./database";
+import { openPostgres } from "./open";
 import { SERVER_LIMITS } from "./postgres";
 import { snapshot, writeTransaction } from "./transactions";
 

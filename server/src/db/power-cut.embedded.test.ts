@@ -3,7 +3,7 @@ import { join } from "node:path";
 import { expect, test, vi } from "vitest";
 import { scratchFolder } from "../../test/command";
 import { MIGRATIONS, startTestServer } from "../../test/server";
-import { openEmbedded } from "./database";
+import { openEmbedded } from "./open";
 
 // A disk that keeps, of each file, only what it held at its last fsync.
 const disk = vi.hoisted(() => ({

@@ -8,7 +8,7 @@ import { expect, onTestFinished, test } from "vitest";
 import { itemOf, signIn } from "../../test/client";
 import { createDatabase } from "../../test/postgres";
 import { MIGRATIONS, startTestServer } from "../../test/server";
-import { openEmbedded, openPostgres } from "./database";
+import { openEmbedded, openPostgres } from "./open";
 
 const FIXTURES = join(import.meta.dirname, "../../test/fixtures");
 const DUMPED_AT = Date.parse("2027-01-06T08:00:00Z");

@@ -5,7 +5,7 @@ import { MetadataScreen } from "../../screens/admin/MetadataScreen";
 import { UserFormScreen } from "../../screens/admin/UserFormScreen";
 import { UsersScreen } from "../../screens/admin/UsersScreen";
 import { DashboardScreen } from "../../screens/dashboard/DashboardScreen";
-import type { Routes } from "../params";
+import type { Routes } from "@/navigation/params";
 
 export const adminRoutes: Routes = {
   Dashboard: DashboardScreen,

@@ -1,4 +1,4 @@
 import { ImportScreen } from "../../screens/imports/ImportScreen";
-import type { Routes } from "../params";
+import type { Routes } from "@/navigation/params";
 
 export const importRoutes: Routes = { ImportStudents: ImportScreen };

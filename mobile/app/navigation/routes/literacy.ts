@@ -8,7 +8,7 @@ import { MergeStudentScreen } from "../../screens/literacy/MergeStudentScreen";
 import { StudentFormScreen } from "../../screens/literacy/StudentFormScreen";
 import { StudentReportScreen } from "../../screens/literacy/StudentReportScreen";
 import { StudentsScreen } from "../../screens/literacy/StudentsScreen";
-import type { Routes } from "../params";
+import type { Routes } from "@/navigation/params";
 
 export const literacyRoutes: Routes = {
   Students: StudentsScreen,

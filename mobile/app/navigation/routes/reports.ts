@@ -1,5 +1,5 @@
 import { FunderReportScreen } from "@/app/screens/reports/FunderReportScreen";
 import { RegisterScreen } from "@/app/screens/reports/RegisterScreen";
-import type { Routes } from "../params";
+import type { Routes } from "@/navigation/params";
 
 export const reportRoutes: Routes = { FunderReport: FunderReportScreen, Register: RegisterScreen };

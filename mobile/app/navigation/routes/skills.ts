@@ -6,7 +6,7 @@ import { ClassFormScreen } from "../../screens/skills/ClassFormScreen";
 import { CloseBatchScreen } from "../../screens/skills/CloseBatchScreen";
 import { EnrolmentScreen } from "../../screens/skills/EnrolmentScreen";
 import { EnrolScreen } from "../../screens/skills/EnrolScreen";
-import type { Routes } from "../params";
+import type { Routes } from "@/navigation/params";
 
 export const skillsRoutes: Routes = {
   Attendance: AttendanceScreen,

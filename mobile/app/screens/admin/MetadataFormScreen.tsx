@@ -4,7 +4,7 @@ import type { ReactElement } from "react";
 import type { FieldValues } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import type { z } from "zod";
-import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/navigation/params";
 import { MetadataInput } from "@/components/admin/MetadataInput";
 import {
   isArchived,

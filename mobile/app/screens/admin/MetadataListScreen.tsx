@@ -1,7 +1,7 @@
 import { foldName, sortedByName } from "@field/core";
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScreenProps } from "@/app/navigation/params";
+import type { ScreenProps } from "@/navigation/params";
 import { isArchived, kindOf, type MetadataRow } from "@/components/admin/metadataKinds";
 import { EmptyState, ListScreen, Row, SearchBox, Segmented } from "@/components/ui";
 import { useEngine } from "@/contexts/services";

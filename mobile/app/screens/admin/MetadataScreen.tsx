@@ -1,7 +1,7 @@
 import { mayWrite } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScreenProps } from "@/app/navigation/params";
+import type { ScreenProps } from "@/navigation/params";
 import { isArchived, kindOf } from "@/components/admin/metadataKinds";
 import { Row, RowGroup, Screen, Text } from "@/components/ui";
 import { useUser } from "@/contexts/services";

@@ -3,7 +3,7 @@ import { RequestError } from "@field/sync";
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/navigation/params";
 import { AccountSwitch } from "@/components/admin/AccountSwitch";
 import { HandoverSheet } from "@/components/admin/HandoverSheet";
 import { NeedsConnection } from "@/components/admin/NeedsConnection";

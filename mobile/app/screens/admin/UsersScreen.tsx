@@ -2,7 +2,7 @@ import { foldName, isHeadOffice, scopedIds, sortedByName, type StaffMember } fro
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { ScreenProps } from "@/app/navigation/params";
+import type { ScreenProps } from "@/navigation/params";
 import { NeedsConnection } from "@/components/admin/NeedsConnection";
 import { EmptyState, ListScreen, Row, SearchBox, Tag } from "@/components/ui";
 import { useEngine } from "@/contexts/services";

@@ -1,7 +1,7 @@
 import { isHeadOffice, sortBatches } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScreenProps } from "@/app/navigation/params";
+import type { ScreenProps } from "@/navigation/params";
 import { BatchCard } from "@/components/engagement/Cards";
 import { Caveats, LastLoadedPeriod, LastUpdated } from "@/components/engagement/Caveats";
 import { Concerns } from "@/components/engagement/Concerns";

@@ -2,7 +2,7 @@ import { THRESHOLDS, type FollowUp, type SlippingStudent } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import type { ScreenProps } from "@/app/navigation/params";
+import type { ScreenProps } from "@/navigation/params";
 import { FollowUpSheet } from "@/components/engagement/FollowUpSheet";
 import { SlippingCard } from "@/components/engagement/SlippingCard";
 import { EmptyState, ListScreen, Notice, SectionTitle } from "@/components/ui";

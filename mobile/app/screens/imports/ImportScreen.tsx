@@ -15,7 +15,7 @@ import { useImportCall, type ImportChoices } from "@/queries/imports";
 import { useReach } from "@/queries/reach";
 import { useTable } from "@/queries/rows";
 import { pickFile } from "@/utils/pickFile";
-import type { ScreenProps } from "../../navigation/params";
+import type { ScreenProps } from "@/navigation/params";
 
 /** What needs a look comes first. */
 const ACTIONS: ImportAction[] = ["refused", "added", "changed", "unchanged"];

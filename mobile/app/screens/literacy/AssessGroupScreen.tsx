@@ -1,7 +1,7 @@
 import { assessmentSheet, ladderOf, sheetChanges, type ChosenLevels, type Day } from "@field/core";
 import { useCallback, useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/navigation/params";
 import { AssessmentLine } from "@/components/literacy/AssessmentLine";
 import {
   Button,

@@ -14,7 +14,7 @@ import {
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import type { ScreenProps } from "@/app/navigation/params";
+import type { ScreenProps } from "@/navigation/params";
 import { LevelField } from "@/components/literacy/LevelField";
 import { DIRECTION_TONES } from "@/components/literacy/Progression";
 import { useWhenChanged } from "@/components/literacy/useWhenChanged";

@@ -9,7 +9,7 @@ import {
 import { useMemo, useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/navigation/params";
 import { useStudentDetail } from "@/components/literacy/StudentRow";
 import {
   Button,

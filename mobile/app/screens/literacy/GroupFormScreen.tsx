@@ -16,7 +16,7 @@ import {
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/navigation/params";
 import { namedOption, schoolOptions } from "@/components/literacy/Filters";
 import { LevelField } from "@/components/literacy/LevelField";
 import { useWhenChanged } from "@/components/literacy/useWhenChanged";

@@ -2,7 +2,7 @@ import { seesGroupReport, type Group, type GroupReport, type Student } from "@fi
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/navigation/params";
 import { SlippingStudents, StudentAttendanceRow } from "@/components/engagement/StudentRows";
 import { AttendanceCard } from "@/components/literacy/AttendanceCard";
 import { DirectionTag } from "@/components/literacy/Progression";

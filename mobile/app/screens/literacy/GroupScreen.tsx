@@ -2,7 +2,7 @@ import { mayWrite, seesGroupReport, type Student } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/navigation/params";
 import { Facts } from "@/components/literacy/Facts";
 import { MemberSheet } from "@/components/literacy/MemberSheet";
 import { StudentRow } from "@/components/literacy/StudentRow";

@@ -1,7 +1,7 @@
 import { shortId } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/navigation/params";
 import { NeedsConnection } from "@/components/admin/NeedsConnection";
 import { StudentProfile } from "@/components/literacy/StudentProfile";
 import { confirm } from "@/stores/confirm";

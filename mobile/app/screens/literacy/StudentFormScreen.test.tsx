@@ -1,6 +1,6 @@
 import AsyncStorage from "@react-native-async-storage/async-storage";
 import { act, fireEvent, screen, waitFor } from "@testing-library/react-native";
-import { navigationRef } from "@/app/navigation/params";
+import { navigationRef } from "@/navigation/params";
 import { signOut } from "@/stores/session";
 import {
   createDistrict,

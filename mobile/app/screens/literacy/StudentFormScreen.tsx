@@ -1,7 +1,7 @@
 import { ageFault, GENDERS, studentSchema, type Cohort, type Day } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/navigation/params";
 import { schoolOptions } from "@/components/literacy/Filters";
 import { PhotoField, type PhotoChoice } from "@/components/literacy/PhotoField";
 import { useSaveStudent } from "@/components/literacy/useSaveStudent";

@@ -1,7 +1,7 @@
 import { mayMerge, mayWrite, type Step } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/navigation/params";
 import { AttendanceCard } from "@/components/literacy/AttendanceCard";
 import { AssessmentList, LevelTimeline } from "@/components/literacy/Progression";
 import { StudentProfile } from "@/components/literacy/StudentProfile";

@@ -14,7 +14,7 @@ import type { ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
 import { z } from "zod";
-import type { ScreenProps } from "@/app/navigation/params";
+import type { ScreenProps } from "@/navigation/params";
 import { LogRow } from "@/components/roll/LogRow";
 import {
   Button,

@@ -1,7 +1,7 @@
 import { mayWrite, tallyOf, type Day } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/navigation/params";
 import { RollFooter } from "@/components/roll/RollFooter";
 import { RollHeader } from "@/components/roll/RollHeader";
 import { RollLine } from "@/components/roll/RollLine";

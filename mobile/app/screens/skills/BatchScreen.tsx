@@ -2,7 +2,7 @@ import { mayWrite, shortId } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
 import { View } from "react-native";
-import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/navigation/params";
 import { RecentLogs } from "@/components/roll/RecentLogs";
 import { BatchSummary } from "@/components/skills/BatchSummary";
 import { Button, EmptyState, ListScreen, Row, Segmented, Tag, Text, WithRecord } from "@/components/ui";

@@ -1,7 +1,7 @@
 import { skillClassSchema, type Program, type SkillClass } from "@field/core";
 import { useState, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/navigation/params";
 import {
   CheckboxField,
   FormScreen,

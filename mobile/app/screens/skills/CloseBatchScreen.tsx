@@ -1,7 +1,7 @@
 import { attendancePct, foldName, hasEnded, HELD_DAYS, type MarkCounts } from "@field/core";
 import type { ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/navigation/params";
 import { ToggleLine } from "@/components/roll/ToggleLine";
 import {
   Button,

@@ -10,7 +10,7 @@ import {
 import { useState, type ReactElement } from "react";
 import { useWatch } from "react-hook-form";
 import { useTranslation } from "react-i18next";
-import { useNav, type ScreenProps } from "@/app/navigation/params";
+import { useNav, type ScreenProps } from "@/navigation/params";
 import { Breaks } from "@/components/skills/Breaks";
 import {
   enrolmentFormSchema,

@@ -1,7 +1,7 @@
 import { hasEnded, HELD_DAYS, mayWrite, studentsOfBatch } from "@field/core";
 import { useMemo, type ReactElement } from "react";
 import { useTranslation } from "react-i18next";
-import type { ScreenProps } from "@/app/navigation/params";
+import type { ScreenProps } from "@/navigation/params";
 import { Caveats, LastLoadedPeriod, LastUpdated } from "@/components/engagement/Caveats";
 import { Concerns } from "@/components/engagement/Concerns";
 import { DayStrip } from "@/components/engagement/DayStrip";
@@ -16,7 +16,7 @@ import { useUser } from "@/contexts/services";
 import { useToday } from "@/queries/clock";
 import { useBatchRows, useCenterEngagement } from "@/queries/engagement";
 
-export function BatchScreen({ route, navigation }: ScreenProps<"EngagementBatch">): ReactElement {
+export function BatchEngagementScreen({ route, navigation }: ScreenProps<"EngagementBatch">): ReactElement {
   const { centerId, batchId } = route.params;
   const { t } = useTranslation();
   const { role } = useUser();

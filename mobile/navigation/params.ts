@@ -1,4 +1,4 @@
-import type { Subject } from "@field/core";
+import type { GroupOrBatch, Subject } from "@field/core";
 import {
   createNavigationContainerRef,
   useNavigation,
@@ -6,13 +6,9 @@ import {
 } from "@react-navigation/native";
 import type { NativeStackNavigationProp, NativeStackScreenProps } from "@react-navigation/native-stack";
 import type { ComponentType } from "react";
-import type { MetadataTable } from "@/components/admin/metadataKinds";
+import type { MetadataTable } from "@/queries/metadata";
 
 export type TabParams = { Home: undefined; Literacy: undefined; Skills: undefined; More: undefined };
-
-/** A roll or a session log belongs to exactly one of these. */
-export type GroupOrBatch =
-  { groupId: string; batchId?: undefined } | { batchId: string; groupId?: undefined };
 
 /** Every screen that is pushed over the tabs. A form without its id makes a new record. */
 export type StackParams = {
