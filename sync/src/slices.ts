@@ -12,7 +12,7 @@ import {
 import type { Connection } from "./connection";
 import { RequestError } from "./errors";
 import { matcher } from "./filter";
-import type { Local } from "./local";
+import type { Outbox } from "./outbox";
 import { edited, layOver, type Row, type RowEdit } from "./overlay";
 import { fetchPage } from "./pages";
 import type { Filter, RowSource, SliceRequest } from "./types";
@@ -31,7 +31,7 @@ export class Slices {
   /** What the server has answered since the first slice was asked for. A slice shows those after its own start. */
   private answers: RowEdit[] | null = null;
 
-  constructor(private readonly local: Pick<Local, "outbox" | "erased">) {}
+  constructor(private readonly local: { outbox: Outbox; erased: Set<string> }) {}
 
   async load(connection: Connection, request: SliceRequest): Promise<RowSource> {
     const name = JSON.stringify(request, Object.keys(request).sort());
