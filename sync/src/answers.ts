@@ -1,5 +1,12 @@
 // What the server's answers to a push mean for the store, the sent work and the discarded list.
-import { keyOf, writtenFields, type HistoryMark, type Mark, type PushResult } from "@field/core";
+import {
+  keyOf,
+  withCompanions,
+  writtenFields,
+  type HistoryMark,
+  type Mark,
+  type PushResult,
+} from "@field/core";
 import type { Refusal } from "./discards";
 import type { RowItem } from "./items";
 import type { Local } from "./local";
@@ -55,7 +62,9 @@ function storedPartOf(item: RowItem, { result, lost }: PushResult): RowItem | nu
   if (result === "forbidden") return null;
   if (result === "ok" || item.resent) return item;
   if (!lost || item.op === "delete" || item.table === "attendance") return null;
-  const changed = (item.changed ?? writtenFields(item.table)).filter((field) => !lost.includes(field));
+  const changed = (item.changed ?? writtenFields(item.table)).filter(
+    (field) => !withCompanions(item.table, lost).includes(field),
+  );
   return changed.length > 0 ? { ...item, changed } : null;
 }
 
