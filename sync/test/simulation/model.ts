@@ -228,8 +228,11 @@ export class Model {
       const isKept = !save.forgotten && !save.listLost && now - save.answeredAt < 14 * DAY_MS;
       if (save.receipt !== "ok" || save.kind === "remove" || !isKept || pending.has(label)) continue;
       const mark = shown[name];
-      const isOnRoster =
-        `enrolments/${save.keys.batchId}/${save.keys.studentId}` in shown && save.keys.date > firstDay;
+      const enrolment = nameOf("enrolments", save.keys);
+      // One with a pending change is shown even when it has left the user's reach.
+      const isStored =
+        enrolment in shown && ![...pending.keys()].some((waiting) => waiting.endsWith(enrolment));
+      const isOnRoster = isStored && save.keys.date > firstDay;
       const isReplaced = mark
         ? mark.status !== save.values.status && mark.markedBy !== save.userId
         : isOnRoster;
