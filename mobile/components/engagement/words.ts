@@ -76,7 +76,7 @@ export interface Words {
   ): { message: string; causes: string[]; isSettled: boolean };
 }
 
-export function wordsFor(t: TFunction, format: Format): Words {
+function wordsFor(t: TFunction, format: Format): Words {
   const points = (change: number): string => t("engagement.change.points", { count: Math.abs(change) });
   const date = (day: Day): string => unbroken(format.date(day));
 

@@ -126,7 +126,7 @@ test("receipts last 90 days", async () => {
   const keptAfter = async (days) => {
     now += days * DAY_MS;
     const admin = await signIn(server);
-    for (const _ of [1, 2]) await admin.call("POST", "/sync/push", { items: [] });
+    for (let pushes = 0; pushes < 2; pushes += 1) await admin.call("POST", "/sync/push", { items: [] });
     return server.db.$count(receipts, eq(receipts.userId, tutor.id));
   };
   expect([await keptAfter(89), await keptAfter(2)]).toEqual([1, 0]);

@@ -100,7 +100,7 @@ function isOwnRegistration(
 }
 
 /** For rows that belong to the whole organisation, whose writers' role is all that counts. */
-const SHARED = { fault: () => null };
+const SHARED = { fault: (): null => null };
 
 export const RULES: { [Table in WritableTable]: Rule<Table> } = {
   programs: SHARED,
