@@ -51,7 +51,8 @@ export class Phone {
     this.timers = manualTimers(() => this.backend.now() + this.skewMs);
     this.engine = await open(this.ports(), this.session);
     const { engine } = this;
-    for (const name of EVENTS) engine.on(name, (event) => this.events.push([name, event]));
+    for (const name of EVENTS)
+      engine.on(name, (event) => engine === this.engine && this.events.push([name, event]));
     for (const name of ["user", "tokens"] as const) {
       engine.on(name, (event) => engine === this.engine && Object.assign(this.session, event));
     }
