@@ -27,7 +27,8 @@ export interface WriteFacts {
 type DateCheck = (date: Day, facts: WriteFacts) => Reason | null;
 
 const isNear = (date: Day, from: Day, to: Day): boolean =>
-  daysBetween(date, from) <= SLACK_DAYS && daysBetween(to, date) <= SLACK_DAYS;
+  (from <= date || daysBetween(date, from) <= SLACK_DAYS) &&
+  (date <= to || daysBetween(to, date) <= SLACK_DAYS);
 
 const inWindow: DateCheck = (date, { user, madeOn }) => markDateFault(user.role, date, madeOn);
 const notFuture: DateCheck = (date, { madeOn }) => (date > madeOn ? "date_in_future" : null);
@@ -87,9 +88,11 @@ export function writeFault(table: WritableTable, fields: object, facts: WriteFac
   const isMark = table === "attendance";
   const checks = isMark && stored ? { date: [inWindow] } : (DATE_CHECKS[table] ?? {});
   for (const [field, ofField] of Object.entries<DateCheck[]>(checks)) {
-    const dates = isMark || changed.includes(field) ? daysIn(fieldOf(fields, field)) : [];
-    const reason = dates.flatMap((date) => ofField.map((check) => check(date, facts))).find(Boolean);
-    if (reason) return { reason, field };
+    if (!isMark && !changed.includes(field)) continue;
+    for (const date of daysIn(fieldOf(fields, field))) {
+      const reason = ofField.map((check) => check(date, facts)).find(Boolean);
+      if (reason) return { reason, field };
+    }
   }
   return null;
 }

@@ -1,14 +1,13 @@
 // What judging a push works with, and what it gives.
-import type { Fault, Instant, WritableTable } from "@field/core";
+import type { Fault, Instant, PushResult, WritableTable } from "@field/core";
 import type { Actors } from "./actors";
 import type { WriteRequest } from "./parse";
 import type { Stored, WorkingSet } from "./working-set";
 
-export type Verdict =
-  /** `row` is as the request left it, if its writer may keep that under the key that they sent. */
-  | { result: "ok"; row?: Stored[WritableTable] }
-  | { result: "conflict"; lost?: string[] }
-  | ({ result: "forbidden" } & Fault);
+export interface Verdict extends Pick<PushResult, "result" | "reason" | "field" | "lost"> {
+  /** With `ok`: the row as the request left it, if its writer may keep that under the key that they sent. */
+  row?: Stored[WritableTable];
+}
 
 export interface Hearing {
   set: WorkingSet;

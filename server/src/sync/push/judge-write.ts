@@ -47,7 +47,7 @@ export function judgeWrite<Table extends WritableTable>(found: Case<Table>, isTw
   const removed = found.stored?.deleted && found.stored;
   // A mark or an enrolment that is made again starts afresh.
   const stored = removed && naturalKey && (!changed || table === "attendance") ? undefined : found.stored;
-  const write = { ...found, stored };
+  const write = stored === found.stored ? found : { ...found, stored };
 
   const given = writtenFields(table).filter((field) => fieldOf(payload, field) !== undefined);
   const touched = stored && enrolsAgain(target, stored) ? [] : withCompanions(table, changed ?? given);
@@ -65,16 +65,17 @@ export function judgeWrite<Table extends WritableTable>(found: Case<Table>, isTw
   const ofDeleted =
     table !== "students" &&
     set.get("students", fieldOf(meant.fields, "studentId") as string)?.status === "deleted";
+  const id = found.stored?.id ?? named.id ?? randomUUID();
   const rowOf = (fields: Fields<Table>): Stored[Table] =>
-    ({
-      ...(author && { [author]: userId }),
-      ...stored,
-      ...fields,
-      ...rule.owned?.(fields, write),
-      ...(ofDeleted && blanksOf(table)),
-      id: found.stored?.id ?? named.id ?? randomUUID(),
-      deleted: undefined,
-    }) as unknown as Stored[Table];
+    Object.assign(
+      {},
+      author && { [author]: userId },
+      stored,
+      fields,
+      rule.owned?.(fields, write),
+      ofDeleted && blanksOf(table),
+      { id, deleted: undefined },
+    );
   // Of two merged enrolments any completion stands, also against what was still on a phone.
   const completed =
     isTwin && stored && fieldOf(stored, "completion") === "completed"
@@ -86,10 +87,10 @@ export function judgeWrite<Table extends WritableTable>(found: Case<Table>, isTw
   const winning = counted.filter((field) => !outdated.includes(field));
   const kept = outdated.length > 0 ? checkFields(table, pickFields(payload, winning), stored) : meant;
   if (kept.fault) return refuse(kept.fault);
-  const row = {
-    ...rowOf(kept.fields),
-    ...(stored ? timesAfter(table, stored, winning, updatedAt) : { updatedAt }),
-  };
+  const row = Object.assign(
+    rowOf(kept.fields),
+    stored ? timesAfter(table, stored, winning, updatedAt) : { updatedAt, fieldTimes: null },
+  );
 
   const permitted = permit(write, meant.fields as KeyFields, row);
   if (permitted.fault) return refuse(permitted.fault);

@@ -11,10 +11,10 @@ export function judge(hearing: Hearing, request: WriteRequest): Verdict {
   const target = targetOf(set, request);
   const { table, key, named, op } = target;
   const { fixed = [], deletable, writers, key: naturalKey } = declarationOf(table);
-  const roles = [actors.current.user, ...set.lapses.map(({ was }) => was)].map((holder) =>
-    fieldOf(holder as object, "role"),
-  );
-  if (!writers.some((role) => roles.includes(role))) return refuse({ reason: "role_not_allowed" });
+  const writes = (holder: unknown): boolean =>
+    writers.some((role) => role === fieldOf(holder as object, "role"));
+  if (!writes(actors.current.user) && !set.lapses.some(({ was }) => writes(was)))
+    return refuse({ reason: "role_not_allowed" });
   if (op === "delete" && !deletable) return refuse({ reason: "delete_not_allowed" });
 
   // The id may be that of a row with another natural key.
@@ -35,7 +35,8 @@ export function judge(hearing: Hearing, request: WriteRequest): Verdict {
   const isTwin = Boolean(
     merge && naturalKey && !set.get(table, keyNamed(set, request) ?? "")?.deleted?.movedByMerge,
   );
-  const write = { ...hearing, request: target, stored, updatedAt, madeOn };
+  // Here and on the rest of a mark's path the spread comes last: Node adds fields to a copy far more slowly.
+  const write = { request: target, stored, updatedAt, madeOn, ...hearing };
   if (op !== "delete") return judgeWrite(write, isTwin);
   if (!key || (!naturalKey && !request.hasOwnId)) return refuse({ reason: "required", field: "id" });
   // Taking back a duplicate's own mark or enrolment must not take that of the record that remains.

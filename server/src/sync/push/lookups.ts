@@ -12,6 +12,12 @@ export type Lookup =
   | [table: TableName, by: "key" | "id" | "studentId" | "batchId" | "enrolment" | "subject", value: string]
   | [table: "merges" | "lapses", by: "id", value: string];
 
+interface Lookups {
+  table: Lookup[0];
+  by: Lookup[1];
+  values: string[];
+}
+
 const columnsOf = (table: Lookup[0]): Columns =>
   getTableColumns(table === "merges" ? merges : table === "lapses" ? lapses : SQL_TABLES[table]);
 
@@ -61,19 +67,18 @@ export async function fill<Also extends object>(
   also: { [Name in keyof Also]: SQL<Also[Name]> },
   planning: Planning = {},
 ): Promise<Also> {
-  const asked = new Map<string, Set<string>>();
+  const asked: { [Table in Lookup[0]]?: { [By in Lookup[1]]?: Set<string> } } = {};
   let first: Also | undefined;
   for (;;) {
-    const round = new Map<string, string[]>();
+    const round = new Map<Set<string>, Lookups>();
     for (const [table, by, value] of wanted()) {
-      const kind = `${table} ${by}`;
-      const known = asked.get(kind) ?? new Set<string>();
+      const known = ((asked[table] ??= {})[by] ??= new Set());
       if (known.has(value)) continue;
-      asked.set(kind, known.add(value));
-      if (!round.get(kind)?.push(value)) round.set(kind, [value]);
+      known.add(value);
+      if (!round.get(known)?.values.push(value)) round.set(known, { table, by, values: [value] });
     }
     if (first && round.size === 0) return first;
-    const lists = { ...listsOf(round), ...(!first && also) };
+    const lists = { ...listsOf(round.values()), ...(!first && also) };
     const found = await readTogether<Found & Also>(tx, lists as never, first ? {} : planning);
     first ??= found;
     for (const table of TABLE_NAMES) for (const row of found[table] ?? []) set.load(table, row, false);
@@ -83,10 +88,9 @@ export async function fill<Also extends object>(
   }
 }
 
-function listsOf(round: Map<string, string[]>): Record<string, SQL> {
+function listsOf(round: Iterable<Lookups>): Record<string, SQL> {
   const selects: Record<string, SQL[]> = {};
-  for (const [kind, values] of round) {
-    const [table, by] = kind.split(" ") as [Lookup[0], Lookup[1]];
+  for (const { table, by, values } of round) {
     (selects[table] ??= []).push(sql`${SELECTS[table]} where ${liveRows(table, by, values)}`);
     if (table !== "merges" && table !== "lapses" && declarationOf(table).deletable)
       (selects.removed ??= []).push(removed(table, by, values));

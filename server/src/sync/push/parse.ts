@@ -62,7 +62,8 @@ function namedIn(table: WritableTable, payload: object): KeyFields {
     if (found) named[field] = found;
   }
   const date = wellFormed(fields.day, fieldOf(payload, "date"));
-  return date ? { ...named, date } : named;
+  if (date) named.date = date;
+  return named;
 }
 
 export function parseItem(item: RawItem): ParsedItem {
@@ -75,7 +76,8 @@ export function parseItem(item: RawItem): ParsedItem {
   const payload = item.payload as object;
   const { id: ownId, updatedAt } = identity.data;
   const rowId = ownId ?? (declarationOf(table).key ? null : randomUUID());
-  const named = { ...namedIn(table, payload), ...(rowId && { id: rowId }) };
+  const named = namedIn(table, payload);
+  if (rowId) named.id = rowId;
   const seenAt = wellFormed(fields.instant, fieldOf(payload, "seenAt"));
   const { op, changed = null } = outer.data;
   return { id, request: { table, op, payload, changed, updatedAt, seenAt, named, hasOwnId: ownId !== null } };
@@ -86,7 +88,12 @@ export function referencesOf(
   table: TableName,
   row: object,
 ): { field: string; table: TableName; id: string }[] {
-  return Object.entries(declarationOf(table).references ?? {}).flatMap(([field, target]) =>
-    [fieldOf(row, field) ?? []].flat().map((id) => ({ field, table: target as TableName, id: id as string })),
-  );
+  const { references = {} } = declarationOf(table);
+  const found = [];
+  for (const field in references) {
+    const value = fieldOf(row, field);
+    for (const id of Array.isArray(value) ? value : [value])
+      if (id) found.push({ field, table: references[field] as TableName, id: id as string });
+  }
+  return found;
 }

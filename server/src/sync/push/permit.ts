@@ -26,7 +26,7 @@ export function permit<Table extends WritableTable>(
       : [],
   };
   const faultOf = (actor: Actor): Fault | null => {
-    const shared = writeFault(request.table, fields, { ...facts, user: actor.user });
+    const shared = writeFault(request.table, fields, { user: actor.user, ...facts });
     // A date or an author is not worth mentioning to someone who may not write there at all.
     const first = shared?.reason === "role_not_allowed" || shared?.reason === "fixed_field";
     return (first ? shared : rule.fault(row, actor, write)) ?? shared;

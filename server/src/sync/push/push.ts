@@ -55,7 +55,7 @@ function judgeItem(hearing: Hearing, userId: string, { id, request, fault }: Par
   const rowKey = request ? keyNamed(hearing.set, request) : null;
   const verdict: Verdict = request ? judge(hearing, request) : { result: "forbidden", ...fault };
   const given = request?.updatedAt ? timeGiven(request, hearing) : null;
-  const { row, ...said } = { row: undefined, ...verdict };
+  const { result, row, reason = null, field = null, lost = null } = verdict;
   const receipt = {
     userId,
     itemId: id,
@@ -63,13 +63,13 @@ function judgeItem(hearing: Hearing, userId: string, { id, request, fault }: Par
     rowKey,
     receivedAt: hearing.now,
     updatedAt: given === request?.updatedAt ? null : given,
-    reason: null,
-    field: null,
-    lost: null,
-    ...said,
+    result,
+    reason,
+    field,
+    lost,
   };
   const retry = (hearing.afterRestore && CURABLE.includes(receipt.reason)) || undefined;
-  return { receipt, request, retry, accepted: verdict.result === "ok" ? { row } : undefined };
+  return { receipt, request, retry, accepted: result === "ok" ? { row } : undefined };
 }
 
 /**

@@ -18,7 +18,7 @@ function writesOf(table: WritableTable, outcomes: Outcome[], stamp: number): SQL
   const keysOf = (test: (outcome: Outcome) => boolean): string[] =>
     outcomes.filter(test).map(({ key }) => key);
   const rows = outcomes.flatMap(({ table: name, after, live }) =>
-    live ? { ...after, stamp, ...(name === "students" && searchFieldsOf(after.name)) } : [],
+    live ? Object.assign({ stamp }, after, name === "students" && searchFieldsOf(after.name)) : [],
   );
   const removed = outcomes.flatMap((outcome) => (outcome.live ? [] : asRemoved(outcome, stamp)));
   const leaving = keysOf(({ live, wasLive }) => wasLive && !live);

@@ -33,7 +33,7 @@ export function keyNamed(set: WorkingSet, { table, named, payload, hasOwnId }: W
 export function targetOf(set: WorkingSet, request: WriteRequest): Target {
   const { table, named, payload } = request;
   const merge = set.merges.get(studentIdOf(table, named) ?? "");
-  if (!merge) return { ...request, key: keyNamed(set, request) };
+  if (!merge) return { key: keyNamed(set, request), ...request };
   const into = { [table === "students" ? "id" : "studentId"]: merge.intoId };
   // The id of a mark or enrolment stayed with the record that is gone.
   const ownId = declarationOf(table).key && { id: undefined };

@@ -49,9 +49,9 @@ function* ofTarget(set: WorkingSet, target: Target, afterFirstRound: boolean): I
   const { table, key, named } = target;
   if (named.id) yield [table, "id", named.id];
   if (key && declarationOf(table).key) yield [table, "key", key];
-  const stored: KeyFields = set.get(table, key ?? "") ?? {};
-  const row = { ...stored, ...named };
-  for (const reference of [...referencesOf(table, stored), ...referencesOf(table, named)])
+  const stored: KeyFields | undefined = set.get(table, key ?? "");
+  const row = stored ? { ...stored, ...named } : named;
+  for (const reference of referencesOf(table, named).concat(stored ? referencesOf(table, stored) : []))
     if (reference.table !== "students") yield [reference.table, "id", reference.id];
   // A group and a batch may not share an id.
   if (key && (table === "groups" || table === "batches"))
@@ -66,7 +66,7 @@ function* ofTarget(set: WorkingSet, target: Target, afterFirstRound: boolean): I
     if (afterFirstRound && !isOnRoll(set, row)) yield* studentLookups(set, studentId);
   } else if (studentId) {
     yield* studentLookups(set, studentId);
-    if (stored.studentId) yield* studentLookups(set, stored.studentId);
+    if (stored?.studentId) yield* studentLookups(set, stored.studentId);
   }
   yield* dependants(set, target, row);
 }
