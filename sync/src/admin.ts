@@ -21,7 +21,7 @@ async function send<Reply>(
   const reply = await connection.fetch<Reply & { history: HistoryMark }>({ method, path, json, params });
   await local.inTurn(() =>
     store.transaction(async () => {
-      await sent.add([repeatOf(reply)], Math.max(clock.now(), clock.setting.serverTime));
+      await sent.add([repeatOf(reply)], clock.notBeforeLastSync());
       await store.note({ history: reply.history });
     }),
   );

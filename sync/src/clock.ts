@@ -26,6 +26,11 @@ export class Clock {
     return this.timers.now() + this.setting.offset;
   }
 
+  /** For what expires: a clock that has just been put back must not age it. */
+  notBeforeLastSync(): number {
+    return Math.max(this.now(), this.setting.serverTime);
+  }
+
   today(): Day {
     return dayAt(this.now(), this.utcOffsetMinutes);
   }

@@ -123,7 +123,7 @@ export class Local {
     const onDemand = isHeadOffice(this.user.role) ? ON_DEMAND_TABLES : [];
     await store.transaction(async () => {
       await store.apply(edits.filter(({ table }) => !onDemand.includes(table)));
-      await this.sent.add(sent, clock.now());
+      await this.sent.add(sent, clock.notBeforeLastSync());
       await store.note({ clock: clock.setting, ...(history && { history }) });
     });
     this.slices.noteAnswers(edits);

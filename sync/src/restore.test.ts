@@ -3,7 +3,7 @@ import { expect, test } from "vitest";
 import { beginHistory } from "../../server/src/sync/history";
 import { backUp } from "../test/backup";
 import { down, only } from "../test/link";
-import { Phone } from "../test/phone";
+import { jpegOf, Phone } from "../test/phone";
 import { setUpWorld } from "../test/world";
 
 const world = setUpWorld();
@@ -140,4 +140,17 @@ test("sent work is dropped after 14 days", async () => {
     return phone.holds("First words");
   };
   expect([await keptAfter(0), await keptAfter(14 * DAY_MS), await keptAfter(1)]).toEqual([true, true, false]);
+});
+
+test("a photo is sent again, though the phone's clock was put back while it first went up", async () => {
+  const { tutor, students } = await world.batchOf(1);
+  const phone = await Phone.of(tutor);
+  const restore = await takeBackup();
+  await phone.engine.savePhoto(students[0].id, jpegOf("smiling"));
+  phone.link.interference = only("/photo", (_call, deliver) => {
+    phone.skewMs = -100 * DAY_MS;
+    return deliver();
+  });
+  for (const step of [phone.engine.sync, phone.engine.sync, restore, phone.engine.sync]) await step();
+  expect(await tutor.synced("students")).toMatchObject([{ photoPath: expect.any(String) }]);
 });
