@@ -7,6 +7,7 @@ const row = fc.record({
   id,
   cohortId: fc.option(id),
   tutorIds: fc.array(id, { maxLength: 3 }),
+  scopes: fc.array(fc.record({ id, centerId: fc.option(id) }), { maxLength: 2 }),
   notes: fc.option(
     fc.oneof(
       fc.string({ unit: "grapheme" }),

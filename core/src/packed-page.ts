@@ -2,7 +2,7 @@
 import { packMarks, unpackMarks, type PackedMarks } from "./packed-marks";
 import type { RowSets } from "./rows";
 
-type Nested<Leaf> = Leaf | null | Nested<Leaf>[];
+type Nested<Leaf> = Leaf | null | Nested<Leaf>[] | { [field: string]: Nested<Leaf> };
 
 /** A column's values or, for ids, how far each lies in `ids` from the one before. */
 type Column = unknown[] | { steps: Nested<number>[] };
@@ -18,16 +18,21 @@ const ID = /^[0-9a-f]{8}(-[0-9a-f]{4}){3}-[0-9a-f]{12}$/;
 const ID_BYTES = 16;
 
 const holdsIds = (value: unknown): boolean =>
-  value === null ||
-  (Array.isArray(value) ? value.every(holdsIds) : typeof value === "string" && ID.test(value));
-
-function mapLeaves<From, To>(value: Nested<From>, map: (leaf: From) => To): Nested<To> {
-  if (Array.isArray(value)) return value.map((inner) => mapLeaves(inner, map));
-  return value === null ? null : map(value);
-}
+  typeof value === "object"
+    ? Object.values(value ?? {}).every(holdsIds)
+    : typeof value === "string" && ID.test(value);
 
 const mapValues = <From, To>(record: Record<string, From>, map: (value: From) => To): Record<string, To> =>
   Object.fromEntries(Object.entries(record).map(([name, value]) => [name, map(value)]));
+
+function mapLeaves<From extends string | number, To>(
+  value: Nested<From>,
+  map: (leaf: From) => To,
+): Nested<To> {
+  if (typeof value !== "object") return map(value);
+  if (Array.isArray(value)) return value.map((inner) => mapLeaves(inner, map));
+  return value && mapValues(value, (inner) => mapLeaves(inner, map));
+}
 
 const toBytes = (id: string): string =>
   id.replace(/-?(\w\w)/g, (_, hex: string) => String.fromCharCode(parseInt(hex, 16)));
