@@ -24,6 +24,9 @@ interface Account {
   user: { id: string };
 }
 
+/** Where 0.1.0 kept a student form behind the camera. It may still hold a child's name. */
+const FIRST_RELEASE_DRAFT = "studentDraft";
+
 const prefixOf = ({ serverUrl, user }: Account): string => `draft ${serverUrl} ${user.id} `;
 
 async function keysOf(account: Account): Promise<string[]> {
@@ -32,7 +35,7 @@ async function keysOf(account: Account): Promise<string[]> {
 
 /** For a chosen sign-out or a disabled account. A session that merely ended keeps them. */
 export function wipeDrafts(account: Account): Promise<unknown> {
-  return bestEffort(keysOf(account).then((keys) => AsyncStorage.multiRemove(keys)));
+  return bestEffort(keysOf(account).then((keys) => AsyncStorage.multiRemove([...keys, FIRST_RELEASE_DRAFT])));
 }
 
 /** The child whom a draft is about. A roll holds nothing but ids, and is about none. */
