@@ -1,5 +1,5 @@
 import type { Batch, Enrolment, Group, GroupMember, Student } from "./rows";
-import type { Role, StaffMember } from "./users";
+import type { Role, Scope, StaffMember } from "./users";
 
 /** What a user may see, as lists of ids. Queries filter by these and never test a role. */
 export interface Reach {
@@ -34,6 +34,14 @@ export function worksAtCenters(role: Role): boolean {
 
 export function scopedIds(user: Pick<Holder, "scopes">, kind: "schoolId" | "centerId"): string[] {
   return user.scopes.flatMap((scope) => scope[kind] ?? []);
+}
+
+type Site = Pick<Scope, "schoolId" | "centerId">;
+
+/** Whether `these` name a school or center that `those` lack. */
+export function hasScopeBeyond(these: readonly Site[], those: readonly Site[]): boolean {
+  const known = new Set(those.map(({ schoolId, centerId }) => schoolId ?? centerId));
+  return these.some(({ schoolId, centerId }) => !known.has(schoolId ?? centerId));
 }
 
 export function staffOfGroup(group: Pick<Group, "tutorId" | "volunteerIds">): string[] {

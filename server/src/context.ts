@@ -24,6 +24,15 @@ export interface Context {
   sendInvitation?(invitee: Invitee): Promise<void>;
 }
 
+export interface Moment {
+  now: number;
+  utcOffsetMinutes: number;
+}
+
+export function momentOf(context: Context): Moment {
+  return { now: context.now(), utcOffsetMinutes: context.utcOffsetMinutes() };
+}
+
 export function todayOf(context: Context): Day {
   return dayAt(context.now(), context.utcOffsetMinutes());
 }

@@ -1,4 +1,5 @@
 import {
+  hasScopeBeyond,
   pickFields,
   toInstant,
   type Instant,
@@ -17,11 +18,6 @@ import { writeTransaction } from "../db/transactions";
 import { ApiError } from "../http/api";
 
 type Site = Invitation["scopes"][number];
-
-const hasMoreThan = (these: Site[], those: Site[]): boolean => {
-  const known = new Set(those.map(({ schoolId, centerId }) => schoolId ?? centerId));
-  return these.some(({ schoolId, centerId }) => !known.has(schoolId ?? centerId));
-};
 
 export async function requireUser(db: Db, id: string): Promise<User> {
   const user = await findUser(db, eq(users.id, id));
@@ -112,8 +108,8 @@ export async function applyUserChange(
     if (await tx.$count(users, eq(users.email, next.email))) throw new ApiError(409, "email_taken");
   }
 
-  const lostScope = hasMoreThan(user.scopes, sites);
-  const moved = lostScope || hasMoreThan(sites, user.scopes);
+  const lostScope = hasScopeBeyond(user.scopes, sites);
+  const moved = lostScope || hasScopeBeyond(sites, user.scopes);
   if (moved) await replaceScopes(tx, id, sites);
   if (lostScope)
     await tx

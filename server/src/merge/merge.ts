@@ -1,7 +1,7 @@
 import { toInstant, withoutName, type User } from "@field/core";
 import { eq } from "drizzle-orm";
 import { replaceMentions } from "../admin/mentions";
-import type { Context } from "../context";
+import { momentOf, type Context } from "../context";
 import { merges, photos, students } from "../db/schema";
 import { writeTransaction } from "../db/transactions";
 import { ApiError } from "../http/api";
@@ -31,7 +31,7 @@ export function mergeStudents(context: Context, user: User, id: string, intoId: 
   return writeTransaction(context.db, context.now(), async (tx, stamp) => {
     const set = new WorkingSet();
     await fill(tx, set, () => everythingOf(set, [id, intoId]), {});
-    const moment = { now: context.now(), utcOffsetMinutes: context.utcOffsetMinutes() };
+    const moment = momentOf(context);
     const actor = new Actors(set, user, moment, user.role === "admin").current;
     const repeats = set.merges.get(id)?.intoId === intoId;
     for (const named of repeats ? [intoId] : [id, intoId]) {

@@ -1,7 +1,7 @@
 import { toInstant, type Instant, type PhotoReply, type User } from "@field/core";
 import { eq } from "drizzle-orm";
 import { hashOf } from "../auth/secrets";
-import type { Context } from "../context";
+import { momentOf, type Context } from "../context";
 import { photos, students } from "../db/schema";
 import { writeTransaction } from "../db/transactions";
 import { ApiError } from "../http/api";
@@ -27,7 +27,7 @@ export function setPhoto(
     await fill(tx, set, wanted, {});
     const merge = set.merges.get(named);
     const student = set.get("students", merge?.intoId ?? named);
-    const moment = { now: context.now(), utcOffsetMinutes: context.utcOffsetMinutes() };
+    const moment = momentOf(context);
     const now = toInstant(moment.now);
     const photoAt = updatedAt && updatedAt < now ? updatedAt : now;
 

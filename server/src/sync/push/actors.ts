@@ -3,6 +3,7 @@ import {
   DAY_MS,
   dayAt,
   GRACE_DAYS,
+  hasScopeBeyond,
   reachOf,
   seesStudent,
   toInstant,
@@ -11,9 +12,9 @@ import {
   type Group,
   type Instant,
   type Reach,
-  type Scope,
   type StaffMember,
 } from "@field/core";
+import type { Moment } from "../../context";
 import { beats } from "./field-times";
 import type { Lapse, Merge, Stored, WorkingSet } from "./working-set";
 
@@ -67,7 +68,7 @@ export class Actors {
   constructor(
     private readonly set: WorkingSet,
     user: Holder,
-    private readonly moment: { now: number; utcOffsetMinutes: number },
+    private readonly moment: Moment,
     private readonly everywhere = false,
   ) {
     this.user = everywhere ? { ...user, role: "coordinator" } : user;
@@ -107,10 +108,8 @@ export class Actors {
 
   /** Within the days of grace. */
   lostScopeAfter(madeAt: Instant): boolean {
-    const places = new Set(this.user.scopes.map(({ schoolId, centerId }) => schoolId ?? centerId));
-    const isLost = ({ schoolId, centerId }: Scope): boolean => !places.has(schoolId ?? centerId);
     return this.lapsesAfter(madeAt).some(
-      ({ table, was }) => table === "users" && (was as Holder).scopes.some(isLost),
+      ({ table, was }) => table === "users" && hasScopeBeyond((was as Holder).scopes, this.user.scopes),
     );
   }
 

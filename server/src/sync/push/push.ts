@@ -7,7 +7,7 @@ import {
   type Reason,
   type User,
 } from "@field/core";
-import type { Context } from "../../context";
+import { momentOf, type Context } from "../../context";
 import type { ClockState } from "../../db/clock";
 import type { Db } from "../../db/database";
 import { insertRows } from "../../db/json";
@@ -89,7 +89,7 @@ export async function push(
   const planning = { planOnce: marks === requests.length };
 
   async function hear(tx: Db, clock: ClockState): Promise<Judged[]> {
-    const moment = { now: context.now(), utcOffsetMinutes: context.utcOffsetMinutes() };
+    const moment = momentOf(context);
     const now = toInstant(moment.now);
     // A wall clock that has run back past this server's start says nothing of what is in the future.
     const latest = moment.now < clock.startedAt ? toInstant(clock.value + GRACE_DAYS * DAY_MS) : now;
