@@ -206,3 +206,12 @@ test("deletion reaches the duplicate's spelling in a note, and a stale copy does
   await tutor.attempt("sessionLogs", log);
   expect(await tutor.synced("sessionLogs")).toMatchObject([{ notes: "… read" }]);
 });
+
+test("every table that points at a student is indexed by her, so that removing one reads no whole table", async () => {
+  const { rows } = await server.context.db.execute(`
+    select conrelid::regclass::text as name,
+      exists (select from pg_index where indrelid = conrelid and indkey[0] = conkey[1] and indpred is null) as indexed
+    from pg_constraint where confrelid = 'students'::regclass`);
+  expect(rows).toContainEqual({ name: "attendance", indexed: true });
+  expect(rows.filter(({ indexed }) => !indexed)).toEqual([]);
+});

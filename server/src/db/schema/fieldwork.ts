@@ -233,6 +233,8 @@ export const attendance = pgTable(
   (table) => [
     primaryKey({ columns: [table.placeId, table.date, table.studentId] }),
     index().on(table.placeId, table.stamp),
+    // A merge deletes a student, and the foreign key would otherwise read every mark.
+    index().on(table.studentId),
     check("attendance_one_place", onePlace),
   ],
 );
@@ -249,5 +251,5 @@ export const deletionRequests = pgTable(
     status: text("status", { enum: REQUEST_STATUSES }).notNull(),
     createdAt: instant("created_at").notNull(),
   },
-  (table) => [index().on(table.requesterId)],
+  (table) => [index().on(table.requesterId), index().on(table.studentId)],
 );

@@ -1,0 +1,2 @@
+CREATE INDEX "attendance_student_id_index" ON "attendance" USING btree ("student_id");--> statement-breakpoint
+CREATE INDEX "deletion_requests_student_id_index" ON "deletion_requests" USING btree ("student_id");
