@@ -11,7 +11,7 @@ import {
   type RowSets,
   type TableName,
 } from "@field/core";
-import { and, lte, sql, type SQL } from "drizzle-orm";
+import { and, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod";
 import { hiddenFields, visibleTo, type Sight } from "../access/visibility";
@@ -115,7 +115,8 @@ async function* rowsOf(
         selection[table],
         visibleTo(sight, table),
         after ? isAfter(table, after) : undefined,
-        horizon && lte(studentColumn(table), horizon.studentId),
+        // In a subquery, or PostgreSQL expects one row between two close ids, and rereads the reach for each.
+        horizon && sql`${studentColumn(table)} <= (select ${horizon.studentId}::uuid)`,
       );
       const rows = await readList<KeyFields>(
         tx,
