@@ -1,22 +1,18 @@
-import { endingAt, fields, inOrder, PROGRAM_CODES } from "@field/core";
-import { z } from "zod";
+import { fields, PROGRAM_CODES } from "@field/core";
 import type { Context } from "../context";
 import type { Api } from "../http/api";
 import { sendIfChanged } from "../http/etag";
+import { openPeriod, optionalId } from "../http/query";
 import { csvLanguage, sendCsv } from "../reports/csv-reply";
 import { dashboard } from "./dashboard";
 import { levelsCsv } from "./levels-csv";
 
-const filters = z
-  .object({
-    program: fields
-      .orElse(fields.label.toLowerCase(), null)
-      .describe(`An id, or one of ${PROGRAM_CODES.join(", ")}`),
-    school: fields.orElse(fields.id, null),
-    from: fields.orElse(fields.day, null),
-    to: fields.orElse(fields.day, null),
-  })
-  .refine(({ from, to }) => inOrder(from, to), endingAt("to"));
+const filters = openPeriod.safeExtend({
+  program: fields
+    .orElse(fields.label.toLowerCase(), null)
+    .describe(`An id, or one of ${PROGRAM_CODES.join(", ")}`),
+  school: optionalId,
+});
 
 export function dashboardRoutes(api: Api, context: Context): void {
   api.get(
@@ -27,8 +23,7 @@ export function dashboardRoutes(api: Api, context: Context): void {
         querystring: filters,
       },
     },
-    async ({ user, query }, reply) =>
-      sendIfChanged(reply, JSON.stringify(await dashboard(context, user.id, query))),
+    async ({ user, query }, reply) => sendIfChanged(reply, await dashboard(context, user.id, query)),
   );
 
   api.get(

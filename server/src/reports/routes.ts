@@ -3,18 +3,12 @@ import { z } from "zod";
 import type { Context } from "../context";
 import { ApiError, type Api } from "../http/api";
 import { sendIfChanged } from "../http/etag";
+import { optionalId, period, rangeAsked } from "../http/query";
 import { childrenReport } from "./children";
 import { csvLanguage, sendCsv } from "./csv-reply";
 import { registerCsv } from "./register";
 
-const optionalId = fields.orElse(fields.id, null);
-const optionalDay = fields.orElse(fields.day, null);
-
-const childrenQuery = z
-  .object({ programId: fields.id, classId: optionalId, from: optionalDay, to: optionalDay })
-  .refine(({ from, to }) => from || !to, { error: "required", path: ["from"] })
-  .refine(({ from, to }) => to || !from, { error: "required", path: ["to"] })
-  .refine(({ from, to }) => inOrder(from, to), endingAt("to"));
+const childrenQuery = period.safeExtend({ programId: fields.id, classId: optionalId });
 
 const registerQuery = z
   .object({
@@ -35,13 +29,8 @@ export function reportRoutes(api: Api, context: Context): void {
         querystring: childrenQuery,
       },
     },
-    async ({ user, query: { from, to, ...choice } }, reply) => {
-      const range = from && to ? { from, to } : null;
-      return sendIfChanged(
-        reply,
-        JSON.stringify(await childrenReport(context, user.id, { ...choice, range })),
-      );
-    },
+    async ({ user, query }, reply) =>
+      sendIfChanged(reply, await childrenReport(context, user.id, { ...query, range: rangeAsked(query) })),
   );
 
   api.get(
