@@ -38,8 +38,34 @@ function enrolsAgain(
   );
 }
 
+/** The fields whose stored values stand against this write. */
+function outdatedAmong<Table extends WritableTable>(
+  counted: string[],
+  { request, stored, updatedAt, latest }: Case<Table>,
+  isTwin: boolean,
+): string[] {
+  if (!stored) return [];
+  // Of two merged enrolments any completion stands, also against what was still on a phone.
+  const completed =
+    isTwin && fieldOf(stored, "completion") === "completed"
+      ? withCompanions(request.table, ["completion"])
+      : [];
+  return counted.filter(
+    (field) => completed.includes(field) || beats(timeOf(stored, field), updatedAt, latest),
+  );
+}
+
+/** A later delete wins, except against a mark that its maker never saw. */
+function losesToDelete<Table extends WritableTable>(found: Case<Table>): boolean {
+  const { actors, request, stored, updatedAt, latest, afterRestore } = found;
+  if (!stored?.deleted || !beats(stored.updatedAt, updatedAt, latest)) return false;
+  const mark = { markedBy: actors.current.user.id, updatedAt };
+  const seen = { by: [fieldOf(stored, "markedBy"), stored.deleted.by], at: stored.deleted.seenAt ?? "" };
+  return request.table !== "attendance" || !wasUnseen(mark, seen, afterRestore);
+}
+
 export function judgeWrite<Table extends WritableTable>(found: Case<Table>, isTwin: boolean): Verdict {
-  const { set, actors, request: target, updatedAt, latest, afterRestore } = found;
+  const { set, actors, request: target, updatedAt } = found;
   const { table, payload, named, changed, merge } = target;
   const { author, key: naturalKey } = declarationOf(table);
   const rule: Rule<Table> = RULES[table];
@@ -76,14 +102,7 @@ export function judgeWrite<Table extends WritableTable>(found: Case<Table>, isTw
       ofDeleted && blanksOf(table),
       { id, deleted: undefined },
     );
-  // Of two merged enrolments any completion stands, also against what was still on a phone.
-  const completed =
-    isTwin && stored && fieldOf(stored, "completion") === "completed"
-      ? withCompanions(table, ["completion"])
-      : [];
-  const outdated = counted.filter(
-    (field) => stored && (completed.includes(field) || beats(timeOf(stored, field), updatedAt, latest)),
-  );
+  const outdated = outdatedAmong(counted, write, isTwin);
   const winning = counted.filter((field) => !outdated.includes(field));
   const kept = outdated.length > 0 ? checkFields(table, pickFields(payload, winning), stored) : meant;
   if (kept.fault) return refuse(kept.fault);
@@ -94,14 +113,7 @@ export function judgeWrite<Table extends WritableTable>(found: Case<Table>, isTw
 
   const permitted = permit(write, meant.fields as KeyFields, row);
   if (permitted.fault) return refuse(permitted.fault);
-  if (removed && beats(removed.updatedAt, updatedAt, latest)) {
-    const seen = {
-      by: [fieldOf(removed, "markedBy"), removed.deleted?.by],
-      at: removed.deleted?.seenAt ?? "",
-    };
-    if (table !== "attendance" || !wasUnseen({ markedBy: userId, updatedAt }, seen, afterRestore))
-      return { result: "conflict", lost: counted };
-  }
+  if (losesToDelete(found)) return { result: "conflict", lost: counted };
   if (winning.length > 0 || removed) {
     if (rule.store) rule.store(row, write);
     else set.put(table, row);
