@@ -38,6 +38,10 @@ export class Lane {
     this.pool = new pg.Pool({
       connectionString: url,
       max: connections,
+      // A new connection must read the catalogue and plan again, so one stays open through a quiet spell.
+      min: 1,
+      keepAlive: true,
+      keepAliveInitialDelayMillis: 60_000,
       connectionTimeoutMillis: replyMs,
       query_timeout: replyMs,
       // A query is sent without waiting for the reply to the one before.
