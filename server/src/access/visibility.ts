@@ -20,8 +20,12 @@ const {
 const ALL = sql`true`;
 const NONE = sql`false`;
 
-/** In a search, center staff also find any child who is or was in a batch at their center. */
-export type Sight = Reach & { searchesCenters?: true };
+export interface Sight extends Reach {
+  /** In a search, center staff also find any child who is or was in a batch at their center. */
+  searchesCenters?: true;
+  /** For a page, which reads these students in order, and can then stop without joining the whole reach. */
+  studentRange?: { firstId?: string | null; lastId?: string | null };
+}
 
 /** A union, since an OR would scan every student. */
 function idsOfSeenStudents(reach: Sight): SQL {
@@ -41,7 +45,11 @@ function idsOfSeenStudents(reach: Sight): SQL {
       sql`select student_id from ${removedRows} where "table" = 'enrolments' and place_id = any(${batchIds})`,
     );
   }
-  return sql.join(sources, sql` union all `);
+  const seen = sql.join(sources, sql` union all `);
+  if (!reach.studentRange) return seen;
+  const { firstId, lastId } = reach.studentRange;
+  return sql`select distinct id from (${seen}) seen
+    where ${firstId ? sql`id >= ${firstId}` : ALL} and ${lastId ? sql`id <= ${lastId}` : ALL} order by id`;
 }
 
 export function isSeenStudent(reach: Sight, studentId: SQLWrapper): SQL {

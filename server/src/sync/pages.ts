@@ -11,7 +11,7 @@ import {
   type RowSets,
   type TableName,
 } from "@field/core";
-import { and, sql, type SQL } from "drizzle-orm";
+import { and, lte, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
 import { z } from "zod";
 import { hiddenFields, visibleTo, type Sight } from "../access/visibility";
@@ -111,12 +111,12 @@ async function* rowsOf(
       const limit = Math.min(budget.roomFor(table) + 1, byStudent ? READ_AHEAD : Infinity);
       const without = table === "attendance" && form !== "plain" ? ["id"] : hiddenFields(sight, table);
       const order = [...(byStudent ? [studentColumn(table)] : []), ...keyColumns(table)];
+      const studentRange = { firstId: after?.studentId, lastId: horizon?.studentId };
       const where = and(
         selection[table],
-        visibleTo(sight, table),
+        visibleTo({ ...sight, studentRange }, table),
         after ? isAfter(table, after) : undefined,
-        // In a subquery, or PostgreSQL expects one row between two close ids, and rereads the reach for each.
-        horizon && sql`${studentColumn(table)} <= (select ${horizon.studentId}::uuid)`,
+        horizon && lte(studentColumn(table), horizon.studentId),
       );
       const rows = await readList<KeyFields>(
         tx,

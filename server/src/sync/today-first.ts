@@ -31,9 +31,10 @@ function neededToday(reach: Reach, { today, cursor }: PagePosition): Selection {
     centers: isAmong(centers.id, reach.centerIds),
     groupMembers: isMember,
     enrolments: isEnrolled,
+    // `is true` makes this a filter. As a second join, PostgreSQL rereads the reach for each student.
     students: sql`${students.id} in (
       select student_id from ${groupMembers} where ${isMember} and ${isAmong(groupMembers.groupId, reach.groupIds)} and stamp <= ${cursor}
-      union all select student_id from ${enrolments} where ${isEnrolled} and stamp <= ${cursor})`,
+      union all select student_id from ${enrolments} where ${isEnrolled} and stamp <= ${cursor}) is true`,
     attendance: eq(attendance.date, today),
   };
 }
