@@ -1,7 +1,7 @@
 // The one filter behind pull, slices, push results, photos and dashboards. It reads a Reach, never a role.
 import type { Reach, TableName } from "@field/core";
 import { eq, sql, type SQL, type SQLWrapper } from "drizzle-orm";
-import { isAmong } from "../db/json";
+import { asFilter, isAmong } from "../db/json";
 import * as tables from "../db/schema";
 
 const {
@@ -23,11 +23,13 @@ const NONE = sql`false`;
 export interface Sight extends Reach {
   /** In a search, center staff also find any child who is or was in a batch at their center. */
   searchesCenters?: true;
-  /** For a page, which reads these students in order, and can then stop without joining the whole reach. */
+  /** The query wants no students outside these. */
   studentRange?: { firstId?: string | null; lastId?: string | null };
+  /** The query picks its rows by something else, and the reach only filters them. */
+  narrowed?: boolean;
 }
 
-/** A union, since an OR would scan every student. */
+/** A union, since an OR would scan every student. Sorted, so that a page can stop early. */
 function idsOfSeenStudents(reach: Sight): SQL {
   const sources = [
     sql`select id from ${students} where ${isAmong(sql`school_id`, reach.schoolIds)}`,
@@ -45,15 +47,15 @@ function idsOfSeenStudents(reach: Sight): SQL {
       sql`select student_id from ${removedRows} where "table" = 'enrolments' and place_id = any(${batchIds})`,
     );
   }
-  const seen = sql.join(sources, sql` union all `);
-  if (!reach.studentRange) return seen;
-  const { firstId, lastId } = reach.studentRange;
-  return sql`select distinct id from (${seen}) seen
+  const { firstId, lastId } = reach.studentRange ?? {};
+  return sql`select distinct id from (${sql.join(sources, sql` union all `)}) seen
     where ${firstId ? sql`id >= ${firstId}` : ALL} and ${lastId ? sql`id <= ${lastId}` : ALL} order by id`;
 }
 
 export function isSeenStudent(reach: Sight, studentId: SQLWrapper): SQL {
-  return reach.everything ? ALL : sql`${studentId} in (${idsOfSeenStudents(reach)})`;
+  if (reach.everything) return ALL;
+  const isSeen = sql`${studentId} in (${idsOfSeenStudents(reach)})`;
+  return reach.narrowed ? asFilter(isSeen) : isSeen;
 }
 
 /** For a column of ids: `inReach(reach, "centerIds", centers.id)`. */

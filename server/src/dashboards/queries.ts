@@ -45,8 +45,9 @@ function programBatches({ reach, program }: ResolvedFilters): SQL {
 }
 
 function seenStudents({ reach, school }: ResolvedFilters, columns: SQL): SQL {
+  const isSeen = isSeenStudent({ ...reach, narrowed: school !== null }, sql`seen.id`);
   return sql`select ${columns} from ${students} seen
-    where ${all(isSeenStudent(reach, sql`seen.id`), school && sql`school_id = ${school.id}`)}`;
+    where ${all(isSeen, school && sql`school_id = ${school.id}`)}`;
 }
 
 /** Every status, so that a deletion moves nothing. */

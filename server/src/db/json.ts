@@ -14,6 +14,9 @@ export function isAmong(column: SQLWrapper, ids: Iterable<string>): SQL {
   return list.length > 0 ? sql`${column} = any(${sql.param(list)}::uuid[])` : sql`false`;
 }
 
+/** Makes `in (select …)` a hash lookup. As a join, PostgreSQL rereads the list for each row when it expects few. */
+export const asFilter = (isInList: SQL): SQL => sql`(${isInList}) is true`;
+
 /** A select list that names each column by its key, and gives times as Instants. */
 export function selectList(columns: Columns): SQL {
   const expressions = Object.entries(columns).map(([key, column]) => {

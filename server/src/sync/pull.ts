@@ -79,7 +79,7 @@ export async function pull(
     const idle = floor === start.cursor;
     const selection = idle ? {} : heldRows(reach, start.today, isNew);
     const passes = start.reset && !reach.everything ? todayFirst(selection, reach, start) : [selection];
-    const page = await readPage(tx, reach, passes, start, form);
+    const page = await readPage(tx, { ...reach, narrowed: !start.reset }, passes, start, form);
     const ends = !idle && !page.nextPage;
     const removed =
       ends && floor !== null

@@ -110,7 +110,7 @@ export function slice(context: Context, userId: string, query: SliceQuery & Page
       Object.entries(selectionOf(sight, query)).filter(([table]) => tables?.includes(table) ?? true),
     );
     const start = resumed ?? firstPosition(context, viewer, false);
-    const page = await readPage(tx, sight, [selection], start, formOf(query));
+    const page = await readPage(tx, { ...sight, narrowed: true }, [selection], start, formOf(query));
     return {
       ...replyHeader(context, viewer),
       reset: false,

@@ -1,7 +1,7 @@
 // A whole download sends what today's rolls need first, so that a class need not wait for the rest.
 import type { Reach, TableName } from "@field/core";
 import { and, eq, isNull, not, sql, type SQL } from "drizzle-orm";
-import { isAmong } from "../db/json";
+import { asFilter, isAmong } from "../db/json";
 import {
   attendance,
   batches,
@@ -31,10 +31,9 @@ function neededToday(reach: Reach, { today, cursor }: PagePosition): Selection {
     centers: isAmong(centers.id, reach.centerIds),
     groupMembers: isMember,
     enrolments: isEnrolled,
-    // `is true` makes this a filter. As a second join, PostgreSQL rereads the reach for each student.
-    students: sql`${students.id} in (
+    students: asFilter(sql`${students.id} in (
       select student_id from ${groupMembers} where ${isMember} and ${isAmong(groupMembers.groupId, reach.groupIds)} and stamp <= ${cursor}
-      union all select student_id from ${enrolments} where ${isEnrolled} and stamp <= ${cursor}) is true`,
+      union all select student_id from ${enrolments} where ${isEnrolled} and stamp <= ${cursor})`),
     attendance: eq(attendance.date, today),
   };
 }
