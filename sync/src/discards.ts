@@ -28,10 +28,10 @@ export class Discards {
     return [...this.byId.values()];
   }
 
-  /** Gives those that are new. One that is listed already may have been seen or blanked since. */
+  /** Gives those that are new. */
   async add(refusals: Refusal[], now: number): Promise<Discard[]> {
     const added = refusals
-      .filter(({ id }) => !this.byId.has(id))
+      .flatMap((refusal) => this.newsIn(refusal) ?? [])
       .map((refusal) => (refusal.cause === "student_deleted" ? blanked(refusal) : refusal))
       .map((refusal) => ({ ...refusal, discardedAt: toInstant(now), unseen: true }));
     await this.put(added);
@@ -51,5 +51,14 @@ export class Discards {
   async put(discards: Discard[]): Promise<void> {
     await this.storage.put(discards);
     for (const discard of discards) this.byId.set(discard.id, discard);
+  }
+
+  /** One that is listed already may have been seen or blanked since, so its listed content stays. */
+  private newsIn(refusal: Refusal): Refusal | null {
+    const listed = this.byId.get(refusal.id);
+    if (!listed) return refusal;
+    // The fields that did not lose were stored, and can still be refused after a restore.
+    const { cause, field } = refusal;
+    return listed.lost && cause !== "conflict" ? { ...listed, cause, field, lost: undefined } : null;
   }
 }

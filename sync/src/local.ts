@@ -140,7 +140,7 @@ export class Local {
   }
 
   async discard(refusals: Refusal[]): Promise<void> {
-    this.newDiscards.push(...(await this.discards.add(refusals, this.clock.now())));
+    this.newDiscards.push(...(await this.discards.add(refusals, this.clock.notBeforeLastSync())));
   }
 
   announce(tables: Iterable<SyncEvents["changed"][number]>): void {

@@ -113,3 +113,16 @@ test("the phone keeps the 200 photos that it got last", async () => {
   const kept = students.map(({ id }) => phone.holds(`portrait of ${id}`));
   expect(kept).toEqual([false, ...Array(200).fill(true)]);
 });
+
+test("a refused photo stays listed though the phone's clock fell back a year during its upload", async () => {
+  const { tutor, students } = await world.batchOf(1);
+  const phone = await Phone.of(tutor);
+  await phone.engine.savePhoto(students[0].id, jpegOf("refused"));
+  phone.link.interference = only("/photo", async () => {
+    phone.skewMs = -365 * DAY_MS;
+    return { status: 403, body: { error: "out_of_reach" } };
+  });
+  await phone.engine.sync();
+  await phone.engine.sync();
+  expect(phone.discarded).toMatchObject([{ cause: "photo_refused" }]);
+});

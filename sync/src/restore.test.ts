@@ -154,3 +154,22 @@ test("a photo is sent again, though the phone's clock was put back while it firs
   for (const step of [phone.engine.sync, phone.engine.sync, restore, phone.engine.sync]) await step();
   expect(await tutor.synced("students")).toMatchObject([{ photoPath: expect.any(String) }]);
 });
+
+test("an edit that lost one field, and whose other is refused after a restore, is listed again in whole", async () => {
+  const { tutor, coordinator, students } = await world.batchOf(1);
+  const phone = await Phone.of(tutor);
+  const restore = await takeBackup();
+  await phone.edit("students", { id: students[0].id, grade: 9, guardianName: "Meena Devi" });
+  await world.pass(60_000);
+  await coordinator.edit("students", { id: students[0].id }, { grade: 8 });
+  await phone.engine.sync();
+  expect(phone.discarded).toMatchObject([{ cause: "conflict", lost: ["grade"] }]);
+  await restore();
+  phone.link.interference = only("/push", async ({ body }) => {
+    const results = body.items.map(({ id }) => ({ id, result: "forbidden", reason: "out_of_reach" }));
+    return { status: 200, body: { serverTime: toInstant(world.time), results } };
+  });
+  await phone.engine.sync();
+  expect(phone.discarded).toMatchObject([{ cause: "out_of_reach", changed: ["grade", "guardianName"] }]);
+  expect(phone.eventsNamed("discarded").at(-1)).toEqual({ refused: 1, conflicts: 0 });
+});
