@@ -180,7 +180,7 @@ export class Handset {
     const lapsed = simulation.backend.now() - this.signedInAt > 90 * DAY_MS;
     const restored = simulation.restores > this.restoresBeforeSignIn;
     ok(lapsed || restored || simulation.everDisabled.has(userId), "signed out only for a reason");
-    if (ending.reason === "disabled") simulation.model.sentWorkWiped(phone);
+    this.noteWipeIfDisabled();
     await this.signIn(userId);
     return true;
   }
@@ -241,7 +241,14 @@ export class Handset {
     };
     await operation();
     if (engine === phone.engine) phone.beforeWrite = outer;
-    if (this.killed) await this.restart();
+    if (!this.killed) return;
+    this.noteWipeIfDisabled();
+    await this.restart();
+  }
+
+  private noteWipeIfDisabled() {
+    const [ending] = this.phone.eventsNamed("signedOut");
+    if (ending?.reason === "disabled") this.simulation.model.sentWorkWiped(this.phone);
   }
 }
 
