@@ -14,8 +14,11 @@ export function isAmong(column: SQLWrapper, ids: Iterable<string>): SQL {
   return list.length > 0 ? sql`${column} = any(${sql.param(list)}::uuid[])` : sql`false`;
 }
 
-/** Makes `in (select …)` a hash lookup. As a join, PostgreSQL rereads the list for each row when it expects few. */
-export const asFilter = (isInList: SQL): SQL => sql`(${isInList}) is true`;
+/**
+ * Keeps a condition out of joins and index scans. `in (select …)` is then a hash lookup: as a join, PostgreSQL
+ * rereads the list for each row when it expects few.
+ */
+export const asFilter = (condition: SQL): SQL => sql`(${condition}) is true`;
 
 /** A select list that names each column by its key, and gives times as Instants. */
 export function selectList(columns: Columns): SQL {

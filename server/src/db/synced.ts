@@ -2,7 +2,7 @@
 import { declarationOf, fields, TABLE_NAMES, type Rows, type TableName, type User } from "@field/core";
 import { getTableColumns, sql, type SQL } from "drizzle-orm";
 import type { PgColumn } from "drizzle-orm/pg-core";
-import { asList, selectList, type Columns } from "./json";
+import { asFilter, asList, selectList, type Columns } from "./json";
 import * as schema from "./schema";
 
 const { scopes, users } = schema;
@@ -62,11 +62,12 @@ export function hasKeyAmong(table: TableName, keys: Iterable<string>): SQL {
 
 /**
  * Only the first column is offered to the index. Given a row comparison beside a list of ids, PostgreSQL 15
- * scans the rest of the index once for each id that lies before the key; `is true` keeps it a plain filter.
+ * scans the rest of the index once for each id that lies before the key.
  */
 export function hasKeyAfter(table: TableName, key: string): SQL {
   const parts = key.split("/");
-  return sql`${keyColumns(table)[0]} >= ${parts[0]} and (${keyTuple(table)} > ${parts}) is true`;
+  const isLater = asFilter(sql`${keyTuple(table)} > ${parts}`);
+  return sql`${keyColumns(table)[0]} >= ${parts[0]} and ${isLater}`;
 }
 
 const SCOPES_OF_USER = asList(

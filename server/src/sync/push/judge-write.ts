@@ -55,7 +55,7 @@ function outdatedAmong<Table extends WritableTable>(
   );
 }
 
-/** A later delete wins, except against a mark that its maker never saw. */
+/** A later delete wins, except against a mark that the deleter never saw. */
 function losesToDelete<Table extends WritableTable>(found: Case<Table>): boolean {
   const { actors, request, stored, updatedAt, latest, afterRestore } = found;
   if (!stored?.deleted || !beats(stored.updatedAt, updatedAt, latest)) return false;
