@@ -6,13 +6,13 @@ import type { Server } from "./server";
 const isApi = ({ pathname }: URL) => !/^\/$|\.(js|css|html|ttf|wasm|png|ico|webmanifest)$/.test(pathname);
 const refuse = (route) => route.abort("connectionrefused");
 
-export type Site = Pick<Server, "url" | "codeFor">;
+export type SignInServer = Pick<Server, "url" | "codeFor">;
 
 /** The app in one browser profile. Screens under the top one stay in the page, so locators keep to what is visible. */
 export class Phone {
   constructor(
     readonly page: Page,
-    private readonly server: Site,
+    private readonly server: SignInServer,
   ) {}
 
   /** A string matches the whole text or name; a pattern, any part. */
